@@ -1,0 +1,58 @@
+// Lets Expo's config loader follow the TypeScript imports below.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { colors } from './constants/colors';
+import { description, version } from './package.json';
+import { withLargeLibrary } from './plugins/withLargeLibrary';
+import { withPedalConnection } from './plugins/withPedalConnection';
+
+const APP_ID = 'app.footlines';
+
+const config: ExpoConfig = {
+  name: 'Footlines',
+  slug: 'footlines',
+  scheme: 'footlines',
+  description,
+  version,
+  orientation: 'default',
+  userInterfaceStyle: 'light',
+  backgroundColor: colors.page,
+  primaryColor: colors.crimson,
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: colors.crimson,
+    },
+  },
+  web: {
+    output: 'single',
+    lang: 'en-GB',
+    themeColor: colors.page,
+    favicon: './assets/images/favicon.png',
+  },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    // Without the scene life cycle, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash.png', imageWidth: 240, backgroundColor: colors.page },
+    ],
+  ],
+  extra: {
+    supabaseUrl: process.env.EXPO_PUBLIC_SUPABASE_URL,
+    supabaseAnonKey: process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY,
+  },
+};
+
+export default withLargeLibrary(withPedalConnection(config));

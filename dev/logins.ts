@@ -1,0 +1,14 @@
+import { randomBytes } from 'node:crypto';
+
+export interface TestLogin {
+  username: string;
+  password: string;
+}
+
+/** A login that no band has yet, so tests share an emulator with a developer's own bands. */
+export function newTestLogin(name = 'Test Band'): TestLogin {
+  return {
+    username: `${name} ${randomBytes(4).toString('hex')}`,
+    password: randomBytes(12).toString('base64url'),
+  };
+}

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './dev/chromium';
+import { SITE_URL } from './e2e/support/site';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  // Tracks play in real time, so two workers keep even two cores only partly busy.
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL: SITE_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumOptions(),
+  },
+  webServer: { command: 'node --import tsx e2e/support/serve.ts', url: SITE_URL },
+});
