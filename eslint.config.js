@@ -9,7 +9,7 @@ const RULES_AND_TOKENS = ['lib', 'constants', 'supabase'];
 const MAY_IMPORT = {
   app: ['components', 'hooks', 'contexts', ...RULES_AND_TOKENS],
   components: ['hooks', 'contexts', 'editor-web', ...RULES_AND_TOKENS],
-  hooks: ['contexts', 'services', ...RULES_AND_TOKENS],
+  hooks: ['contexts', 'services', 'editor-web', ...RULES_AND_TOKENS],
   contexts: ['services', ...RULES_AND_TOKENS],
   services: RULES_AND_TOKENS,
   'editor-web': RULES_AND_TOKENS,
@@ -40,7 +40,15 @@ const FRAMEWORKS = {
 const COLOUR = String.raw`/^#[\da-f]{3,4}$|#[\da-f]{6}([\da-f]{2})?\b|\b(rgb|hsl)a?\(/i`;
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '.expo', 'dist', 'ios', 'android', 'test-results', '**/*.generated.*']),
+  globalIgnores([
+    '.cache',
+    '.expo',
+    'dist',
+    'ios',
+    'android',
+    'test-results',
+    'editor-web/generated',
+  ]),
   expoConfig,
   {
     files: ['*.js', 'dev/**/*.js'],

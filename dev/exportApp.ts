@@ -19,5 +19,9 @@ export function exportPhoneBundles(): void {
   const platforms = ['--platform', 'ios', '--platform', 'android'];
   // Hermes' compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  run('npx', ['expo', 'export', ...platforms, ...bytecode, '--output-dir', '.cache/phones'], SEALED);
+  run(
+    'npx',
+    ['expo', 'export', ...platforms, ...bytecode, '--output-dir', '.cache/phones'],
+    SEALED,
+  );
 }
