@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { typography } from '@/constants/typography';
+import { usePalette } from '@/contexts/PaletteContext';
+
+export type Tone = 'text' | 'second' | 'muted' | 'accent' | 'success' | 'warning' | 'error';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  tone?: Tone;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  style,
+  ...rest
+}: AppTextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: palette[tone] }, style]}
+      {...rest}
+    />
+  );
+}

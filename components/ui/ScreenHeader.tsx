@@ -1,0 +1,45 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+import { goBack } from '@/services/goBack';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface ScreenHeaderProps {
+  title: string;
+  tab?: boolean;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ title, tab, action }: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      {!tab && (
+        <View style={styles.side}>
+          <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
+        </View>
+      )}
+      <AppText
+        role="heading"
+        variant={tab ? 'largeTitle' : 'barTitle'}
+        numberOfLines={tab ? 1 : 2}
+        style={[styles.title, !tab && styles.centred]}
+      >
+        {title}
+      </AppText>
+      <View style={[styles.side, styles.end]}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.row, minHeight: 72 },
+  // Both sides are as wide as "Save", which keeps the title centred.
+  side: { minWidth: 68, flexDirection: 'row', alignItems: 'center', gap: spacing.row },
+  end: { justifyContent: 'flex-end' },
+  title: { flex: 1 },
+  centred: { textAlign: 'center' },
+});

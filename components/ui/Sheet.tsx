@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** A tall sheet whose child scrolls by itself, such as a virtual list. */
+  tall?: boolean;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet on phones and a dialog on larger screens. It is open while it is rendered. */
+export function Sheet({ title, onClose, tall, footer, children }: SheetProps): ReactNode {
+  const placement = useBreakpoint() === 'phone' ? 'bottom' : 'centre';
+  return (
+    <Overlay
+      role="dialog"
+      label={title}
+      placement={placement}
+      onClose={onClose}
+      style={tall && styles.tall}
+    >
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          numberOfLines={2}
+          style={styles.fill}
+        >
+          {title}
+        </AppText>
+        <IconButton icon={X} label="Close" onPress={onClose} />
+      </View>
+      {tall ? (
+        <View style={[styles.content, styles.fill]}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && styles.last]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {!!footer && <View style={[styles.content, styles.footer, styles.last]}>{footer}</View>}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  tall: { height: 720 },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.inner,
+    paddingHorizontal: spacing.section,
+    paddingTop: 20,
+    paddingBottom: spacing.inner,
+  },
+  content: { gap: spacing.row, paddingHorizontal: spacing.section, paddingTop: 4 },
+  footer: { paddingTop: spacing.inner },
+  last: { paddingBottom: spacing.section },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { stagePalette } from '@/constants/colors';
+import { usePalette } from '@/contexts/PaletteContext';
+import { useCanTakeKeyFocus } from '@/contexts/PedalAreaContext';
+import { tapHaptic } from '@/services/haptics';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** For controls that turn pages, which give no haptics. */
+  quiet?: boolean;
+}
+
+/** What every control is made of: a role, and pressed, hovered and disabled looks. */
+export function Tappable({ onPress, style, quiet, disabled, ...rest }: TappableProps): ReactNode {
+  const pressedLook = useReducedMotion() ? styles.dimmed : styles.shrunk;
+  const hoveredLook = usePalette() === stagePalette ? styles.lightened : styles.darkened;
+  const canTakeKeyFocus = useCanTakeKeyFocus();
+
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      focusable={canTakeKeyFocus}
+      onPress={() => {
+        if (!quiet) tapHaptic();
+        onPress();
+      }}
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && hoveredLook,
+        pressed && pressedLook,
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shrunk: { transform: [{ scale: 0.97 }], opacity: 0.9 },
+  dimmed: { opacity: 0.7 },
+  darkened: { filter: 'brightness(0.96)' },
+  lightened: { filter: 'brightness(1.2)' },
+  disabled: { opacity: 0.55 },
+});

@@ -1,0 +1,27 @@
+import createContextHook from '@nkzw/create-context-hook';
+import { useQuery } from '@tanstack/react-query';
+
+import { openLibrary, type Library } from '@/lib/library/library';
+import { openRecordStore } from '@/services/recordStore';
+
+import { useBand } from './AccountContext';
+
+export const [LibraryProvider, useLibraryOpening] = createContextHook(() => {
+  const bandId = useBand().id;
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['library', bandId],
+    queryFn: () => openLibrary(openRecordStore(bandId)),
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: 0,
+    retry: 1,
+  });
+  return { library: data, hasFailed: isError, retry: refetch };
+});
+
+/** The signed-in band's library, for screens inside the band's layout. */
+export function useLibrary(): Library {
+  const { library } = useLibraryOpening();
+  if (!library) throw new Error('The library is not open yet.');
+  return library;
+}

@@ -1,0 +1,9 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import type { RecordKind, RecordOf } from '@shared/records';
+import stringify from 'safe-stable-stringify';
+
+/** Hashes what a record says, not when: the same edit made on two devices has one hash. */
+export function recordHash(record: RecordOf<RecordKind>): string {
+  return bytesToHex(sha256(utf8ToBytes(stringify({ ...record, updatedAt: undefined }))));
+}

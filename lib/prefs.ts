@@ -1,0 +1,12 @@
+import * as z from 'zod';
+
+export const fontScaleRange = { min: 1, max: 3 } as const;
+
+/** How this device shows a band's songs. Never synced. */
+export const prefsSchema = z.object({
+  lastSetlistId: z.guid().optional().catch(undefined),
+  fontScale: z.number().min(fontScaleRange.min).max(fontScaleRange.max).catch(1.5),
+  autoTurnEnabled: z.boolean().catch(true),
+});
+
+export type Prefs = z.infer<typeof prefsSchema>;

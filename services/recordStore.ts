@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { RecordStore, StoredRow } from '@/lib/library/recordStore';
+import { bandKey } from '@/lib/storage/bandKey';
+
+type StoredPair = readonly [key: string, text: string | null];
+
+// One row that cannot be read fails the whole `multiGet`, and must not take the others with it.
+function readOneByOne(keys: readonly string[]): Promise<StoredPair[]> {
+  return Promise.all(
+    keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)] as const),
+  );
+}
+
+export function openRecordStore(bandId: string): RecordStore {
+  const prefix = bandKey(bandId, 'records/');
+  return {
+    async readAll() {
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      const pairs = await AsyncStorage.multiGet(keys).catch(() => readOneByOne(keys));
+      return pairs.map(([key, text]): StoredRow => [key.slice(prefix.length), text ?? '']);
+    },
+    write: (rows) => AsyncStorage.multiSet(rows.map(([key, text]) => [prefix + key, text])),
+  };
+}
