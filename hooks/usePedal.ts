@@ -1,0 +1,41 @@
+import { useIsFocused } from 'expo-router';
+import { useEffectEvent, useLayoutEffect } from 'react';
+
+import { usePedalDevice } from '@/contexts/PedalContext';
+import type { PedalAction } from '@/lib/pedal/pedalMap';
+import { overlayStack } from '@/services/overlayStack';
+
+interface PedalOptions {
+  /** Called once when a switch stays down. Its press has already gone to `onAction`. */
+  onHold?: (action: PedalAction) => void;
+  /** Pass false while a WebView is typed in: turning it on again takes the keys back from it. */
+  enabled?: boolean;
+  /** Keeps hearing the pedal while a sheet or dialog is open. */
+  underOverlays?: boolean;
+  /** Down and Up are `next` and `prev`, as a list needs them. */
+  isList?: boolean;
+}
+
+/** Calls `onAction` as a switch goes down, for as long as this screen is the one in front. */
+export function usePedal(
+  onAction: (action: PedalAction) => void,
+  { onHold, enabled = true, underOverlays = false, isList = false }: PedalOptions = {},
+): void {
+  const { pedal, keys, map } = usePedalDevice();
+  const isListening = useIsFocused() && enabled;
+  const press = useEffectEvent(onAction);
+  const hold = useEffectEvent((action: PedalAction): void => onHold?.(action));
+
+  // A layout effect, so that a screen hears the pedal from its first frame.
+  useLayoutEffect(() => {
+    if (!isListening) return undefined;
+    keys.reclaim();
+    return pedal.listen({
+      map,
+      isList,
+      canHear: () => underOverlays || overlayStack.isEmpty(),
+      onPress: (action) => press(action),
+      onHold: (action) => hold(action),
+    });
+  }, [pedal, keys, map, isListening, isList, underOverlays]);
+}

@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+
+import { isPedalKey, type Pedal } from '@/lib/pedal/pedal';
+
+import type { PedalKeys } from './pedalKeys';
+
+const ARROW_CONTROLS = '[role="slider"], [role="spinbutton"]';
+
+/** The window hears every key wherever the focus is, so there is never anything to take back. */
+const windowKeys: PedalKeys = { reclaim(): void {}, noteBlur(): void {} };
+
+/** The names that phones use: `Enter` for both Enter keys, `Space` and `KeyA` for characters. */
+function keyNameOf(event: KeyboardEvent): string {
+  return /^.$/u.test(event.key) ? event.code : event.key;
+}
+
+function isField(element: HTMLElement): boolean {
+  return (
+    element.isContentEditable || element.matches('input:not([type="checkbox"]), textarea, select')
+  );
+}
+
+/** Whether a key would neither change a field's text nor move along it. */
+function canFieldSpare(field: HTMLElement, key: string): boolean {
+  if (!(field instanceof HTMLInputElement) || field.selectionStart === null) return false;
+  if (key === 'ArrowRight') return field.selectionStart === field.value.length;
+  return ['ArrowUp', 'ArrowDown', 'PageUp', 'PageDown', 'Enter'].includes(key);
+}
+
+function operatesControl(element: HTMLElement, key: string): boolean {
+  if (element.tabIndex < 0) return false;
+  if (key.startsWith('Arrow')) return element.matches(ARROW_CONTROLS);
+  return key === 'Enter' || key === 'Space';
+}
+
+function listenToWindow(pedal: Pedal): () => void {
+  // A clicked button keeps the focus too, but only one reached by Tab may keep Enter.
+  let isTabbing = false;
+
+  function onKeyDown(event: KeyboardEvent): void {
+    const key = keyNameOf(event);
+    if (key === 'Tab') isTabbing = true;
+    if (event.ctrlKey || event.altKey || event.metaKey || event.isComposing) return;
+
+    const focused = event.target instanceof HTMLElement ? event.target : document.body;
+    const isFromField = isField(focused);
+    if (isFromField ? !canFieldSpare(focused, key) : isTabbing && operatesControl(focused, key)) {
+      return;
+    }
+
+    const outcome = pedal.keyDown({ key, isRepeat: event.repeat, isFromField });
+    if (!isPedalKey(outcome)) return;
+    event.preventDefault();
+    event.stopPropagation();
+    // The pedal has taken over, so its next press must not go to a field or a button.
+    if (outcome === 'acted' && focused !== document.body) focused.blur();
+  }
+
+  const listening = new AbortController();
+  const { signal } = listening;
+  window.addEventListener('keydown', onKeyDown, { capture: true, signal });
+  window.addEventListener('keyup', (up) => pedal.keyUp(keyNameOf(up)), { capture: true, signal });
+  window.addEventListener('pointerdown', () => (isTabbing = false), { capture: true, signal });
+  window.addEventListener('blur', pedal.doubtRelease, { signal });
+  return (): void => listening.abort();
+}
+
+/** Feeds the browser's keys to the pedal ahead of any control, leaving typing and shortcuts alone. */
+export function usePedalKeys(pedal: Pedal): PedalKeys {
+  useEffect(() => listenToWindow(pedal), [pedal]);
+  return windowKeys;
+}
