@@ -17,7 +17,7 @@ const CENTRED = `height: 100vh; display: flex; flex-direction: column; gap: 2vh;
 const CREAM = `color: ${colors.page};`;
 const TILE = `${CREAM} background: linear-gradient(160deg, ${colors.crimson} 30%, ${colors.crimsonDeep});`;
 
-// Android cuts the adaptive icon and the splash to a circle about two thirds of their width.
+// Android keeps a circle: 61% of the adaptive icon's width, and 80% of the splash's.
 const PICTURES = [
   { name: 'icon', size: 1024, style: TILE, content: drawing('mark', 72) },
   { name: 'adaptive-icon', size: 1024, style: CREAM, content: drawing('mark', 48) },
