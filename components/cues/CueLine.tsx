@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+
+import { colors, stagePalette } from '@/constants/colors';
+import { usePalette } from '@/contexts/PaletteContext';
+
+interface CueLineProps {
+  positionMs: number;
+  durationMs: number;
+  cuesMs: readonly number[];
+}
+
+/** A thin progress line with a mark at each cue. */
+export function CueLine({ positionMs, durationMs, cuesMs }: CueLineProps): ReactElement {
+  const palette = usePalette();
+  const played = palette === stagePalette ? colors.crimsonOnBlack : colors.crimson;
+  const along = (ms: number): DimensionValue =>
+    `${durationMs > 0 ? Math.min(ms / durationMs, 1) * 100 : 0}%`;
+
+  return (
+    <View style={styles.frame} aria-hidden>
+      <View style={[styles.line, { backgroundColor: palette.rule }]}>
+        <View style={[styles.line, { width: along(positionMs), backgroundColor: played }]} />
+      </View>
+      {cuesMs
+        .filter((cueMs) => cueMs <= durationMs)
+        .map((cueMs, index) => (
+          <View
+            key={index}
+            style={[styles.mark, { left: along(cueMs), backgroundColor: palette.text }]}
+          />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: 10, justifyContent: 'center' },
+  line: { height: 4, borderRadius: 2 },
+  mark: { position: 'absolute', top: 0, width: 2, height: 10, marginLeft: -1, borderRadius: 1 },
+});
