@@ -1,0 +1,2 @@
+/** The whole editor page, written by editor-web/build.ts. */
+export const editorHtml: string;
