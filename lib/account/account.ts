@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+export const accountSchema = z.looseObject({
+  id: z.string().min(1),
+  bandName: z.string().min(1),
+  createdAt: z.string(),
+});
+
+export type Account = z.infer<typeof accountSchema>;

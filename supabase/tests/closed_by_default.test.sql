@@ -1,0 +1,36 @@
+-- The app's key is public, so whatever `anon` may do, anyone may do. These rules hold for the whole
+-- schema: a migration that forgets one fails here, and the failure names what it left open.
+begin;
+create extension if not exists pgtap with schema extensions;
+select plan(6);
+
+create temporary view unguarded_tables as
+  select relname::text from pg_class
+  where relnamespace = 'public'::regnamespace and relkind in ('r', 'p') and not relrowsecurity;
+
+create temporary view relations_open_to_anon as
+  select relname::text from pg_class
+  where relnamespace = 'public'::regnamespace and relkind in ('r', 'p', 'v', 'm', 'f')
+    and (has_any_column_privilege('anon', oid, 'select, insert, update')
+      or has_table_privilege('anon', oid, 'delete, truncate'));
+
+create temporary view functions_open_to_anon as
+  select proname::text from pg_proc
+  where pronamespace = 'public'::regnamespace and has_function_privilege('anon', oid, 'execute');
+
+select is_empty('select * from unguarded_tables', 'every table in public has row-level security');
+select is_empty('select * from relations_open_to_anon', 'anon can use no table or view in public');
+select is_empty('select * from functions_open_to_anon', 'anon can execute no function in public');
+
+-- The rules must notice the mistakes that they exist for.
+create table public.careless_table (id int);
+grant select on public.careless_table to anon;
+create function public.careless_function() returns int language sql as 'select 1';
+grant execute on function public.careless_function() to public;
+
+select ok('careless_table' in (table unguarded_tables), 'a table without security is noticed');
+select ok('careless_table' in (table relations_open_to_anon), 'a grant to anon is noticed');
+select ok('careless_function' in (table functions_open_to_anon), 'an open function is noticed');
+
+select * from finish();
+rollback;
