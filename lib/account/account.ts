@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const accountSchema = z.looseObject({
   id: z.string().min(1),
@@ -7,3 +7,8 @@ export const accountSchema = z.looseObject({
 });
 
 export type Account = z.infer<typeof accountSchema>;
+
+/** What a device remembers about who is signed in on it. */
+export const deviceAccountSchema = z.looseObject({
+  account: accountSchema.nullable().catch(null),
+});

@@ -25,9 +25,9 @@ function withoutCase(text: string): string {
 export function canonicalBandName(typed: string): string {
   return withoutCase(typed.replace(invisibles, '').normalize('NFKD'))
     .normalize('NFKD')
-    .replace(spacesAndControls, ' ')
     .replace(apostrophes, "'")
     .replace(quotationMarks, '"')
     .replace(dashes, '-')
+    .replace(spacesAndControls, ' ')
     .replace(/^ | $/g, '');
 }

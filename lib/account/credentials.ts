@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { canonicalBandName } from './bandName';
 
@@ -39,3 +39,4 @@ export const newAccountSchema = z.object({
 });
 
 export type Credentials = z.infer<typeof signInSchema>;
+export type CredentialsSchema = z.ZodType<Credentials, Credentials>;

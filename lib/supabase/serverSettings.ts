@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const serverSettingsSchema = z.object({
   // The SDK throws on an address that does not begin this way, even a valid one.
@@ -11,11 +11,12 @@ const serverSettingsSchema = z.object({
 });
 
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;
-export type SettingState = 'set' | 'missing' | 'malformed';
+type SettingState = 'set' | 'missing' | 'malformed';
+export type SettingStates = Record<keyof ServerSettings, SettingState>;
 
-export interface SettingsReading {
+interface SettingsReading {
   settings: ServerSettings | null;
-  settingStates: Record<keyof ServerSettings, SettingState>;
+  settingStates: SettingStates;
 }
 
 /** The settings in a build's config, or null with the state of each so a screen can say why. */

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CredentialsDraftProvider } from '@/contexts/CredentialsDraftContext';
+
+export default function SignedOutLayout(): ReactNode {
+  return (
+    <CredentialsDraftProvider>
+      <Stack screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}>
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="create-account" />
+      </Stack>
+    </CredentialsDraftProvider>
+  );
+}
