@@ -9,7 +9,7 @@ import { useStoredValue } from './useStoredValue';
 
 // Who is signed in comes from our own record. Offline, the SDK's `getSession` can hang or say no one.
 export const [AccountProvider, useAccount] = createContextHook(() => {
-  const { value, isLoaded, update } = useStoredValue('footlines.account', deviceAccountSchema);
+  const { value, isLoaded, update } = useStoredValue('footlines/account', deviceAccountSchema);
   const { account } = value;
 
   const signIn = useCallback(

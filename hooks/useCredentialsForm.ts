@@ -27,8 +27,8 @@ export function useCredentialsForm(
     defaultValues: draft,
   });
   const { errors, isSubmitting } = formState;
-  // Offline it must fail rather than wait, and the password must not linger in the cache.
-  const { mutateAsync } = useMutation({ mutationFn: send, networkMode: 'always', gcTime: 0 });
+  // The password must not linger in the cache.
+  const { mutateAsync } = useMutation({ mutationFn: send, gcTime: 0 });
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => setDraft(values) }),

@@ -6,7 +6,7 @@ import type { ServerSettings } from '@/lib/supabase/serverSettings';
 
 import { settings } from './settings';
 
-const sessionKey = 'footlines.session';
+const sessionKey = 'footlines/session';
 
 interface Server {
   calls: typeof import('@/lib/supabase');

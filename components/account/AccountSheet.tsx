@@ -17,7 +17,7 @@ import { explain } from '@/lib/refusal';
 
 export function AccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { bandName, createdAt } = useBand();
-  const signOut = useMutation({ mutationFn: useAccount().signOut, networkMode: 'always' });
+  const signOut = useMutation({ mutationFn: useAccount().signOut });
 
   return (
     <Sheet title="Band account" onClose={onClose}>

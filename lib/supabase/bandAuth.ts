@@ -46,7 +46,7 @@ export async function revokeSession(
   settings: ServerSettings,
   storedSession: string,
 ): Promise<void> {
-  const key = 'footlines.endedSession';
+  const key = 'footlines/endedSession';
   const items = new Map([[key, storedSession]]);
   const { auth } = connect(
     settings,
