@@ -12,7 +12,7 @@ import { useStoredValue } from './useStoredValue';
 const [PedalDeviceProvider, usePedalDevice] = createContextHook(() => {
   const [pedal] = useState(createPedal);
   const keys = usePedalKeys(pedal);
-  const { value: map } = useStoredValue('pedal-map', pedalMapSchema);
+  const { value: map } = useStoredValue('footlines/pedal-map', pedalMapSchema);
 
   useEffect(() => overlayStack.subscribe(keys.reclaim), [keys]);
 

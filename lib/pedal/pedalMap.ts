@@ -7,9 +7,9 @@ const keyNames = z.array(z.string().min(1));
 
 /** Keys are stored by name (`PageDown`, `Space`, `KeyA`): their numbers differ by platform. */
 export const pedalMapSchema = z.looseObject({
-  next: keyNames.default(['PageDown', 'ArrowRight']),
-  prev: keyNames.default(['PageUp', 'ArrowLeft']),
-  playStop: keyNames.default(['Enter', 'ArrowDown']),
+  next: keyNames.catch(['PageDown', 'ArrowRight']),
+  prev: keyNames.catch(['PageUp', 'ArrowLeft']),
+  playStop: keyNames.catch(['Enter', 'ArrowDown']),
 });
 export type PedalMap = z.infer<typeof pedalMapSchema>;
 

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { RowList, type RowListHandle } from '@/components/ui/RowList';
+import { useColumnStyle } from '@/components/ui/Screen';
+import { usePedalHighlight } from '@/hooks/usePedalHighlight';
+
+interface PedalListProps<Row> {
+  rows: readonly Row[];
+  renderRow: (row: Row, state: { highlighted: boolean; onPress: () => void }) => ReactNode;
+  onOpen: (row: Row) => void;
+  empty: ReactNode;
+  query?: string;
+  testID: string;
+}
+
+/** A screen's list, with a highlight that the pedal moves and that is kept in view. */
+export function PedalList<Row extends { id: string }>({
+  rows,
+  renderRow,
+  onOpen,
+  empty,
+  query,
+  testID,
+}: PedalListProps<Row>): ReactNode {
+  const list = useRef<RowListHandle>(null);
+  const centreRow = (index: number): void => list.current?.centreRow(index);
+  const { index, open } = usePedalHighlight({ rows, query, onOpen, onStep: centreRow });
+
+  // Turning the device changes which rows are in view.
+  const { width } = useWindowDimensions();
+  const centreHighlight = useEffectEvent(() => centreRow(index));
+  useEffect(() => centreHighlight(), [width]);
+
+  return (
+    <View testID={testID} style={styles.fill}>
+      <RowList
+        ref={list}
+        rows={rows}
+        renderRow={(row) =>
+          renderRow(row, { highlighted: row === rows[index], onPress: () => open(row) })
+        }
+        empty={empty}
+        query={query}
+        columnStyle={useColumnStyle()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

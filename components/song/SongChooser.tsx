@@ -1,0 +1,76 @@
+import type { Song } from '@shared/records';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Music from 'lucide-react-native/icons/music';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { RowList } from '@/components/ui/RowList';
+import { spacing } from '@/constants/layout';
+import { usePalette } from '@/contexts/PaletteContext';
+import { useSongSearch } from '@/hooks/useSongSearch';
+
+import { SongRow } from './SongRow';
+import { NoSongFound, SongSearchPill } from './SongSearch';
+
+interface SongChooserProps {
+  onChoose: (song: Song) => void;
+  /** Makes each row a checkbox, ticked for these songs. */
+  selectedIds?: readonly string[];
+}
+
+function Tick({ isTicked }: { isTicked: boolean }): ReactNode {
+  const { accent, control, outline } = usePalette();
+  return isTicked ? (
+    <CircleCheck color={control} fill={accent} size={28} />
+  ) : (
+    <Circle color={outline} size={28} strokeWidth={1.25} />
+  );
+}
+
+/** The library's songs under a search field, for a tall sheet or a pane with a height. */
+export function SongChooser({ onChoose, selectedIds }: SongChooserProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const songs = useSongSearch(query);
+
+  function renderRow(song: Song): ReactNode {
+    const row = { song, query, onPress: () => onChoose(song) };
+    if (!selectedIds) return <SongRow {...row} />;
+    const isTicked = selectedIds.includes(song.id);
+    const tick = <Tick isTicked={isTicked} />;
+    return <SongRow {...row} role="checkbox" aria-checked={isTicked} trailing={tick} />;
+  }
+
+  return (
+    <View style={styles.chooser}>
+      <SongSearchPill query={query} onChange={setQuery} />
+      <View style={styles.list}>
+        <RowList
+          rows={songs}
+          renderRow={renderRow}
+          query={query}
+          columnStyle={styles.column}
+          empty={
+            query.trim() ? (
+              <NoSongFound />
+            ) : (
+              <EmptyState
+                icon={Music}
+                title="No songs yet"
+                hint="Add a song from the Songs tab, and it will be listed here."
+              />
+            )
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chooser: { flex: 1, gap: spacing.inner },
+  // Wider than its rows, so that their shadows are not clipped.
+  list: { flex: 1, marginHorizontal: -spacing.inner },
+  column: { paddingHorizontal: spacing.inner },
+});

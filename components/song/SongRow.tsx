@@ -1,0 +1,34 @@
+import type { Song } from '@shared/records';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+
+import { MenuRow, type MenuRowProps } from '@/components/ui/MenuRow';
+import { useRecord } from '@/hooks/useRecords';
+import { formatLength } from '@/lib/format';
+import { foundLineOf } from '@/lib/search/songSearch';
+
+interface SongRowProps extends Partial<MenuRowProps> {
+  song: Song;
+  /** A song that this search found by its lyrics shows the line in place of the artist. */
+  query?: string;
+}
+
+/** A song's title and artist, with a track icon and the track's length when it has one. */
+export function SongRow({ song, query = '', ...row }: SongRowProps): ReactNode {
+  const audio = useRecord('audio', song.audioFileId);
+  const lyrics = useRecord('lyrics', song.lyricsId);
+  const foundLine = lyrics && foundLineOf(song, lyrics, query);
+  const length = audio?.durationMs ? formatLength(audio.durationMs) : 'Track';
+  const withoutTrack = lyrics ? 'Lyrics only' : 'No lyrics';
+
+  return (
+    <MenuRow
+      icon={audio ? AudioLines : FileText}
+      title={song.title}
+      detail={foundLine ? `“${foundLine}”` : song.artist}
+      trailing={audio ? length : withoutTrack}
+      {...row}
+    />
+  );
+}

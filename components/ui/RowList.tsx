@@ -1,0 +1,66 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/layout';
+
+export interface RowListHandle {
+  centreRow(index: number): void;
+}
+
+interface RowListProps<Row> {
+  rows: readonly Row[];
+  renderRow: (row: Row) => ReactNode;
+  /** Shown in place of the list while it has no rows. */
+  empty: ReactNode;
+  /** The rows' width and gutters. The list itself scrolls from edge to edge. */
+  columnStyle: ViewStyle;
+  /** The search that the rows answer. A new one starts from the top. */
+  query?: string;
+  ref?: Ref<RowListHandle>;
+}
+
+/** A list that fills its parent and draws only the rows in view, however many there are. */
+export function RowList<Row extends { id: string }>({
+  rows,
+  renderRow,
+  empty,
+  columnStyle,
+  query,
+  ref,
+}: RowListProps<Row>): ReactNode {
+  const list = useRef<FlashListRef<Row>>(null);
+  const foot = { paddingBottom: useSafeAreaInsets().bottom + spacing.section };
+
+  useImperativeHandle(ref, () => ({
+    centreRow: (index) => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }),
+  }));
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  if (rows.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.grow, foot]}>
+        {empty}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item }) => <View style={[columnStyle, styles.row]}>{renderRow(item)}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={foot}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  row: { paddingBottom: spacing.row },
+});
