@@ -1,7 +1,6 @@
 import type { Song } from '@shared/records';
 import { router } from 'expo-router';
 import Music from 'lucide-react-native/icons/music';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
@@ -9,8 +8,8 @@ import { PedalList } from '@/components/pedal/PedalList';
 import { SongRow } from '@/components/song/SongRow';
 import { NoSongFound, SongSearchPill } from '@/components/song/SongSearch';
 import { AppText } from '@/components/ui/AppText';
+import { EditButton } from '@/components/ui/EditButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { PedalArea } from '@/contexts/PedalAreaContext';
 import { useRecords } from '@/hooks/useRecords';
@@ -55,15 +54,7 @@ export default function SongListScreen(): ReactNode {
               song={song}
               query={query}
               {...state}
-              actions={
-                <IconButton
-                  kind="bare"
-                  tone="second"
-                  icon={Pencil}
-                  label={`Edit ${song.title}`}
-                  onPress={() => editSong(song.id)}
-                />
-              }
+              actions={<EditButton name={song.title} onPress={() => editSong(song.id)} />}
             />
           )}
           empty={
