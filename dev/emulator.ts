@@ -17,7 +17,7 @@ export function hasSupabaseCli(): boolean {
   return which.sync('supabase', { nothrow: true }) !== null;
 }
 
-function runningEmulator(): ServerSettings | undefined {
+export function runningEmulator(): ServerSettings | undefined {
   const { status, stdout } = spawn.sync('supabase', ['status', '-o', 'env'], { encoding: 'utf8' });
   if (status !== 0) return undefined;
   const { API_URL, PUBLISHABLE_KEY, ANON_KEY } = parseEnv(stdout) as NodeJS.Dict<string>;

@@ -1,5 +1,11 @@
 import { installChromiumIfMissing } from './chromium';
-import { CLI_GUIDE, hasSupabaseCli, startEmulator, type ServerSettings } from './emulator';
+import {
+  CLI_GUIDE,
+  hasSupabaseCli,
+  runningEmulator,
+  startEmulator,
+  type ServerSettings,
+} from './emulator';
 import { exportPhoneBundles, exportSite, TEST_SITE } from './exportApp';
 import { run, script, ScriptFailure, secondsSince, step } from './script';
 
@@ -19,7 +25,8 @@ const CHECKS: Record<string, () => void> = {
   types: () => run('npx', ['tsc', '--noEmit']),
   unit: () => run('npx', ['jest'], localServer()),
   database: () => run('supabase', ['test', 'db'], localServer()),
-  site: () => exportSite(TEST_SITE, localServer()),
+  // A build needs only the URL and key, so it leaves a running emulator untouched.
+  site: () => exportSite(TEST_SITE, runningEmulator() ?? localServer()),
   browser: () => {
     installChromiumIfMissing();
     run('npx', ['playwright', 'test'], localServer());

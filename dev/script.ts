@@ -32,7 +32,7 @@ export function step<Result>(title: string, work: () => Result): Result {
   }
 }
 
-export function reportFailure(error: unknown): void {
+function reportFailure(error: unknown): void {
   console.error(error instanceof ScriptFailure ? error.message : error);
   process.exitCode = 1;
 }
