@@ -26,10 +26,10 @@ export function runningEmulator(): ServerSettings | undefined {
   return { EXPO_PUBLIC_SUPABASE_URL: API_URL, EXPO_PUBLIC_SUPABASE_ANON_KEY: key };
 }
 
-/** Starts the local Supabase unless it is running, and applies new migrations. Its data stays. */
+/** Makes sure that the local Supabase is running, with every migration applied. Its data stays. */
 export function startEmulator(): ServerSettings {
   return step('Local Supabase', () => {
-    if (!runningEmulator()) run('supabase', ['start']);
+    run('supabase', ['start']);
     run('supabase', ['migration', 'up']);
     const settings = runningEmulator();
     if (settings) return settings;
