@@ -64,7 +64,11 @@ export function usePedalKeys(pedal: Pedal): PedalKeys {
 
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidHide', reclaim),
+      Keyboard.addListener('keyboardDidHide', () => {
+        // Android's Back button hides the keyboard but leaves the field holding the keys.
+        if (Platform.OS === 'android') Keyboard.dismiss();
+        reclaim();
+      }),
       AppState.addEventListener('change', (state) =>
         state === 'active' ? reclaim() : pedal.doubtRelease(),
       ),

@@ -2,8 +2,8 @@ import debounce from 'lodash.debounce';
 
 import { actionOfKey, listActionOfKey, type PedalAction, type PedalMap } from './pedalMap';
 
-export const DEBOUNCE_MS = 250;
-export const HOLD_MS = 600;
+const DEBOUNCE_MS = 250;
+const HOLD_MS = 600;
 
 export interface KeyDown {
   key: string;
@@ -70,6 +70,7 @@ export function createPedal(): Pedal {
   };
   let listeners: readonly PedalListener[] = [];
   let press: Press | undefined;
+  let lastTold: PedalListener | undefined;
   let holdTimer: ReturnType<typeof setTimeout> | undefined;
 
   function frontListener(): PedalListener | undefined {
@@ -101,9 +102,11 @@ export function createPedal(): Pedal {
     }
 
     const isFresh = gates[action]();
+    if (isFresh) lastTold = listener;
     endPress();
-    // A switch may bounce on its way down to a hold. A key that a list only borrows never holds.
-    if (action === mappedAction) {
+    // A switch may bounce on its way down to a hold, which belongs to whoever heard the press.
+    // A key that a list only borrows never holds.
+    if (listener === lastTold && action === mappedAction) {
       press = { key, action, listener, startedAt: Date.now() };
       holdTimer = setTimeout(completeHold, HOLD_MS);
     }

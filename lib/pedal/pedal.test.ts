@@ -1,0 +1,158 @@
+import fc from 'fast-check';
+
+import { createPedal } from './pedal';
+import { actionOfKey, pedalMapSchema } from './pedalMap';
+
+const map = pedalMapSchema.parse({});
+const wait = (ms) => jest.advanceTimersByTime(ms);
+
+function addScreen(pedal, overrides = {}) {
+  const heard = [];
+  const stop = pedal.listen({
+    map,
+    isList: false,
+    canHear: () => true,
+    onPress: (action) => heard.push(action),
+    onHold: (action) => heard.push(`hold ${action}`),
+    ...overrides,
+  });
+  return { heard, stop };
+}
+
+function setUp(overrides) {
+  const pedal = createPedal();
+  const down = (key) => pedal.keyDown({ key, isRepeat: false });
+  const repeat = (key) => pedal.keyDown({ key, isRepeat: true });
+  const press = (key) => {
+    const outcome = down(key);
+    pedal.keyUp(key);
+    return outcome;
+  };
+  return { pedal, down, repeat, press, ...addScreen(pedal, overrides) };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a press acts on key-down, and each ignored key has its reason', () => {
+  const { down, repeat, heard, stop } = setUp();
+  expect(down('PageDown')).toBe('acted');
+  expect(heard).toEqual(['next']);
+  wait(40);
+  expect(down('PageDown')).toBe('bounce');
+  expect(repeat('PageDown')).toBe('held');
+  expect(down('KeyQ')).toBe('unmapped');
+  stop();
+  expect(down('PageUp')).toBe('unheard');
+  expect(heard).toEqual(['next']);
+});
+
+test('the debounce is 250 ms for each action, whichever of its keys is pressed', () => {
+  const { press, heard } = setUp();
+  ['PageDown', 'PageUp', 'Enter'].forEach(press);
+  wait(249);
+  expect(press('ArrowRight')).toBe('bounce');
+  wait(1);
+  press('ArrowRight');
+  expect(heard).toEqual(['next', 'prev', 'playStop', 'next']);
+});
+
+test('a switch that bounces and then stays down for 3 s is one press and one hold', () => {
+  const { press, down, repeat, heard } = setUp();
+  press('ArrowRight');
+  wait(40);
+  down('ArrowRight');
+  for (let elapsed = 0; elapsed < 3000; elapsed += 30) {
+    wait(30);
+    repeat('ArrowRight');
+  }
+  expect(heard).toEqual(['next', 'hold next']);
+});
+
+test.each([
+  [599, ['prev']],
+  [600, ['prev', 'hold prev']],
+])('a key that is down for %i ms without repeats gives %j', (ms, expected) => {
+  const { pedal, down, heard } = setUp();
+  down('ArrowLeft');
+  wait(ms);
+  pedal.keyUp('ArrowLeft');
+  wait(1000);
+  expect(heard).toEqual(expected);
+});
+
+test('Down steps through a list but never holds', () => {
+  const { down, repeat, heard } = setUp({ isList: true });
+  down('ArrowDown');
+  wait(2000);
+  repeat('ArrowDown');
+  expect(heard).toEqual(['next']);
+});
+
+test('when a release may have been missed, only a repeat makes a hold', () => {
+  const { pedal, down, repeat, heard } = setUp();
+  down('ArrowRight');
+  pedal.doubtRelease();
+  wait(700);
+  expect(heard).toEqual(['next']);
+  repeat('ArrowRight');
+  expect(heard).toEqual(['next', 'hold next']);
+});
+
+test('nothing of the press that opens a screen reaches that screen', () => {
+  const { pedal, down, repeat, heard } = setUp({ isList: true });
+  down('Enter');
+  wait(20);
+  down('Enter');
+  const stage = addScreen(pedal);
+  wait(20);
+  down('Enter');
+  wait(700);
+  repeat('Enter');
+  pedal.keyUp('Enter');
+  expect(heard).toEqual(['playStop']);
+  expect(stage.heard).toEqual([]);
+});
+
+test('only the newest listener that can hear is told', () => {
+  const { pedal, press, heard } = setUp();
+  const front = addScreen(pedal);
+  const covered = addScreen(pedal, { canHear: () => false });
+  press('PageDown');
+  front.stop();
+  press('PageUp');
+  expect([heard, front.heard, covered.heard]).toEqual([['prev'], ['next'], []]);
+});
+
+test.each([
+  [true, 'acted'],
+  [false, 'unheard'],
+])('a key from a text field, with isList %s, is %s', (isList, outcome) => {
+  const { pedal } = setUp({ isList });
+  expect(pedal.keyDown({ key: 'Enter', isRepeat: false, isFromField: true })).toBe(outcome);
+});
+
+test('in any stream of keys, a press acts exactly when its action has rested for 250 ms', () => {
+  const keyEvent = fc.record({
+    key: fc.constantFrom(...Object.values(map).flat(), 'Space', 'ArrowUp'),
+    kind: fc.constantFrom('down', 'down', 'repeat', 'up'),
+    gapMs: fc.oneof(fc.nat(60), fc.nat(700), fc.constantFrom(249, 250)),
+  });
+  const property = fc.property(fc.array(keyEvent, { maxLength: 80, size: 'max' }), (events) => {
+    const { pedal, down, repeat, heard } = setUp({ onHold: () => {} });
+    const actedAt = { next: -Infinity, prev: -Infinity, playStop: -Infinity };
+    const expected = [];
+    for (const { key, kind, gapMs } of events) {
+      wait(gapMs);
+      ({ down, repeat, up: pedal.keyUp })[kind](key);
+      const action = actionOfKey(map, key);
+      if (kind === 'down' && action && Date.now() - actedAt[action] >= 250) {
+        actedAt[action] = Date.now();
+        expected.push(action);
+      }
+    }
+    wait(5000);
+    expect(heard).toEqual(expected);
+  });
+  fc.assert(property, { seed: 250, numRuns: 200 });
+});

@@ -1,0 +1,28 @@
+import { visitInSlices } from './inSlices';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function startSlowVisit() {
+  const visited = [];
+  const stop = visitInSlices([1, 2, 3, 4, 5], (item) => {
+    visited.push(item);
+    jest.setSystemTime(Date.now() + 2);
+  });
+  return { visited, stop };
+}
+
+test('visits nothing at once, and everything in the end', () => {
+  const { visited } = startSlowVisit();
+  expect(visited).toEqual([]);
+  jest.runAllTimers();
+  expect(visited).toEqual([1, 2, 3, 4, 5]);
+});
+
+test('gives way between slices, where it can be stopped', () => {
+  const { visited, stop } = startSlowVisit();
+  jest.runOnlyPendingTimers();
+  stop();
+  jest.runAllTimers();
+  expect(visited).toEqual([1, 2]);
+});
