@@ -5,5 +5,6 @@ import stringify from 'safe-stable-stringify';
 
 /** Hashes what a record says, not when: the same edit made on two devices has one hash. */
 export function recordHash(record: RecordOf<RecordKind>): string {
-  return bytesToHex(sha256(utf8ToBytes(stringify({ ...record, updatedAt: undefined }))));
+  const content: object = { ...record, updatedAt: undefined };
+  return bytesToHex(sha256(utf8ToBytes(stringify(content))));
 }
