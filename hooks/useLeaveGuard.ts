@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef } from 'react';
 
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
-import { goBack } from '@/services/goBack';
+import { goBack } from '@/hooks/goBack';
 import { askBeforeClosingTab } from '@/services/tabClosing';
 
 /**

@@ -32,7 +32,6 @@ export function EditorScreen({
   });
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => onSave(),
-    networkMode: 'always',
   });
   const save = (): void => mutate(undefined, { onSuccess: (isSaved) => isSaved && leave() });
 

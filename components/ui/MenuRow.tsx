@@ -14,6 +14,7 @@ import { Tappable } from './Tappable';
 
 export interface MenuRowProps extends AccessibilityProps {
   title: string;
+  titleLines?: number;
   detail?: string;
   detailTone?: Tone;
   icon?: LucideIcon;
@@ -35,6 +36,7 @@ export interface MenuRowProps extends AccessibilityProps {
 
 export function MenuRow({
   title,
+  titleLines = 2,
   detail,
   detailTone = 'second',
   icon,
@@ -61,7 +63,7 @@ export function MenuRow({
     <>
       {icon ? <IconTile icon={icon} tone={iconTone} filled={highlighted} /> : leading}
       <View style={styles.text}>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row" numberOfLines={titleLines}>
           {title}
         </AppText>
         {!!detail && (

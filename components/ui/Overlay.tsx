@@ -1,12 +1,5 @@
 import { Portal } from '@rn-primitives/portal';
-import {
-  useEffect,
-  useEffectEvent,
-  useId,
-  useRef,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -22,8 +15,7 @@ import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { PaletteContext, usePalette } from '@/contexts/PaletteContext';
 import { PedalArea } from '@/contexts/PedalAreaContext';
-import { actAsModal } from '@/services/modalBehaviour';
-import { overlayStack } from '@/services/overlayStack';
+import { useModalLayer } from '@/hooks/useOverlays';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -56,19 +48,10 @@ function OverlayLayer({
   style,
   children,
 }: OverlayProps): ReactNode {
-  const id = useId();
-  const layer = useRef<View>(null);
+  const layer = useModalLayer(onClose);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isBottom = placement === 'bottom';
-
-  const dismiss = useEffectEvent((): boolean => {
-    const isInFront = overlayStack.isInFront(id);
-    if (isInFront) onClose();
-    return isInFront;
-  });
-  useEffect(() => overlayStack.open(id), [id]);
-  useEffect(() => (layer.current ? actAsModal(layer.current, () => dismiss()) : undefined), []);
 
   const drop = useSharedValue(isBottom ? 160 : 24);
   useEffect(() => drop.set(withSpring(0, { duration: 220, dampingRatio: 1 })), [drop]);

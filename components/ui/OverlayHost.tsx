@@ -1,15 +1,15 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { overlayStack } from '@/services/overlayStack';
+import { useIsUncovered } from '@/hooks/useOverlays';
 
 import { ConfirmDialog } from './ConfirmDialog';
 import { Toast } from './Toast';
 
 /** Draws sheets, dialogs and toasts over its children. They see the providers around this host. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
-  const isUncovered = useSyncExternalStore(overlayStack.subscribe, overlayStack.isEmpty);
+  const isUncovered = useIsUncovered();
   return (
     <View style={styles.fill}>
       <View

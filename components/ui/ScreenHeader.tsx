@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
-import { goBack } from '@/services/goBack';
+import { goBack } from '@/hooks/goBack';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

@@ -11,7 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { stagePalette } from '@/constants/colors';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useCanTakeKeyFocus } from '@/contexts/PedalAreaContext';
-import { tapHaptic } from '@/services/haptics';
+import { useHapticPress } from '@/hooks/useHapticPress';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -24,6 +24,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 export function Tappable({ onPress, style, quiet, disabled, ...rest }: TappableProps): ReactNode {
   const pressedLook = useReducedMotion() ? styles.dimmed : styles.shrunk;
   const hoveredLook = usePalette() === stagePalette ? styles.lightened : styles.darkened;
+  const press = useHapticPress(onPress, !quiet);
   const canTakeKeyFocus = useCanTakeKeyFocus();
 
   return (
@@ -31,15 +32,12 @@ export function Tappable({ onPress, style, quiet, disabled, ...rest }: TappableP
       role="button"
       disabled={disabled}
       focusable={canTakeKeyFocus}
-      onPress={() => {
-        if (!quiet) tapHaptic();
-        onPress();
-      }}
+      onPress={press}
       style={({ pressed, hovered }) => [
+        disabled && styles.disabled,
         style,
         hovered && hoveredLook,
         pressed && pressedLook,
-        disabled && styles.disabled,
       ]}
       {...rest}
     />

@@ -1,0 +1,75 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Footprints from 'lucide-react-native/icons/footprints';
+import ListX from 'lucide-react-native/icons/list-x';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { BlackCard } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { stagePalette } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
+import { useRecord } from '@/hooks/useRecords';
+import type { Arranger } from '@/hooks/useRunningOrder';
+import { selectedIndexOf } from '@/lib/setlist/runningOrder';
+
+/** What can be done with the selected song without a drag or a swipe. */
+export function SelectedSongBar({ arranger }: { arranger: Arranger }): ReactNode {
+  const { order, dispatch, remove } = arranger;
+  const insets = useSafeAreaInsets();
+  const index = selectedIndexOf(order);
+  const slot = order.slots[index];
+  const title = useRecord('song', slot?.songId)?.title ?? 'Missing song';
+  if (!slot) return null;
+
+  const place = { left: insets.left + spacing.gutter, bottom: insets.bottom + spacing.gutter };
+  const moveTo = (toIndex: number): void => dispatch({ type: 'move', key: slot.key, toIndex });
+
+  return order.isCarrying ? (
+    <BlackCard role="status" style={[styles.bar, place]}>
+      <Footprints color={stagePalette.accent} size={20} />
+      <AppText variant="note" numberOfLines={3} style={styles.message}>
+        Moving “{title}”. Press play or hold a switch to put it down.
+      </AppText>
+    </BlackCard>
+  ) : (
+    <BlackCard role="toolbar" aria-label={title} style={[styles.bar, styles.tight, place]}>
+      <IconButton
+        kind="tile"
+        icon={ArrowUp}
+        label="Move up"
+        disabled={index === 0}
+        onPress={() => moveTo(index - 1)}
+      />
+      <IconButton
+        kind="tile"
+        icon={ArrowDown}
+        label="Move down"
+        disabled={index === order.slots.length - 1}
+        onPress={() => moveTo(index + 1)}
+      />
+      <Button
+        kind="tinted"
+        size="compact"
+        icon={ListX}
+        label="Remove"
+        onPress={() => remove(slot, index)}
+      />
+    </BlackCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    maxWidth: '78%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.inner,
+  },
+  tight: { gap: spacing.row, padding: spacing.row },
+  message: { flexShrink: 1 },
+});

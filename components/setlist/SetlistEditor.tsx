@@ -1,0 +1,76 @@
+import type { Setlist } from '@shared/records';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { CornerZone } from '@/components/pedal/CornerZone';
+import { EditorScreen } from '@/components/ui/EditorScreen';
+import { FormField } from '@/components/ui/FormField';
+import { useColumnStyle } from '@/components/ui/Screen';
+import { TwoPanes } from '@/components/ui/TwoPanes';
+import { PedalArea } from '@/contexts/PedalAreaContext';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useSetlistEditor } from '@/hooks/useSetlistEditor';
+
+import { GigDateField } from './GigDateField';
+import { LibraryPane } from './LibraryPane';
+import { SelectedSongBar } from './SelectedSongBar';
+import { SlotList } from './SlotList';
+import { SongsHeading } from './SongsHeading';
+
+export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): ReactNode {
+  const { control, arranger, hasUnsavedChanges, save } = useSetlistEditor(setlist);
+  const column = useColumnStyle(true);
+  const isWide = useBreakpoint() === 'wide';
+
+  return (
+    <PedalArea>
+      <EditorScreen
+        title={setlist ? 'Edit Setlist' : 'New Setlist'}
+        wide
+        scroll={false}
+        hasUnsavedChanges={hasUnsavedChanges}
+        onSave={save}
+        overlay={
+          <>
+            <SelectedSongBar arranger={arranger} />
+            <CornerZone label="Next song" onTap={() => arranger.step(1)} />
+          </>
+        }
+      >
+        <View style={[column, styles.fill]}>
+          <TwoPanes
+            fill
+            first={
+              <SlotList arranger={arranger}>
+                <FormField
+                  control={control}
+                  name="name"
+                  label="Name"
+                  placeholder="Venue and night"
+                />
+                <Controller
+                  control={control}
+                  name="gigDate"
+                  render={({ field, fieldState }) => (
+                    <GigDateField
+                      value={field.value}
+                      onChange={field.onChange}
+                      error={fieldState.error?.message}
+                    />
+                  )}
+                />
+                <SongsHeading arranger={arranger} />
+              </SlotList>
+            }
+            second={isWide && <LibraryPane onAdd={(songId) => arranger.add([songId])} />}
+          />
+        </View>
+      </EditorScreen>
+    </PedalArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
