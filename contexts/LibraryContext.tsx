@@ -11,7 +11,6 @@ export const [LibraryProvider, useLibraryOpening] = createContextHook(() => {
   const { data, isError, refetch } = useQuery({
     queryKey: ['library', bandId],
     queryFn: () => openLibrary(openRecordStore(bandId)),
-    networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
     retry: 1,

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { HomeButtons } from '@/components/home/HomeButtons';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { SetlistToolbar } from '@/components/home/SetlistToolbar';
+import { SyncBanner } from '@/components/home/SyncBanner';
+import { UnreadableBanner } from '@/components/home/UnreadableBanner';
+import { Screen } from '@/components/ui/Screen';
+
+export default function HomeRoute(): ReactNode {
+  return (
+    <Screen wide>
+      <HomeHeader />
+      <SetlistToolbar />
+      <SyncBanner />
+      <UnreadableBanner />
+      <HomeButtons />
+    </Screen>
+  );
+}

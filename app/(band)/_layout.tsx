@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { BandFrame } from '@/components/frame/BandFrame';
+import { useAccount } from '@/contexts/AccountContext';
+import { ConfirmProvider } from '@/contexts/ConfirmContext';
+import { LibraryProvider } from '@/contexts/LibraryContext';
+import { PrefsProvider } from '@/contexts/PrefsContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+
+// A reloaded editor still has the tabs to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function BandLayout(): ReactNode {
+  const { account } = useAccount();
+  if (!account) return null;
+
+  // Keyed, so that nothing held for one band outlives a change to another.
+  return (
+    <ToastProvider key={account.id}>
+      <ConfirmProvider>
+        <PrefsProvider>
+          <LibraryProvider>
+            <BandFrame />
+          </LibraryProvider>
+        </PrefsProvider>
+      </ConfirmProvider>
+    </ToastProvider>
+  );
+}

@@ -1,0 +1,20 @@
+import { reloadAppAsync } from 'expo';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+
+/** Offers a full restart, since a re-render does not fetch again a screen that failed to load. */
+export function CrashScreen(): ReactNode {
+  return (
+    <Screen>
+      <EmptyState
+        icon={TriangleAlert}
+        title="Footlines hit a wrong note"
+        hint="This screen could not be shown. Everything you saved is still on this device."
+        action={{ label: 'Restart Footlines', onPress: () => void reloadAppAsync() }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Music from 'lucide-react-native/icons/music';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+
+import { HeroButton } from '@/components/ui/HeroButton';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Sheet } from '@/components/ui/Sheet';
+
+const otherItems = [
+  {
+    title: 'New setlist',
+    detail: 'Put songs in order for a gig',
+    icon: ListPlus,
+    href: '/setlist/new',
+  },
+  {
+    title: 'New lyrics',
+    detail: 'Write the words, page by page',
+    icon: FileText,
+    href: '/lyrics/new',
+  },
+  {
+    title: 'New auto-turn',
+    detail: 'Time page turns to a track',
+    icon: Timer,
+    href: '/auto-turn/new',
+  },
+];
+
+export function NewItemSheet({ onClose }: { onClose: () => void }): ReactNode {
+  function open(href: string): void {
+    onClose();
+    router.push(href);
+  }
+
+  return (
+    <Sheet title="Add something new" onClose={onClose}>
+      <HeroButton
+        icon={Music}
+        title="New song"
+        detail="Track, lyrics and cues"
+        onPress={() => open('/song/new')}
+      />
+      {otherItems.map(({ href, ...row }) => (
+        <MenuRow key={href} {...row} chevron onPress={() => open(href)} />
+      ))}
+    </Sheet>
+  );
+}

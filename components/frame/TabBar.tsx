@@ -1,0 +1,56 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Tappable } from '@/components/ui/Tappable';
+import { colors, tint } from '@/constants/colors';
+import { contentWidths, radii } from '@/constants/layout';
+import { DarkSurface } from '@/contexts/PaletteContext';
+import { PedalArea } from '@/contexts/PedalAreaContext';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
+import { DestinationLink } from './DestinationLink';
+import { tabDestinations } from './destinations';
+import { NewItemSheet } from './NewItemSheet';
+
+const tabs = tabDestinations.map((destination) => (
+  <DestinationLink key={destination.href} destination={destination} place="bar" />
+));
+
+export function TabBar(): ReactNode {
+  const [isAdding, setIsAdding] = useState(false);
+  const insets = useSafeAreaInsets();
+  if (useBreakpoint() === 'wide') return null;
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
+      <DarkSurface>
+        <PedalArea>
+          <View style={styles.half}>{tabs.slice(0, 2)}</View>
+          <Tappable aria-label="New" onPress={() => setIsAdding(true)} style={styles.plus}>
+            <Plus color={colors.onCrimson} size={28} />
+          </Tappable>
+          <View style={styles.half}>{tabs.slice(2)}</View>
+        </PedalArea>
+      </DarkSurface>
+      {isAdding && <NewItemSheet onClose={() => setIsAdding(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.stage },
+  half: { flex: 1, maxWidth: contentWidths.column / 2, flexDirection: 'row' },
+  plus: {
+    width: 62,
+    height: 62,
+    marginTop: -20,
+    marginHorizontal: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.crimson,
+    boxShadow: `0 0 0 5px ${tint(colors.crimson, 0.25)}, 0 4px 16px ${tint(colors.crimson, 0.4)}`,
+  },
+});

@@ -1,0 +1,17 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
+import { colors } from '@/constants/colors';
+
+export const paperScreenOptions: NativeStackNavigationOptions = {
+  headerShown: false,
+  // Only from the edge: a swipe across a row or a timeline must not leave the screen.
+  fullScreenGestureEnabled: false,
+  contentStyle: { backgroundColor: colors.page },
+};
+
+export const stageScreenOptions: NativeStackNavigationOptions = {
+  animation: 'fade',
+  gestureEnabled: false,
+  autoHideHomeIndicator: true,
+  contentStyle: { backgroundColor: colors.stage },
+};

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HeroButton } from '@/components/ui/HeroButton';
+import { useLibrarySlice } from '@/hooks/useRecords';
+import { countOf } from '@/lib/format';
+
+import { HomeTile } from './HomeTile';
+
+export function HomeButtons(): ReactNode {
+  const songCount = useLibrarySlice((library) => library.list('song').length);
+  const setlistCount = useLibrarySlice((library) => library.list('setlist').length);
+
+  return (
+    <>
+      <HeroButton
+        icon={Play}
+        title="Start Playback"
+        detail={
+          songCount > 0 ? `${countOf(songCount, 'song')}, A to Z` : 'Add your first song with +'
+        }
+        onPress={() => router.navigate('/songs')}
+      />
+      <View style={styles.tiles}>
+        <HomeTile
+          icon={ListMusic}
+          title="Execute Setlist"
+          detail={countOf(setlistCount, 'setlist')}
+          href="/setlists"
+        />
+        <HomeTile
+          icon={ListPlus}
+          title="Create/Edit Setlist"
+          detail="Plan a gig"
+          href="/edit-setlists"
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+});
