@@ -11,14 +11,18 @@ const apostrophes = /[`\u02b9\u02bb\u02bc\u2018-\u201b\u2032]| \u0301/g;
 const quotationMarks = /[\u00ab\u00bb\u201c-\u201f]/g;
 const dashes = /[\u2010-\u2015\u2212]/g;
 
-/** Going through upper case joins ß with ss and ı with i. Final ς and Turkish İ need help. */
+/**
+ * Going through upper case joins ß with ss and ı with i. What that leaves is Turkish İ, and Greek,
+ * which has a final ς and drops its accents in capitals.
+ */
 function withoutCase(text: string): string {
   return text
     .toLowerCase()
     .toUpperCase()
     .toLowerCase()
+    .replace(/i\u0307+/g, 'i')
     .replace(/ς/g, 'σ')
-    .replace(/i\u0307+/g, 'i');
+    .replace(/([α-ω])[\u0301\u0308]+/g, '$1');
 }
 
 /** The one spelling shared by all ways of typing a name: ` GUNS N’  Roses` is `guns n' roses`. */

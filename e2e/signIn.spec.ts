@@ -1,0 +1,160 @@
+import { expect, test } from '@playwright/test';
+
+import { newTestLogin } from '@/dev/logins';
+
+import { createBand, seedLibrary } from './support';
+import { passwordField, signOut, submitLogin, usernameField } from './support/signIn';
+
+const toolbar = (page) => page.getByTestId('setlist-toolbar');
+const storedSession = (page) =>
+  page.evaluate(() => JSON.parse(localStorage.getItem('footlines/session')));
+
+test('acceptance 1: new account is empty', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Create band account' }).click();
+  await expect(page.getByRole('button', { name: 'Back to sign-in' })).toBeVisible();
+  await submitLogin(page, newTestLogin());
+
+  await expect(toolbar(page)).toBeDisabled();
+  await expect(toolbar(page)).toContainText('No recent setlist');
+  await page.getByRole('button', { name: 'Start Playback' }).click();
+  await expect(page.getByText('No songs yet – add one in File Manager or sync.')).toBeVisible();
+});
+
+for (const name of ['The Night Ferries', 'AC/DC', 'Guns N’ Roses', 'Motörhead', 'Кино']) {
+  test(`${name} signs in on a second device, typed another way`, async ({ page, browser }) => {
+    const login = newTestLogin(name);
+    await createBand(page, login);
+
+    const second = await browser.newPage();
+    await second.goto('/');
+    const retyped = login.username.toUpperCase().normalize('NFD').replace('’', "'");
+    await submitLogin(second, { ...login, username: ` ${retyped.replace(' ', '  ')} ` });
+    await expect(second.getByText(login.username, { exact: true })).toBeVisible();
+    await second.close();
+  });
+}
+
+test('a plain name is its own address, and is sent once', async ({ page }) => {
+  const login = newTestLogin('Ferries');
+  const username = login.username.replace(' ', '-');
+  const signUps = [];
+  await page.route('**/auth/v1/signup', (route) => void signUps.push(route));
+  await page.goto('/create-account');
+  await submitLogin(page, { ...login, username });
+  await passwordField(page).press('Enter');
+  await usernameField(page).press('Enter');
+  await expect(page.getByRole('button', { name: 'Create band account' })).toBeDisabled();
+  await expect.poll(() => signUps.length).toBe(1);
+  await signUps[0].continue();
+
+  await expect(toolbar(page)).toBeVisible();
+  expect(signUps.map((route) => route.request().postDataJSON())).toMatchObject([
+    { email: `${username.toLowerCase()}@bands.invalid`, data: { band_name: username } },
+  ]);
+});
+
+test('a signed-out visitor to any address gets Sign-in', async ({ page }) => {
+  for (const path of ['/', '/songs', '/perform?song=1', '/no-such-page']) {
+    await page.goto(path);
+    await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  }
+});
+
+test('the forms check their fields, and typed text follows between them', async ({ page }) => {
+  await page.goto('/sign-in');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter your band username.',
+    'Enter your password.',
+  ]);
+  await usernameField(page).fill('Low Tide');
+  await usernameField(page).press('Enter');
+  await expect(passwordField(page)).toBeFocused();
+  await expect(passwordField(page)).toHaveAttribute('autocomplete', 'current-password');
+  await passwordField(page).fill('short');
+
+  await page.getByRole('button', { name: 'Create band account' }).click();
+  await expect(passwordField(page)).toHaveAttribute('autocomplete', 'new-password');
+  await expect(passwordField(page)).toHaveJSProperty('type', 'password');
+  await page.getByRole('button', { name: 'Show password' }).click();
+  await expect(passwordField(page)).toHaveJSProperty('type', 'text');
+  await expect(passwordField(page)).toHaveValue('short');
+  await passwordField(page).press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Use at least 8 characters.');
+
+  await usernameField(page).fill('High Tide');
+  await page.goBack();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(usernameField(page)).toHaveValue('High Tide');
+});
+
+test('a signed-in device starts without the server or its SDK', async ({ page }) => {
+  await createBand(page, newTestLogin());
+  const expired = JSON.stringify({ ...(await storedSession(page)), expires_at: 1 });
+  await page.evaluate((session) => localStorage.setItem('footlines/session', session), expired);
+  const serverCalls = [];
+  const scripts = [];
+  await page.route('**/auth/v1/**', (route) => void serverCalls.push(route.request().url()));
+  page.on('response', (response) => {
+    if (response.request().resourceType() === 'script') scripts.push(response.text());
+  });
+
+  await page.reload();
+  await expect(toolbar(page)).toBeVisible();
+  expect(serverCalls).toEqual([]);
+  const code = (await Promise.all(scripts)).join();
+  expect(code.includes('setlist-toolbar')).toBe(true);
+  expect(code.includes('signInWithPassword')).toBe(false);
+});
+
+test('signing out ends only this session and keeps each band’s songs apart', async ({ page }) => {
+  const login = newTestLogin();
+  await createBand(page, login);
+  await seedLibrary(page, { songs: [{ title: 'Low Tide', pages: ['One'] }] });
+  const revoked = page.waitForResponse('**/auth/v1/logout?scope=local');
+  await signOut(page);
+  expect((await revoked).ok()).toBe(true);
+
+  await page.getByRole('button', { name: 'Create band account' }).click();
+  await expect(page.getByRole('button', { name: 'Back to sign-in' })).toBeVisible();
+  await submitLogin(page, newTestLogin());
+  await page.getByRole('button', { name: 'Start Playback' }).click();
+  await expect(page.getByText('No songs yet – add one')).toBeVisible();
+  await page.goto('/');
+  await signOut(page);
+
+  await submitLogin(page, login);
+  await page.getByRole('button', { name: 'Start Playback' }).click();
+  await expect(page.getByTestId('song-list')).toContainText('Low Tide');
+});
+
+test('signing out works offline and leaves no token or password', async ({ page, context }) => {
+  await page.goto('/sign-in');
+  await page.getByRole('button', { name: 'Create band account' }).click();
+  await expect(page.getByRole('button', { name: 'Back to sign-in' })).toBeVisible();
+  await submitLogin(page, newTestLogin());
+  await expect(toolbar(page)).toBeVisible();
+  await context.setOffline(true);
+  await signOut(page);
+  await expect(passwordField(page)).toBeEmpty();
+  expect(await storedSession(page)).toBeNull();
+
+  await context.setOffline(false);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('a late answer to a sign-out leaves the next sign-in alone', async ({ page }) => {
+  const login = newTestLogin();
+  await createBand(page, login);
+  const held = [];
+  await page.route('**/auth/v1/logout*', (route) => void held.push(route));
+  await signOut(page);
+  await submitLogin(page, login);
+  await expect(toolbar(page)).toBeVisible();
+
+  await Promise.all([page.waitForResponse('**/auth/v1/logout*'), held[0].continue()]);
+  await page.getByRole('button', { name: 'Band account' }).click();
+  expect(await storedSession(page)).toHaveProperty('refresh_token');
+});
