@@ -36,6 +36,17 @@ test('offline, the service cannot be reached; back online, a retry works', async
   await expect(page.getByTestId('setlist-toolbar')).toBeVisible();
 });
 
+test('a device too full to keep the sign-in says so', async ({ page }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('', 'QuotaExceededError');
+    };
+  });
+  await page.goto('/create-account');
+  await submitLogin(page, newTestLogin());
+  await expect(page.getByRole('alert')).toContainText('storage is full');
+});
+
 const answer = (status, json) => (route) => route.fulfill({ status, json });
 const webPage = (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Pub Wi-Fi</h1>' });
 

@@ -1,12 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { SupabaseClient } from '@supabase/supabase-js';
+import type { SupabaseClient, SupportedStorage } from '@supabase/supabase-js';
 
 import { accountRefusal } from '@/lib/account/accountRefusal';
+import { writeFailure } from '@/lib/storage/writeFailure';
 import type { ServerSettings } from '@/lib/supabase/serverSettings';
 
 import { settings } from './settings';
 
 const sessionKey = 'footlines/session';
+
+const sessionStore: SupportedStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+  setItem: (key, value) =>
+    AsyncStorage.setItem(key, value).catch((error: unknown) => Promise.reject(writeFailure(error))),
+};
 
 interface Server {
   calls: typeof import('@/lib/supabase');
@@ -32,7 +40,7 @@ async function loadCalls(): Promise<Server['calls']> {
 /** Loads the SDK on first use, so a signed-in device starts without it. */
 export async function openServer(): Promise<Server> {
   const calls = await loadCalls();
-  client ??= calls.connect(requiredSettings(), AsyncStorage, sessionKey);
+  client ??= calls.connect(requiredSettings(), sessionStore, sessionKey);
   return { calls, client };
 }
 
