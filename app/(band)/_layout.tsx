@@ -6,6 +6,7 @@ import { ConfirmProvider } from '@/contexts/ConfirmContext';
 import { LibraryProvider } from '@/contexts/LibraryContext';
 import { PrefsProvider } from '@/contexts/PrefsContext';
 import { ToastProvider } from '@/contexts/ToastContext';
+import { TrackProvider } from '@/contexts/TrackContext';
 
 // A reloaded editor still has the tabs to go back to.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -20,7 +21,9 @@ export default function BandLayout(): ReactNode {
       <ConfirmProvider>
         <PrefsProvider>
           <LibraryProvider>
-            <BandFrame />
+            <TrackProvider>
+              <BandFrame />
+            </TrackProvider>
           </LibraryProvider>
         </PrefsProvider>
       </ConfirmProvider>

@@ -1,0 +1,25 @@
+import createContextHook from '@nkzw/create-context-hook';
+import type { AudioFile } from '@shared/records';
+import { useMemo } from 'react';
+
+import type { TrackPlayer } from '@/lib/audio/trackPlayer';
+import { openPlayerAt } from '@/services/trackPlayer';
+import { openTrackStore } from '@/services/trackStore';
+
+import { useBand } from './AccountContext';
+
+export const [TrackProvider, useTracks] = createContextHook(() => {
+  const bandId = useBand().id;
+
+  return useMemo(() => {
+    const trackStore = openTrackStore(bandId);
+
+    /** Null when the file is missing or does not play. The caller releases the player. */
+    async function openPlayer(audio: AudioFile): Promise<TrackPlayer | null> {
+      const address = await trackStore.locate(audio.hash).catch(() => null);
+      return address && openPlayerAt(address, audio.fileName);
+    }
+
+    return { trackStore, openPlayer };
+  }, [bandId]);
+});

@@ -1,0 +1,36 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { trackFormats } from '@/lib/audio/trackFormat';
+import type { TrackStore } from '@/lib/audio/trackStore';
+
+/** Tracks are `songs/<band>/<hash>.<format>`: iOS picks its decoder by the extension. */
+export function openTrackStore(bandId: string): TrackStore {
+  const folder = new Directory(Paths.document, 'songs', bandId);
+  const storedFile = (hash: string): File | undefined =>
+    trackFormats.map((format) => new File(folder, `${hash}.${format}`)).find((file) => file.exists);
+
+  return {
+    has: async (hash) => storedFile(hash) !== undefined,
+
+    async locate(hash) {
+      const file = storedFile(hash);
+      return file ? { uri: file.uri } : null;
+    },
+
+    async keep(hash, format, sourceUri) {
+      folder.create({ intermediates: true, idempotent: true });
+      // Named only once it is whole, so that a copy cut short never passes for the track.
+      const partUri = new File(folder, `${hash}.part`).uri;
+      try {
+        await new File(sourceUri).copy(new File(partUri), { overwrite: true });
+        await new File(partUri).move(new File(folder, `${hash}.${format}`), { overwrite: true });
+      } catch (error) {
+        const part = new File(partUri);
+        if (part.exists) part.delete();
+        throw error;
+      }
+    },
+
+    remove: async (hash) => storedFile(hash)?.delete(),
+  };
+}

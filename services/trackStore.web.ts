@@ -1,0 +1,29 @@
+import { createStore, del, get, set } from 'idb-keyval';
+
+import { trackMimeTypes } from '@/lib/audio/trackFormat';
+import type { TrackStore } from '@/lib/audio/trackStore';
+
+/** Blobs in IndexedDB, which a browser plays from disk without reading them into memory. */
+export function openTrackStore(bandId: string): TrackStore {
+  const store = createStore(`footlines-tracks-${bandId}`, 'tracks');
+
+  return {
+    has: async (hash) => (await get<Blob>(hash, store)) !== undefined,
+
+    async locate(hash) {
+      const blob = await get<Blob>(hash, store);
+      if (!blob) return null;
+      const uri = URL.createObjectURL(blob);
+      return { uri, release: () => URL.revokeObjectURL(uri) };
+    },
+
+    async keep(hash, format, sourceUri) {
+      const source = await (await fetch(sourceUri)).blob();
+      await set(hash, new Blob([source], { type: trackMimeTypes[format] }), store);
+      // Asks the browser not to clear tracks when space runs low. Not awaited: Firefox prompts.
+      void navigator.storage.persist();
+    },
+
+    remove: (hash) => del(hash, store),
+  };
+}
