@@ -6,7 +6,7 @@ const colorRules = Object.entries(lyricColors)
 
 // #root scrolls, not the page: tentap turns the WebView's own scrolling off.
 export const editorCss = `
-html { font: 17px system-ui, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; }
+html { font: 17px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, sans-serif; }
 @supports (-webkit-touch-callout: none) { html { font: -apple-system-body; } }
 body { margin: 0; background: ${colors.card}; color: ${paperPalette.text}; }
 #root { position: absolute; inset: 0; overflow-y: auto; -webkit-text-size-adjust: 100%; }
@@ -20,9 +20,7 @@ p.is-editor-empty:only-child::before {
   content: attr(data-placeholder); color: ${paperPalette.muted};
   float: left; height: 0; pointer-events: none;
 }
-::selection, .ProseMirror:not(.ProseMirror-focused) .highlight-background {
-  background: ${tint(colors.crimson, 0.16)};
-}
+::selection { background: ${tint(colors.crimson, 0.16)}; }
 [data-page-break] {
   display: grid; grid-template-columns: 1fr auto 1fr; align-items: center; gap: 12px;
   padding: 12px 0; color: ${paperPalette.muted}; -webkit-user-select: none; user-select: none;

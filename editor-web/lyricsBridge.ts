@@ -48,7 +48,7 @@ function obey(editor: Editor, message: MessageToEditor): boolean {
 }
 
 /** The page's half of the bridge; the app's half is in hooks/useLyricsEditor.ts. */
-export const lyricsBridge = new BridgeExtension<CaretState, unknown, MessageToEditor>({
+export const lyricsBridge = new BridgeExtension<{ caret: CaretState }, unknown, MessageToEditor>({
   tiptapExtension: Extension.create({
     name: lyricsBridgeName,
     onUpdate: ({ editor }) => reportBody(editor),
@@ -56,7 +56,9 @@ export const lyricsBridge = new BridgeExtension<CaretState, unknown, MessageToEd
   tiptapExtensionDeps: [pageBreakNode, lyricColorMark, lineEditing],
   onBridgeMessage: obey,
   extendEditorState: (editor) => ({
-    caretColor: editor.getAttributes(lyricColorMark.name).name,
-    caretPageIndex: caretPageIndex(editor.state),
+    caret: {
+      color: editor.getAttributes(lyricColorMark.name).name,
+      pageIndex: caretPageIndex(editor.state),
+    },
   }),
 });

@@ -19,6 +19,6 @@ export type LyricsMessage = MessageToEditor | MessageFromEditor;
 
 /** What the page adds to tentap's own state. */
 export interface CaretState {
-  caretColor?: LyricColor;
-  caretPageIndex?: number;
+  color?: LyricColor;
+  pageIndex: number;
 }

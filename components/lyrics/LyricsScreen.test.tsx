@@ -1,0 +1,161 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+
+import { memoryRecordStore } from '@/dev/testing/memoryRecordStore';
+import { sampleLibrary } from '@/dev/testing/sampleLibrary';
+import { openLibrary } from '@/lib/library/library';
+import { bodyFromPlainText } from '@/lib/lyrics/plainText';
+
+import { LyricsScreen } from './LyricsScreen';
+
+const mockPosted = [];
+const mockLeave = jest.fn();
+let mockLibrary;
+
+jest.mock('@/contexts/LibraryContext', () => ({ useLibrary: () => mockLibrary }));
+jest.mock('@/hooks/useLeaveGuard', () => ({ useLeaveGuard: () => mockLeave }));
+jest.mock('@/services/newId', () => ({
+  newId: () => jest.requireActual('node:crypto').randomUUID(),
+}));
+jest.mock('expo-router', () => ({ router: {} }));
+jest.mock('react-native-webview', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(
+      ref,
+      () => ({
+        postMessage: (data) => mockPosted.push(JSON.parse(data).payload),
+        injectJavaScript: () => {},
+      }),
+      [],
+    );
+    return <View testID="webview" {...props} />;
+  }
+  return { WebView };
+});
+
+const words = 'Row  me </script> home';
+const webView = () => screen.getByTestId('webview', { includeHiddenElements: true });
+const lastPosted = (type) => mockPosted.findLast((message) => message.type === type);
+const pageSays = (type, payload) =>
+  fireEvent(webView(), 'message', { nativeEvent: { data: JSON.stringify({ type, payload }) } });
+
+function pageReports(text, request) {
+  const { channel } = lastPosted('lyrics-open').payload;
+  pageSays('lyrics-body', { channel, body: bodyFromPlainText(text), request });
+}
+
+function pageStarts() {
+  pageSays('lyrics-waiting');
+  pageSays('lyrics-body', lastPosted('lyrics-open').payload);
+}
+
+function open(props) {
+  const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
+  render(
+    <QueryClientProvider client={client}>
+      <LyricsScreen {...props} />
+    </QueryClientProvider>,
+  );
+}
+
+async function saveWhilePageHolds(text) {
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await waitFor(() => expect(lastPosted('lyrics-read')).toBeDefined());
+  pageReports(text, lastPosted('lyrics-read').payload.request);
+  await act(() => jest.advanceTimersByTimeAsync(10));
+}
+
+let store, song, lyrics;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  mockPosted.length = 0;
+  mockLeave.mockClear();
+  store = memoryRecordStore();
+  mockLibrary = await openLibrary(store);
+  await mockLibrary.save(sampleLibrary({ songs: [{ title: 'Low Tide', pages: [words] }] }).changes);
+  [song] = mockLibrary.list('song');
+  [lyrics] = mockLibrary.list('lyrics');
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('hands the lyrics over by message, never inside a script', () => {
+  open({ id: lyrics.id });
+  expect(screen.getByLabelText('Opening the lyrics')).toBeOnTheScreen();
+  pageStarts();
+  expect(lastPosted('lyrics-open').payload.body).toBe(bodyFromPlainText(words));
+  expect(webView().props.injectedJavaScriptBeforeContentLoaded).not.toContain('Row');
+  expect(screen.queryByLabelText('Opening the lyrics')).toBeNull();
+});
+
+it.each(['load', 'contentProcessDidTerminate', 'renderProcessGone'])(
+  'gives unsaved words back to a page that starts again after %s',
+  (event) => {
+    open({ id: lyrics.id });
+    pageStarts();
+    pageReports('Not saved yet');
+    fireEvent(webView(), event, {});
+    pageStarts();
+    expect(lastPosted('lyrics-open').payload.body).toBe(bodyFromPlainText('Not saved yet'));
+  },
+);
+
+it('saves what the page holds now, and links the song in the same write', async () => {
+  const write = jest.spyOn(store, 'write');
+  open({ id: 'new', songId: song.id });
+  pageStarts();
+  pageReports('Lamps along the pi');
+  await saveWhilePageHolds('Lamps along the pier');
+
+  expect(mockLibrary.get('lyrics', mockLibrary.get('song', song.id).lyricsId)).toMatchObject({
+    title: 'Low Tide',
+    body: bodyFromPlainText('Lamps along the pier'),
+  });
+  expect(write).toHaveBeenCalledTimes(1);
+  expect(mockLeave).toHaveBeenCalled();
+});
+
+it('stays open and says why when the disk is full', async () => {
+  jest.spyOn(store, 'write').mockRejectedValue(new Error('database or disk is full'));
+  open({ id: lyrics.id });
+  pageStarts();
+  await saveWhilePageHolds('Lamps along the pier');
+
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  expect(mockLeave).not.toHaveBeenCalled();
+});
+
+it('sends toolbar presses to the page and shows the state that comes back', () => {
+  open({ id: lyrics.id });
+  pageStarts();
+  mockPosted.length = 0;
+  for (const name of ['Bold', 'Page break', 'Colour', 'Blue']) {
+    fireEvent.press(screen.getByLabelText(name));
+  }
+  expect(mockPosted).toEqual([
+    { type: 'toggle-bold' },
+    { type: 'lyrics-page-break' },
+    { type: 'lyrics-color', payload: { name: 'blue' } },
+  ]);
+  pageSays('stateUpdate', { isBoldActive: true });
+  expect(screen.getByRole('switch', { name: 'Bold' })).toBeChecked();
+});
+
+it('gives the room above the keyboard to the words, unless the title is being typed', () => {
+  open({ id: lyrics.id });
+  fireEvent(screen.getByLabelText('Title'), 'focus');
+  for (const event of ['keyboardWillShow', 'keyboardDidShow']) {
+    act(() => DeviceEventEmitter.emit(event, { endCoordinates: { height: 300, screenY: 300 } }));
+  }
+  fireEvent(screen.getByLabelText('Title'), 'blur');
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
+it('opens no editor for a song that is gone', () => {
+  open({ id: 'new', songId: 'gone' });
+  expect(screen.getByText('Song not found')).toBeOnTheScreen();
+});
