@@ -7,6 +7,7 @@ const songs = [
   { title: 'Don’t Stop the Boat', pages },
   { title: 'Déjà Vu', artist: 'Søren', pages },
 ];
+const takes = Array.from({ length: 500 }, (_, index) => ({ title: `Take ${index + 1}` }));
 const setlists = [
   { name: 'Friday', gigDate: '2031-05-02', songs: ['Anchor', 'Red Kite'] },
   { name: 'Saturday', songs: ['Déjà Vu'] },
@@ -119,7 +120,6 @@ test('search finds a title, an artist or a line, and the pedal takes over from i
 test('the highlight stays in view in a long list, of which few rows are drawn', async ({
   page,
 }) => {
-  const takes = Array.from({ length: 500 }, (_, index) => ({ title: `Take ${index + 1}` }));
   await openSongs(page, { songs: takes });
   for (let take = 2; take <= 16; take += 1) {
     await step(page, 'ArrowDown');
@@ -138,7 +138,7 @@ test('the highlight stays in view in a long list, of which few rows are drawn', 
 
 test('Enter is the pedal’s after a click, and a control’s after Tab', async ({ page }) => {
   await openSongs(page);
-  await page.getByRole('tab', { name: 'Songs' }).click();
+  await page.getByRole('button', { name: 'Songs', exact: true }).click();
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('stage-title')).toContainText('Anchor');
   await page.goBack();
@@ -151,9 +151,21 @@ test('Enter is the pedal’s after a click, and a control’s after Tab', async 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Anchor');
 });
 
+test('Tab follows the rows in order, however far the list has scrolled', async ({ page }) => {
+  await openSongs(page, { songs: takes });
+  await search(page).click();
+  const tabTo = async (take, key) => {
+    await page.keyboard.press(key, { delay: 30 });
+    await page.keyboard.press(key, { delay: 30 });
+    await expect(page.locator(':focus')).toHaveAccessibleName(`Edit Take ${take}`);
+  };
+  for (let take = 1; take <= 40; take += 1) await tabTo(take, 'Tab');
+  for (let take = 39; take >= 1; take -= 1) await tabTo(take, 'Shift+Tab');
+});
+
 test('a list does not hear the pedal under a sheet', async ({ page }) => {
   await openSongs(page);
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByRole('button', { name: 'New', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await step(page, 'ArrowRight');
   await page.keyboard.press('Escape');

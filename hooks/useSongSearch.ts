@@ -1,5 +1,5 @@
 import type { Song } from '@shared/records';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { visitInSlices } from '@/lib/search/inSlices';
 import { indexLyrics, searchSongs } from '@/lib/search/songSearch';
@@ -15,10 +15,13 @@ export function useSongSearch(query: string): readonly Song[] {
     [allLyrics],
   );
 
-  useEffect(() => visitInSlices(allLyrics, indexLyrics), [allLyrics]);
+  const [isIndexed, setIsIndexed] = useState(false);
+  useEffect(() => visitInSlices(allLyrics, indexLyrics, () => setIsIndexed(true)), [allLyrics]);
 
-  return useMemo(
-    () => searchSongs(songs, query, ({ lyricsId = '' }) => lyricsById.get(lyricsId)),
-    [songs, query, lyricsById],
-  );
+  return useMemo(() => {
+    // Songs found by name lead the list, so they can show while the lyrics are still being read.
+    const byName = isIndexed ? [] : searchSongs(songs, query, () => undefined);
+    if (byName.length > 0) return byName;
+    return searchSongs(songs, query, ({ lyricsId = '' }) => lyricsById.get(lyricsId));
+  }, [songs, query, lyricsById, isIndexed]);
 }

@@ -44,12 +44,13 @@ function listenToWindow(pedal: Pedal): () => void {
 
     const focused = event.target instanceof HTMLElement ? event.target : document.body;
     const isFromField = isField(focused);
-    if (isFromField ? !canFieldSpare(focused, key) : isTabbing && operatesControl(focused, key)) {
-      return;
-    }
+    const isControlKey = !isFromField && operatesControl(focused, key);
+    if (isFromField ? !canFieldSpare(focused, key) : isTabbing && isControlKey) return;
 
     const outcome = pedal.keyDown({ key, isRepeat: event.repeat, isFromField });
-    if (!isPedalKey(outcome)) return;
+    // A pedal that sends an unmapped Space must not press the last clicked button again.
+    const isStray = outcome === 'unmapped' && isControlKey;
+    if (!isPedalKey(outcome) && !isStray) return;
     event.preventDefault();
     event.stopPropagation();
     // The pedal has taken over, so its next press must not go to a field or a button.

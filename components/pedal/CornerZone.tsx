@@ -2,6 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { cornerZonePercent } from '@/constants/layout';
+
 interface CornerZoneProps {
   onTap: () => void;
   /** What a screen reader calls the zone. */
@@ -37,5 +39,11 @@ export function CornerZone({ onTap, label = 'Next page' }: CornerZoneProps): Rea
 }
 
 const styles = StyleSheet.create({
-  zone: { position: 'absolute', right: 0, bottom: 0, width: '15%', height: '15%' },
+  zone: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: `${cornerZonePercent}%`,
+    height: `${cornerZonePercent}%`,
+  },
 });
