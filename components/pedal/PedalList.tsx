@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { RowList, type RowListHandle } from '@/components/ui/RowList';
 import { useColumnStyle } from '@/components/ui/Screen';
@@ -33,21 +33,16 @@ export function PedalList<Row extends { id: string }>({
   useEffect(() => centreHighlight(), [width]);
 
   return (
-    <View testID={testID} style={styles.fill}>
-      <RowList
-        ref={list}
-        rows={rows}
-        renderRow={(row) =>
-          renderRow(row, { highlighted: row === rows[index], onPress: () => open(row) })
-        }
-        empty={empty}
-        query={query}
-        columnStyle={useColumnStyle()}
-      />
-    </View>
+    <RowList
+      ref={list}
+      testID={testID}
+      rows={rows}
+      renderRow={(row) =>
+        renderRow(row, { highlighted: row === rows[index], onPress: () => open(row) })
+      }
+      empty={empty}
+      query={query}
+      columnStyle={useColumnStyle()}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

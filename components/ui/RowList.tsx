@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
+import { useRowTabOrder } from '@/hooks/useRowTabOrder';
 
 export interface RowListHandle {
   centreRow(index: number): void;
@@ -18,6 +19,7 @@ interface RowListProps<Row> {
   columnStyle: ViewStyle;
   /** The search that the rows answer. A new one starts from the top. */
   query?: string;
+  testID?: string;
   ref?: Ref<RowListHandle>;
 }
 
@@ -28,9 +30,11 @@ export function RowList<Row extends { id: string }>({
   empty,
   columnStyle,
   query,
+  testID,
   ref,
 }: RowListProps<Row>): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
+  const frame = useRowTabOrder();
   const foot = { paddingBottom: useSafeAreaInsets().bottom + spacing.section };
 
   useImperativeHandle(ref, () => ({
@@ -40,27 +44,31 @@ export function RowList<Row extends { id: string }>({
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  if (rows.length === 0) {
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.grow, foot]}>
-        {empty}
-      </ScrollView>
-    );
-  }
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item }) => <View style={[columnStyle, styles.row]}>{renderRow(item)}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={foot}
-    />
+    <View ref={frame} testID={testID} style={styles.fill}>
+      {rows.length === 0 ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.grow, foot]}>
+          {empty}
+        </ScrollView>
+      ) : (
+        <FlashList
+          ref={list}
+          data={rows}
+          keyExtractor={(row) => row.id}
+          renderItem={({ item }) => (
+            <View style={[columnStyle, styles.row]}>{renderRow(item)}</View>
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={foot}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   grow: { flexGrow: 1 },
   row: { paddingBottom: spacing.row },
 });
