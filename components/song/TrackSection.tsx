@@ -1,0 +1,57 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Section } from '@/components/ui/Section';
+import type { SongEditing } from '@/hooks/useSongEditor';
+import { formatSize } from '@/lib/audio/formatSize';
+import { formatLength } from '@/lib/format';
+import { limits } from '@shared/limits';
+
+import { PartAction } from './PartAction';
+import { PartCard } from './PartCard';
+import { TrackPreview } from './TrackPreview';
+
+export function TrackSection({ audio, attaching, link }: SongEditing): ReactNode {
+  const { attachment, problem } = attaching;
+  const choosing = { icon: Paperclip, busy: attaching.isChoosing, onPress: attaching.choose };
+
+  function remove(): void {
+    attaching.clear();
+    link('audioFileId', '');
+  }
+
+  return (
+    <Section title="Backing track">
+      {audio ? (
+        <PartCard
+          icon={AudioLines}
+          title={audio.fileName}
+          detail={[formatSize(audio.sizeBytes), audio.durationMs && formatLength(audio.durationMs)]
+            .filter(Boolean)
+            .join(' · ')}
+          actions={
+            <>
+              <PartAction {...choosing} label="Replace" aria-label="Replace track" />
+              <PartAction kind="outline" icon={X} label="Remove" aria-label="Remove track" onPress={remove} />
+            </>
+          }
+        >
+          {/* Keyed, because choosing a missing file again changes nothing in its record. */}
+          <TrackPreview key={attachment?.track.uri} audio={audio} />
+        </PartCard>
+      ) : (
+        <PartCard
+          vacant
+          icon={AudioLines}
+          title="No track yet"
+          detail={`An mp3 or m4a file of up to ${formatSize(limits.trackBytes)}.`}
+          actions={<PartAction {...choosing} label="Attach audio file" />}
+        />
+      )}
+      {problem !== undefined && <Banner status="error" message={problem} />}
+    </Section>
+  );
+}

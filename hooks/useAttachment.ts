@@ -1,0 +1,64 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+
+import { useLibrary } from '@/contexts/LibraryContext';
+import { useTracks } from '@/contexts/TrackContext';
+import { explain } from '@/lib/refusal';
+import { attachmentOf, type Attachment } from '@/lib/song/saveSong';
+import { chooseTrack } from '@/services/chooseTrack';
+import { newId } from '@/services/newId';
+
+export interface Attaching {
+  attachment: Attachment | undefined;
+  isChoosing: boolean;
+  /** Why the last file was refused. */
+  problem: string | undefined;
+  choose: () => void;
+  /** Lets go of the chosen file, once it is saved or no longer wanted. */
+  clear: () => void;
+}
+
+/** Holds a chosen track until its song is saved, and frees it however the editor is left. */
+export function useAttachment(onAttach: (audioFileId: string) => void): Attaching {
+  const library = useLibrary();
+  const { unsavedTracks } = useTracks();
+  const [attachment, setAttachment] = useState<Attachment>();
+  const isOpen = useRef(false);
+
+  useEffect(() => {
+    isOpen.current = true;
+    return (): void => {
+      isOpen.current = false;
+    };
+  }, []);
+
+  // A layout effect, so that the track can be found by the time its preview opens.
+  useLayoutEffect(() => {
+    if (!attachment) return undefined;
+    unsavedTracks.add(attachment.track);
+    return (): void => void unsavedTracks.delete(attachment.track);
+  }, [attachment, unsavedTracks]);
+
+  useEffect(() => attachment?.track.release, [attachment]);
+
+  const { mutate, reset, isPending, error } = useMutation({
+    async mutationFn() {
+      const track = await chooseTrack();
+      if (!track || !isOpen.current) return track?.release();
+      const chosen = attachmentOf(library, track, newId());
+      setAttachment(chosen);
+      onAttach(chosen.audio.id);
+    },
+  });
+
+  return {
+    attachment,
+    isChoosing: isPending,
+    problem: error ? explain(error) : undefined,
+    choose: () => mutate(),
+    clear() {
+      reset();
+      setAttachment(undefined);
+    },
+  };
+}

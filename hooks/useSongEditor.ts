@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { AudioFile } from '@shared/records';
+import { useMutation } from '@tanstack/react-query';
+import { router, type Href } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+
+import { useLibrary } from '@/contexts/LibraryContext';
+import { useTracks } from '@/contexts/TrackContext';
+import { explain, Refusal } from '@/lib/refusal';
+import { saveSong } from '@/lib/song/saveSong';
+import { editsBetween, formOf, songFormSchema, type SongForm } from '@/lib/song/songForm';
+import { newId } from '@/services/newId';
+
+import { useAttachment, type Attaching } from './useAttachment';
+import { useRecord } from './useRecords';
+
+export interface SongEditing {
+  songId: string;
+  control: Control<SongForm>;
+  form: SongForm;
+  /** The song's track, saved or not. */
+  audio: AudioFile | undefined;
+  attaching: Attaching;
+  hasUnsavedChanges: boolean;
+  /** Why the last save failed. */
+  problem: string | undefined;
+  /** An empty id unlinks. */
+  link: (field: 'audioFileId' | 'lyricsId' | 'autoTurnId', id: string) => void;
+  save: () => Promise<boolean>;
+  /** The lyrics and cue editors work on the stored song, so it is saved on the way to them. */
+  saveAndOpen: (href: Href) => Promise<void>;
+}
+
+/** Edits the song with this id, or a new one when the id is "new". */
+export function useSongEditor(id: string): SongEditing {
+  const library = useLibrary();
+  const { trackStore } = useTracks();
+  const [songId] = useState(() => (id === 'new' ? newId() : id));
+  const saved = formOf(useRecord('song', songId));
+
+  // Untouched fields follow the stored song, which is how a link made by another editor shows.
+  const { control, trigger, getValues, setValue, reset } = useForm<SongForm>({
+    resolver: zodResolver(songFormSchema),
+    mode: 'onChange',
+    values: saved,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const form = { ...saved, ...useWatch({ control }) };
+  const link: SongEditing['link'] = (field, to) => setValue(field, to, { shouldDirty: true });
+  const attaching = useAttachment((audioFileId) => link('audioFileId', audioFileId));
+  const { attachment } = attaching;
+  const storedAudio = useRecord('audio', form.audioFileId);
+
+  const { mutateAsync, isPending, error } = useMutation({
+    async mutationFn() {
+      if (attaching.isChoosing) throw new Refusal('The track is still being checked. Try again.');
+      if (!(await trigger(undefined, { shouldFocus: true }))) return false;
+      const edits = editsBetween(saved, getValues());
+      await saveSong(library, trackStore, { id: songId, edits, attachment });
+      reset(formOf(library.get('song', songId)), { keepDirtyValues: false });
+      attaching.clear();
+      return true;
+    },
+  });
+  const save = async (): Promise<boolean> => !isPending && mutateAsync().catch(() => false);
+
+  // Waits for the song's own address, so that Back and reload return to it and not to "new".
+  const [next, setNext] = useState<{ href: Href }>();
+  useEffect(() => {
+    if (next && id === songId) router.push(next.href);
+  }, [next, id, songId]);
+
+  async function saveAndOpen(href: Href): Promise<void> {
+    if (!(await save())) return;
+    router.setParams({ id: songId });
+    setNext({ href });
+  }
+
+  return {
+    songId,
+    control,
+    form,
+    audio: attachment?.audio ?? storedAudio,
+    attaching,
+    hasUnsavedChanges: !!attachment || Object.keys(editsBetween(saved, form)).length > 0,
+    problem: error ? explain(error) : undefined,
+    link,
+    save,
+    saveAndOpen,
+  };
+}
