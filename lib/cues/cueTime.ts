@@ -6,7 +6,8 @@ dayjs.extend(duration);
 /** The smallest step that a cue time shows. */
 export const TENTH_MS = 100;
 
-const TYPED_TIME = /^(?:(\d{1,4}):)?(\d{1,5})(?:[.,](\d{0,3}))?\s*s?$/;
+// Minutes, seconds and their fraction. A digit must open the time and follow its colon.
+const TYPED_TIME = /^(?=[.,]?\d)(?:(\d{1,4}):(?=\d))?(\d{0,5})(?:[.,](\d{0,3}))?\s*s?$/;
 
 /** A time as mm:ss.s, cut like a stopwatch: `formatCueTime(65390)` is `01:05.3`. */
 export function formatCueTime(ms: number): string {
