@@ -4,30 +4,32 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { colors, stagePalette } from '@/constants/colors';
 import { usePalette } from '@/contexts/PaletteContext';
 
-interface CueLineProps {
+export interface CueLineProps {
   positionMs: number;
   durationMs: number;
   cuesMs: readonly number[];
+}
+
+export function placeOnLine(ms: number, durationMs: number): DimensionValue {
+  return `${durationMs > 0 ? Math.min(ms / durationMs, 1) * 100 : 0}%`;
 }
 
 /** A thin progress line with a mark at each cue. */
 export function CueLine({ positionMs, durationMs, cuesMs }: CueLineProps): ReactElement {
   const palette = usePalette();
   const played = palette === stagePalette ? colors.crimsonOnBlack : colors.crimson;
-  const along = (ms: number): DimensionValue =>
-    `${durationMs > 0 ? Math.min(ms / durationMs, 1) * 100 : 0}%`;
 
   return (
     <View style={styles.frame} aria-hidden>
       <View style={[styles.line, { backgroundColor: palette.rule }]}>
-        <View style={[styles.line, { width: along(positionMs), backgroundColor: played }]} />
+        <View style={[styles.line, { width: placeOnLine(positionMs, durationMs), backgroundColor: played }]} />
       </View>
       {cuesMs
         .filter((cueMs) => cueMs <= durationMs)
         .map((cueMs, index) => (
           <View
             key={index}
-            style={[styles.mark, { left: along(cueMs), backgroundColor: palette.text }]}
+            style={[styles.mark, { left: placeOnLine(cueMs, durationMs), backgroundColor: palette.text }]}
           />
         ))}
     </View>

@@ -68,6 +68,7 @@ export function stampProblem(
 
 /** Why the cues cannot all move this far; undefined when they can. */
 export function shiftProblem(rows: Rows, byMs: number): string | undefined {
+  if (byMs === 0) return 'Type a number of seconds above 0, such as 0.5.';
   const firstMs = Math.min(...timesOf(rows));
   if (firstMs + byMs >= 0) return undefined;
   return `The first cue is at ${formatCueTime(firstMs)}, so it cannot move that much earlier.`;

@@ -1,0 +1,97 @@
+import { useEffect, useMemo, useReducer, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useLibrary } from '@/contexts/LibraryContext';
+import { useToast } from '@/contexts/ToastContext';
+import { cueChanges } from '@/lib/cues/cueChanges';
+import { differsFrom, draftOfCues, editCueDraft, stampProblem, timesOf, type CueDraft, type CueEdit } from '@/lib/cues/cueDraft';
+import { cueProblems, type CueProblem } from '@/lib/cues/cueRules';
+import { followCues } from '@/lib/cues/followCues';
+import { pageIndexAt } from '@/lib/cues/pageAt';
+import { pagesOf, type LyricPage } from '@/lib/lyrics/pages';
+import { newId } from '@/services/newId';
+import type { AutoTurnConfig, Lyrics, Song } from '@shared/records';
+
+import { usePedal } from './usePedal';
+import { useRecord } from './useRecords';
+import { useTransport, type Transport } from './useTransport';
+
+export interface CueEditor {
+  lyrics: Lyrics | undefined;
+  pages: readonly LyricPage[];
+  pageIndex: number;
+  transport: Transport;
+  draft: CueDraft;
+  cuesMs: readonly number[];
+  problems: readonly CueProblem[];
+  /** After a refused save, the first problem that is still to mend. */
+  refusedFor: CueProblem | undefined;
+  hasUnsavedChanges: boolean;
+  edit: (edit: CueEdit) => void;
+  stamp: () => void;
+  save: () => Promise<boolean>;
+}
+
+function useCuedPage({ player, isPlaying, landing }: Transport, cuesMs: readonly number[]): number {
+  const [pageIndex, setPageIndex] = useState(0);
+  useEffect(() => {
+    // At rest the clock shows the landing, which a seek may miss by a frame of audio.
+    const source = isPlaying && player ? player : { positionMs: (): number => landing.positionMs };
+    return followCues(source, cuesMs, (positionMs) => setPageIndex(pageIndexAt(cuesMs, positionMs)));
+  }, [player, isPlaying, landing, cuesMs]);
+  return pageIndex;
+}
+
+export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined): CueEditor {
+  const library = useLibrary();
+  const showToast = useToast();
+  const lyrics = useRecord('lyrics', song.lyricsId);
+  const pages = useMemo(() => pagesOf(lyrics?.body ?? ''), [lyrics]);
+  const transport = useTransport(useRecord('audio', song.audioFileId));
+  const savedMs = saved?.cuesMs ?? [];
+  const [draft, edit] = useReducer(editCueDraft, savedMs, draftOfCues);
+  const cuesMs = useMemo(() => timesOf(draft.rows), [draft.rows]);
+  const pageIndex = Math.min(useCuedPage(transport, cuesMs), pages.length - 1);
+
+  const bounds = { pageCount: pages.length, durationMs: transport.durationMs };
+  const problems = cueProblems(draft.rows.map(({ ms }) => ms), bounds);
+  const [wasRefused, setWasRefused] = useState(false);
+  if (wasRefused && problems.length === 0) setWasRefused(false);
+
+  function stamp(): void {
+    if (!transport.player) return;
+    const positionMs = transport.isPlaying ? transport.player.positionMs() : transport.landing.positionMs;
+    const message = stampProblem(draft.rows, positionMs, pages.length);
+    showToast(message ? { message } : undefined);
+    if (!message) edit({ type: 'stamp', positionMs });
+  }
+
+  async function save(): Promise<boolean> {
+    Keyboard.dismiss();
+    setWasRefused(problems.length > 0);
+    if (problems.length > 0) return false;
+    await library.save(cueChanges(song, saved, cuesMs, newId));
+    return true;
+  }
+
+  usePedal((action) => {
+    if (action === 'next') stamp();
+    else if (action === 'prev') edit({ type: 'undo' });
+    else transport.playOrPause();
+  });
+
+  return {
+    lyrics,
+    pages,
+    pageIndex,
+    transport,
+    draft,
+    cuesMs,
+    problems,
+    refusedFor: wasRefused ? problems[0] : undefined,
+    hasUnsavedChanges: differsFrom(draft.rows, savedMs),
+    edit,
+    stamp,
+    save,
+  };
+}
