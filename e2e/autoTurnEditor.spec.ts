@@ -1,6 +1,10 @@
 import { expect, seedLibrary, test } from './support';
 
-const pages = ['Lamps along the towpath', '[Chorus]\nRow me past the weir', 'Morning on the lock gates'];
+const pages = [
+  'Lamps along the towpath',
+  '[Chorus]\nRow me past the weir',
+  'Morning on the lock gates',
+];
 
 async function openEditor(page, song = {}) {
   const ids = await seedLibrary(page, {
@@ -16,7 +20,8 @@ const cueTime = (page, number) => page.getByLabel(`Cue time for page ${number}`)
 const cueRows = (page) => page.getByTestId('cue-row');
 const seconds = (text) => Number(text.slice(3));
 const clock = async (page) => seconds(await page.getByRole('timer').innerText());
-const playsPast = (page, time) => expect.poll(() => clock(page), { intervals: [50] }).toBeGreaterThan(time);
+const playsPast = (page, time) =>
+  expect.poll(() => clock(page), { intervals: [50] }).toBeGreaterThan(time);
 
 async function addCue(page, text) {
   await button(page, 'Add cue').click();
@@ -50,7 +55,11 @@ test('each other fault shows at its row, and mended cues save', async ({ page })
   const { address } = await openEditor(page);
   for (const text of ['soon', '1:05', '22']) await addCue(page, text);
   await button(page, 'Save').click();
-  await expect(cueRows(page).getByRole('alert')).toHaveText([/Type a time/, /within the track/, /Too many cues/]);
+  await expect(cueRows(page).getByRole('alert')).toHaveText([
+    /Type a time/,
+    /within the track/,
+    /Too many cues/,
+  ]);
 
   await cueTime(page, 2).fill('0:05,3');
   await button(page, 'Remove the cue for page 3').click();
@@ -139,13 +148,13 @@ test('cues are nudged, shifted, cleared and brought back', async ({ page }) => {
 
 test('asks which song, and opens the cues that it has', async ({ page }) => {
   await openEditor(page, { cuesMs: [10_000] });
-  for (const id of ['new', 'deleted-cues']) {
-    await page.goto(`/auto-turn/${id}`);
-    await expect(page.getByText('Which song?')).toBeVisible();
-    await expect(page.getByText('no longer in the library')).toHaveCount(id === 'new' ? 0 : 1);
-    await page.getByRole('button', { name: /Towpath/ }).click();
-    await expect(cueTime(page, 2)).toHaveValue('00:10.0');
-  }
+  await page.goto('/auto-turn/new');
+  await expect(page.getByText('Which song?')).toBeVisible();
+  await page.getByRole('button', { name: /Towpath/ }).click();
+  await expect(cueTime(page, 2)).toHaveValue('00:10.0');
+
+  await page.goto('/auto-turn/deleted-cues');
+  await expect(page.getByText('Auto-turn not found')).toBeVisible();
 });
 
 for (const [song, explanation, fix, address] of [

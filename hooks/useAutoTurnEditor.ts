@@ -4,7 +4,15 @@ import { Keyboard } from 'react-native';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useToast } from '@/contexts/ToastContext';
 import { cueChanges } from '@/lib/cues/cueChanges';
-import { differsFrom, draftOfCues, editCueDraft, stampProblem, timesOf, type CueDraft, type CueEdit } from '@/lib/cues/cueDraft';
+import {
+  differsFrom,
+  draftOfCues,
+  editCueDraft,
+  stampProblem,
+  timesOf,
+  type CueDraft,
+  type CueEdit,
+} from '@/lib/cues/cueDraft';
 import { cueProblems, type CueProblem } from '@/lib/cues/cueRules';
 import { followCues } from '@/lib/cues/followCues';
 import { pageIndexAt } from '@/lib/cues/pageAt';
@@ -37,7 +45,9 @@ function useCuedPage({ player, isPlaying, landing }: Transport, cuesMs: readonly
   useEffect(() => {
     // At rest the clock shows the landing, which a seek may miss by a frame of audio.
     const source = isPlaying && player ? player : { positionMs: (): number => landing.positionMs };
-    return followCues(source, cuesMs, (positionMs) => setPageIndex(pageIndexAt(cuesMs, positionMs)));
+    return followCues(source, cuesMs, (positionMs) =>
+      setPageIndex(pageIndexAt(cuesMs, positionMs)),
+    );
   }, [player, isPlaying, landing, cuesMs]);
   return pageIndex;
 }
@@ -54,13 +64,18 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
   const pageIndex = Math.min(useCuedPage(transport, cuesMs), pages.length - 1);
 
   const bounds = { pageCount: pages.length, durationMs: transport.durationMs };
-  const problems = cueProblems(draft.rows.map(({ ms }) => ms), bounds);
+  const problems = cueProblems(
+    draft.rows.map(({ ms }) => ms),
+    bounds,
+  );
   const [wasRefused, setWasRefused] = useState(false);
   if (wasRefused && problems.length === 0) setWasRefused(false);
 
   function stamp(): void {
     if (!transport.player) return;
-    const positionMs = transport.isPlaying ? transport.player.positionMs() : transport.landing.positionMs;
+    const positionMs = transport.isPlaying
+      ? transport.player.positionMs()
+      : transport.landing.positionMs;
     const message = stampProblem(draft.rows, positionMs, pages.length);
     showToast(message ? { message } : undefined);
     if (!message) edit({ type: 'stamp', positionMs });

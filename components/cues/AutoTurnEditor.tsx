@@ -48,7 +48,10 @@ export function AutoTurnEditor({ song, saved }: AutoTurnEditorProps): ReactNode 
         onSave={editor.save}
         pinned={
           refusedFor && (
-            <Banner status="error" message={`Not saved. Check the cue for page ${refusedFor.row + 2}.`} />
+            <Banner
+              status="error"
+              message={`Not saved. Check the cue for page ${refusedFor.row + 2}.`}
+            />
           )
         }
         overlay={hasTrack && <CornerZone label="Mark the page turn" onTap={editor.stamp} />}

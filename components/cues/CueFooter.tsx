@@ -2,19 +2,18 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { colors, paperPalette, tint } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { cornerZonePercent, spacing } from '@/constants/layout';
 import type { CueEditor } from '@/hooks/useAutoTurnEditor';
+import { useCornerClearance } from '@/hooks/useCornerClearance';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
 import { ShiftSheet } from './ShiftSheet';
-
-const CORNER_PERCENT = 15;
 
 interface CueFooterProps {
   editor: CueEditor;
@@ -24,7 +23,7 @@ interface CueFooterProps {
 /** As tall as the corner zone, so that no cue's buttons can scroll under it. */
 export function CueFooter({ editor, showsCorner }: CueFooterProps): ReactNode {
   const { draft, cuesMs, edit } = editor;
-  const minHeight = (useWindowDimensions().height * CORNER_PERCENT) / 100;
+  const minHeight = useCornerClearance();
   const { bottom } = useSafeAreaInsets();
   const isKeyboardOpen = useIsKeyboardOpen();
   const [isShifting, setIsShifting] = useState(false);
@@ -34,8 +33,24 @@ export function CueFooter({ editor, showsCorner }: CueFooterProps): ReactNode {
       {!isKeyboardOpen && (
         <View style={[styles.footer, { minHeight }]}>
           <View style={[styles.buttons, { marginBottom: bottom }]}>
-            <Button kind="outline" size="compact" icon={Undo2} label="Undo last" disabled={!draft.before} onPress={() => edit({ type: 'undo' })} style={styles.button} />
-            <Button kind="outline" size="compact" icon={MoveHorizontal} label="Shift all" disabled={cuesMs.length === 0} onPress={() => setIsShifting(true)} style={styles.button} />
+            <Button
+              kind="outline"
+              size="compact"
+              icon={Undo2}
+              label="Undo last"
+              disabled={!draft.before}
+              onPress={() => edit({ type: 'undo' })}
+              style={styles.button}
+            />
+            <Button
+              kind="outline"
+              size="compact"
+              icon={MoveHorizontal}
+              label="Shift all"
+              disabled={cuesMs.length === 0}
+              onPress={() => setIsShifting(true)}
+              style={styles.button}
+            />
           </View>
           {showsCorner && (
             <View aria-hidden style={[styles.corner, { paddingBottom: bottom }]}>
@@ -48,7 +63,11 @@ export function CueFooter({ editor, showsCorner }: CueFooterProps): ReactNode {
         </View>
       )}
       {isShifting && (
-        <ShiftSheet rows={draft.rows} onShift={(byMs) => edit({ type: 'shift', byMs })} onClose={() => setIsShifting(false)} />
+        <ShiftSheet
+          rows={draft.rows}
+          onShift={(byMs) => edit({ type: 'shift', byMs })}
+          onClose={() => setIsShifting(false)}
+        />
       )}
     </>
   );
@@ -67,7 +86,7 @@ const styles = StyleSheet.create({
   },
   button: { flex: 1, maxWidth: 220, paddingHorizontal: spacing.row },
   corner: {
-    width: `${CORNER_PERCENT}%`,
+    width: `${cornerZonePercent}%`,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,

@@ -22,14 +22,22 @@ export function CueLine({ positionMs, durationMs, cuesMs }: CueLineProps): React
   return (
     <View style={styles.frame} aria-hidden>
       <View style={[styles.line, { backgroundColor: palette.rule }]}>
-        <View style={[styles.line, { width: placeOnLine(positionMs, durationMs), backgroundColor: played }]} />
+        <View
+          style={[
+            styles.line,
+            { width: placeOnLine(positionMs, durationMs), backgroundColor: played },
+          ]}
+        />
       </View>
       {cuesMs
         .filter((cueMs) => cueMs <= durationMs)
         .map((cueMs, index) => (
           <View
             key={index}
-            style={[styles.mark, { left: placeOnLine(cueMs, durationMs), backgroundColor: palette.text }]}
+            style={[
+              styles.mark,
+              { left: placeOnLine(cueMs, durationMs), backgroundColor: palette.text },
+            ]}
           />
         ))}
     </View>

@@ -22,7 +22,8 @@ export function CueList({ editor }: { editor: CueEditor }): ReactNode {
         <Card style={styles.empty}>
           <AppText variant="row">No cues yet</AppText>
           <AppText variant="detail" tone="second">
-            While the track plays, press the pedal or tap the lower-right corner wherever the page should turn.
+            While the track plays, press the pedal or tap the lower-right corner wherever the page
+            should turn.
           </AppText>
         </Card>
       )}
@@ -48,7 +49,12 @@ export function CueList({ editor }: { editor: CueEditor }): ReactNode {
           onPress={() => edit({ type: 'add' })}
         />
         {rows.length > 0 && (
-          <Button kind="plain" size="pill" label="Clear all" onPress={() => edit({ type: 'clear' })} />
+          <Button
+            kind="plain"
+            size="pill"
+            label="Clear all"
+            onPress={() => edit({ type: 'clear' })}
+          />
         )}
       </View>
     </Section>
@@ -57,5 +63,10 @@ export function CueList({ editor }: { editor: CueEditor }): ReactNode {
 
 const styles = StyleSheet.create({
   empty: { gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.row },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.row,
+  },
 });

@@ -27,7 +27,14 @@ interface CueRowProps {
   onPlayFrom: ((positionMs: number) => void) | undefined;
 }
 
-export function CueRow({ row, cue, firstLine, problem, onEdit, onPlayFrom }: CueRowProps): ReactNode {
+export function CueRow({
+  row,
+  cue,
+  firstLine,
+  problem,
+  onEdit,
+  onPlayFrom,
+}: CueRowProps): ReactNode {
   const { accent, error } = usePalette();
   const [isTyping, setIsTyping] = useState(false);
   const page = row + 2;
@@ -37,7 +44,10 @@ export function CueRow({ row, cue, firstLine, problem, onEdit, onPlayFrom }: Cue
   const nudge = (byMs: number): void => onEdit({ type: 'nudge', row, byMs });
 
   return (
-    <Card testID="cue-row" style={[styles.card, isAtFault && { borderColor: error, borderTopColor: error }]}>
+    <Card
+      testID="cue-row"
+      style={[styles.card, isAtFault && { borderColor: error, borderTopColor: error }]}
+    >
       <View style={styles.line}>
         <CueTimeField
           label={`Cue time for page ${page}`}
@@ -64,13 +74,38 @@ export function CueRow({ row, cue, firstLine, problem, onEdit, onPlayFrom }: Cue
           )}
         </Tappable>
         <View style={styles.together}>
-          <IconButton kind="tile" tone="accent" icon={Minus} label={`Turn to page ${page} 0.1 s earlier`} disabled={!cue.ms} onPress={() => nudge(-TENTH_MS)} />
-          <IconButton kind="tile" tone="accent" icon={Plus} label={`Turn to page ${page} 0.1 s later`} disabled={cue.ms === undefined} onPress={() => nudge(TENTH_MS)} />
-          <IconButton kind="bare" tone="muted" icon={X} label={`Remove the cue for page ${page}`} onPress={() => onEdit({ type: 'remove', row })} />
+          <IconButton
+            kind="tile"
+            tone="accent"
+            icon={Minus}
+            label={`Turn to page ${page} 0.1 s earlier`}
+            disabled={!cue.ms}
+            onPress={() => nudge(-TENTH_MS)}
+          />
+          <IconButton
+            kind="tile"
+            tone="accent"
+            icon={Plus}
+            label={`Turn to page ${page} 0.1 s later`}
+            disabled={cue.ms === undefined}
+            onPress={() => nudge(TENTH_MS)}
+          />
+          <IconButton
+            kind="bare"
+            tone="muted"
+            icon={X}
+            label={`Remove the cue for page ${page}`}
+            onPress={() => onEdit({ type: 'remove', row })}
+          />
         </View>
       </View>
       {!!problem && (
-        <AppText role={isAtFault ? 'alert' : undefined} variant="detail" tone={isAtFault ? 'error' : 'second'} style={styles.problem}>
+        <AppText
+          role={isAtFault ? 'alert' : undefined}
+          variant="detail"
+          tone={isAtFault ? 'error' : 'second'}
+          style={styles.problem}
+        >
           {problem}
         </AppText>
       )}
@@ -80,7 +115,13 @@ export function CueRow({ row, cue, firstLine, problem, onEdit, onPlayFrom }: Cue
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.row, paddingLeft: spacing.inner, paddingRight: 0, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: spacing.row },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.row,
+  },
   // Full opacity even when it cannot play: the words still say which page this is.
   words: { flex: 1, minWidth: 76, minHeight: sizes.target, justifyContent: 'center', opacity: 1 },
   together: { flexDirection: 'row', alignItems: 'center', gap: 4 },

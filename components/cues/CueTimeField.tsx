@@ -21,7 +21,14 @@ interface CueTimeFieldProps {
 }
 
 /** A cue's time: a crimson badge that becomes a field when it is tapped. */
-export function CueTimeField({ label, cue, isAtFault, isTyping, onTypingChange, onChangeText }: CueTimeFieldProps): ReactNode {
+export function CueTimeField({
+  label,
+  cue,
+  isAtFault,
+  isTyping,
+  onTypingChange,
+  onChangeText,
+}: CueTimeFieldProps): ReactNode {
   const palette = usePalette();
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const isOpen = isTyping || cue.ms === undefined;

@@ -60,7 +60,10 @@ export function CueTimeline({ onDrag, onSeek, ...line }: CueTimelineProps): Reac
         aria-valuetext={formatCueTime(positionMs)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-        {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: ({ key }: KeyboardEvent): void => step(key) })}
+        {...(Platform.OS === 'web' && {
+          tabIndex: 0,
+          onKeyDown: ({ key }: KeyboardEvent): void => step(key),
+        })}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.timeline}
       >
@@ -72,7 +75,12 @@ export function CueTimeline({ onDrag, onSeek, ...line }: CueTimelineProps): Reac
 }
 
 const styles = StyleSheet.create({
-  timeline: { height: sizes.target, marginBottom: -spacing.inner, justifyContent: 'center', cursor: 'pointer' },
+  timeline: {
+    height: sizes.target,
+    marginBottom: -spacing.inner,
+    justifyContent: 'center',
+    cursor: 'pointer',
+  },
   thumb: {
     position: 'absolute',
     width: THUMB_SIZE,

@@ -39,10 +39,19 @@ export function CueTransport({ title, transport, cuesMs }: CueTransportProps): R
         </View>
       }
       button={
-        <Tappable aria-label={isPlaying ? 'Pause' : 'Play'} disabled={!player} onPress={transport.playOrPause} style={styles.halo}>
+        <Tappable
+          aria-label={isPlaying ? 'Pause' : 'Play'}
+          disabled={!player}
+          onPress={transport.playOrPause}
+          style={styles.halo}
+        >
           <View style={styles.ring}>
             <View style={styles.disc}>
-              {player ? <Icon color={colors.onCrimson} size={26} /> : <ActivityIndicator color={colors.onCrimson} />}
+              {player ? (
+                <Icon color={colors.onCrimson} size={26} />
+              ) : (
+                <ActivityIndicator color={colors.onCrimson} />
+              )}
             </View>
           </View>
         </Tappable>

@@ -41,7 +41,14 @@ export function ShiftSheet({ rows, onShift, onClose }: ShiftSheetProps): ReactNo
         </View>
       }
     >
-      <FormField control={control} name="seconds" label="Seconds" hint="Every page turn moves by this much." inputMode="decimal" selectTextOnFocus />
+      <FormField
+        control={control}
+        name="seconds"
+        label="Seconds"
+        hint="Every page turn moves by this much."
+        inputMode="decimal"
+        selectTextOnFocus
+      />
     </Sheet>
   );
 }

@@ -16,5 +16,7 @@ test('new cues are named after their song and linked to it; later saves keep id 
   expect(saved).toMatchObject({ name: 'Towpath', songId, cuesMs: [1_000] });
 
   await library.save(cueChanges({ ...song, title: 'Weir' }, saved, [2_000], randomUUID));
-  expect(library.list('autoturn')).toMatchObject([{ id: saved.id, name: 'Towpath', cuesMs: [2_000] }]);
+  expect(library.list('autoturn')).toMatchObject([
+    { id: saved.id, name: 'Towpath', cuesMs: [2_000] },
+  ]);
 });

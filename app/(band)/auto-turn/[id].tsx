@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AutoTurnEditor } from '@/components/cues/AutoTurnEditor';
 import { CueSongChoice } from '@/components/cues/CueSongChoice';
+import { MissingRecord } from '@/components/ui/MissingRecord';
 import { useRecord } from '@/hooks/useRecords';
 
 export default function AutoTurnRoute(): ReactNode {
@@ -12,12 +13,11 @@ export default function AutoTurnRoute(): ReactNode {
   const song = useRecord('song', isNew ? params.song : requested?.songId);
   const linked = useRecord('autoturn', song?.autoTurnId);
 
-  return song ? (
-    <AutoTurnEditor key={`${params.id}/${song.id}`} song={song} saved={requested ?? linked} />
-  ) : (
-    <CueSongChoice
-      isSongGone={!isNew || params.song !== undefined}
-      onChoose={({ id }) => router.setParams({ id: 'new', song: id })}
-    />
-  );
+  if (song) {
+    return <AutoTurnEditor key={`${params.id}/${song.id}`} song={song} saved={requested ?? linked} />;
+  }
+  if (isNew && params.song === undefined) {
+    return <CueSongChoice onChoose={({ id }) => router.setParams({ song: id })} />;
+  }
+  return <MissingRecord name={isNew || requested ? 'Song' : 'Auto-turn'} />;
 }
