@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { lyricsSchema } from '@shared/records';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EditorScreen } from '@/components/ui/EditorScreen';
@@ -12,12 +12,14 @@ import { useColumnStyle } from '@/components/ui/Screen';
 import { TwoPanes } from '@/components/ui/TwoPanes';
 import { spacing } from '@/constants/layout';
 import { useLibrary } from '@/contexts/LibraryContext';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useLyricsEditor } from '@/hooks/useLyricsEditor';
 import type { Draft } from '@/lib/library/change';
 import { saveLyrics } from '@/lib/lyrics/saveLyrics';
 
 import { LyricsPaper } from './LyricsPaper';
 import { LyricsToolbar } from './LyricsToolbar';
+import { PreviewPane, PreviewSheet } from './StagePreview';
 
 const resolver = zodResolver(lyricsSchema.pick({ title: true }));
 
@@ -35,7 +37,9 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
   const { editor, body, readBody } = useLyricsEditor(draft.body);
   const state = useBridgeState(editor);
   const form = useForm({ resolver, mode: 'onChange', defaultValues: { title: draft.title } });
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 
+  const isWide = useBreakpoint() === 'wide';
   const column = useColumnStyle(true);
   const { bottom } = useSafeAreaInsets();
   const { isKeyboardUp } = useKeyboard();
@@ -52,6 +56,12 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
     const lyrics = { id: draft.id, body: await readBody(), title: form.getValues('title') };
     await saveLyrics(library, lyrics, songId);
     return true;
+  }
+
+  function openPreview(): void {
+    editor.blur();
+    Keyboard.dismiss();
+    setIsPreviewOpen(true);
   }
 
   return (
@@ -83,13 +93,20 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
                 />
               </View>
               <LyricsPaper editor={editor} isOpen={body !== undefined} isFocused={state.isFocused}>
-                {room >= roomFor.toolbar && <LyricsToolbar editor={editor} state={state} />}
+                {room >= roomFor.toolbar && (
+                  <LyricsToolbar
+                    editor={editor}
+                    state={state}
+                    onPreview={isWide ? undefined : openPreview}
+                  />
+                )}
               </LyricsPaper>
             </>
           }
-          second={null}
+          second={isWide && <PreviewPane {...preview} />}
         />
       </View>
+      {isPreviewOpen && <PreviewSheet {...preview} onClose={() => setIsPreviewOpen(false)} />}
     </EditorScreen>
   );
 }

@@ -1,0 +1,201 @@
+import { expect, seedLibrary, test } from './support';
+import { lyricsText, pressTool, typePages } from './support/lyricsEditor';
+
+const lines = (page) => lyricsText(page).locator('p').allTextContents();
+const breakLabels = (page) =>
+  lyricsText(page)
+    .getByRole('separator')
+    .evaluateAll((breaks) => breaks.map(({ ariaLabel }) => ariaLabel));
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function openLyrics(page, pages = ['']) {
+  const ids = await seedLibrary(page, { songs: [{ title: 'Low Tide', pages }] });
+  await page.goto(`/lyrics/${ids.lyrics['Low Tide']}`);
+  await lyricsText(page).click();
+}
+
+async function save(page) {
+  await button(page, 'Save').click();
+  await expect(page).not.toHaveURL(/lyrics/);
+}
+
+async function saveAndReopen(page) {
+  const address = page.url();
+  await save(page);
+  await page.goto(address);
+  await lyricsText(page).click();
+}
+
+function paste(page, formats) {
+  return lyricsText(page).evaluate((text, entries) => {
+    const clipboardData = new DataTransfer();
+    entries.forEach(([type, data]) => clipboardData.setData(type, data));
+    text.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }));
+  }, Object.entries(formats));
+}
+
+test('new lyrics take the title of their song and reach its stage in one save', async ({
+  page,
+}) => {
+  const { songs } = await seedLibrary(page, { songs: [{ title: 'Low Tide' }] });
+  await page.goto(`/lyrics/new?song=${songs['Low Tide']}`);
+  await expect(page.getByLabel('Title')).toHaveValue('Low Tide');
+  await typePages(page, ['Lamps along the pier\nNets hung out to dry', 'Row me home']);
+  await save(page);
+
+  await page.goto(`/perform?song=${songs['Low Tide']}`);
+  await expect(page.getByTestId('page-indicator')).toHaveText('1/2');
+  await page.keyboard.press('PageDown');
+  await expect(page.getByTestId('stage-lyrics')).toHaveText('Row me home');
+});
+
+test('styles, colours, spaces, right-to-left text and markup survive a save', async ({ page }) => {
+  const awkward = ['  G     D  ', 'שיר של ערב', '', '</script><b>la</b> *clap* `${la}` \\n'];
+  await openLyrics(page);
+  await typePages(page, [awkward.join('\n'), '']);
+  for (const style of ['Bold', 'Italic', 'Underline']) {
+    await pressTool(page, style);
+    await expect(page.getByRole('switch', { name: style })).toBeChecked();
+    await page.keyboard.type(style);
+    await pressTool(page, style);
+  }
+  await button(page, 'Colour').click();
+  await pressTool(page, 'Gold');
+  await page.keyboard.type('Gold');
+  await button(page, 'Colour').click();
+  await pressTool(page, 'No colour');
+  await page.keyboard.type('Plain');
+  await saveAndReopen(page);
+
+  expect(await lines(page)).toEqual([...awkward, 'BoldItalicUnderlineGoldPlain']);
+  expect(await breakLabels(page)).toEqual(['Page 2']);
+  await expect(lyricsText(page).locator('strong')).toHaveText('Bold');
+  await expect(lyricsText(page).locator('em')).toHaveText('Italic');
+  await expect(lyricsText(page).locator('u')).toHaveText('Underline');
+  await expect(lyricsText(page).locator('[data-lyric-color=gold]')).toHaveText('Gold');
+});
+
+test('stray breaks get no number, and the preview follows the caret', async ({ page }) => {
+  const empty = 'Empty page, not shown';
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await openLyrics(page);
+  await typePages(page, ['', 'First verse', '', 'Second verse', '']);
+  await expect.poll(() => breakLabels(page)).toEqual(['Page 1', empty, 'Page 2', empty]);
+
+  const preview = page.getByRole('region', { name: 'On stage' });
+  await expect(preview).toContainText(/2\/2.*Second verse/);
+  await lyricsText(page).getByText('First verse').click();
+  await expect(preview).toContainText(/1\/2.*First verse/);
+});
+
+test('a phone pages through the preview in a sheet', async ({ page }) => {
+  await openLyrics(page, ['First verse', 'Second verse']);
+  await lyricsText(page).getByText('First verse').click();
+  await button(page, 'Preview').click();
+  await expect(page.getByRole('dialog')).toContainText(/1\/2.*First verse/);
+  await button(page, 'Next page').click();
+  await expect(page.getByRole('dialog')).toContainText(/2\/2.*Second verse/);
+  await expect(button(page, 'Next page')).toBeDisabled();
+});
+
+test('a page break splits a line, keeps selected words and goes with Backspace', async ({
+  page,
+}) => {
+  await openLyrics(page, ['Row home']);
+  await page.keyboard.press('End');
+  for (let step = 0; step < 4; step++) await page.keyboard.press('Shift+ArrowLeft');
+  await expect(lyricsText(page).locator('.highlight-background')).toHaveText('home');
+  await pressTool(page, 'Page break');
+  expect(await lines(page)).toEqual(['Row ', 'home']);
+  expect(await breakLabels(page)).toEqual(['Page 2']);
+
+  await page.keyboard.press('Backspace');
+  expect(await breakLabels(page)).toEqual([]);
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.press('ControlOrMeta+Enter');
+  expect(await breakLabels(page)).toEqual(['Page 1']);
+  expect(await lines(page)).toEqual(['Row ', 'home']);
+});
+
+test('undo stops at the lyrics as opened, and only a real change asks before leaving', async ({
+  page,
+}) => {
+  await openLyrics(page, ['Row']);
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await page.keyboard.type('s');
+  await pressTool(page, 'Undo');
+  await page.keyboard.press('ControlOrMeta+z');
+  expect(await lines(page)).toEqual(['Row']);
+
+  await pressTool(page, 'Redo');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  expect(await lines(page)).toEqual(['Rows']);
+
+  await pressTool(page, 'Undo');
+  await button(page, 'Back').click();
+  await expect(page).not.toHaveURL(/lyrics/);
+});
+
+test('a paste keeps only lines from elsewhere, and everything from this editor', async ({
+  page,
+}) => {
+  await openLyrics(page);
+  await paste(page, {
+    'text/html': '<h1><a href="/la">One</a><br><b>Two</b></h1><p>Three</p>',
+    'text/plain': 'One\r\nTwo\r\n\r\n---\r\nThree',
+  });
+  expect(await lines(page)).toEqual(['One', 'Two', '', 'Three']);
+  await expect(lyricsText(page).locator('a, strong')).toHaveCount(0);
+
+  for (const key of ['a', 'b', 'x', 'v']) await page.keyboard.press(`ControlOrMeta+${key}`);
+  await saveAndReopen(page);
+  expect(await lines(page)).toEqual(['One', 'Two', '', 'Three']);
+  expect(await breakLabels(page)).toEqual(['Page 2']);
+  await expect(lyricsText(page).locator('strong')).toHaveText(['One', 'Two', 'Three']);
+});
+
+test('a missing title and too many pages are refused with the reason', async ({ page }) => {
+  await page.goto('/lyrics/new');
+  await lyricsText(page).click();
+  await paste(page, { 'text/plain': 'la\n---\n'.repeat(200) + 'la' });
+  await button(page, 'Save').click();
+  await expect(page.getByText('Enter a title.')).toBeVisible();
+
+  await page.getByLabel('Title').fill('The Long One');
+  await button(page, 'Save').click();
+  await expect(page.getByText('These lyrics have 201 pages, and the limit is 200.')).toBeVisible();
+  expect(await lines(page)).toHaveLength(201);
+});
+
+test('a failed write keeps the text, and the next save stores it', async ({ page }) => {
+  await openLyrics(page);
+  await typePages(page, ['Lamps along the pier', 'Row me home']);
+  const freeSpace = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('No room', 'QuotaExceededError');
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByText('storage is full')).toBeVisible();
+  expect(await lines(page)).toEqual(['Lamps along the pier', 'Row me home']);
+
+  await freeSpace.evaluate((free) => free());
+  await saveAndReopen(page);
+  expect(await lines(page)).toEqual(['Lamps along the pier', 'Row me home']);
+});
+
+test('the caret stays in view when a keyboard takes most of the screen', async ({ page }) => {
+  await openLyrics(page);
+  await page.keyboard.type(`${'la\n'.repeat(30)}Last line`);
+  for (const [width, height] of [
+    [390, 480],
+    [320, 290],
+    [844, 150],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(lyricsText(page).getByText('Last line')).toBeInViewport({ ratio: 0.7 });
+  }
+});
