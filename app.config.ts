@@ -37,7 +37,8 @@ const config: ExpoConfig = {
     favicon: './assets/images/favicon.png',
   },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    // No async routes: a screen must open even if the signal goes before its first visit.
+    'expo-router',
     [
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

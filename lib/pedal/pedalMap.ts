@@ -10,6 +10,7 @@ export const pedalMapSchema = z.looseObject({
   next: keyNames.catch(['PageDown', 'ArrowRight']),
   prev: keyNames.catch(['PageUp', 'ArrowLeft']),
   playStop: keyNames.catch(['Enter', 'ArrowDown']),
+  isTwoSwitch: z.boolean().catch(false),
 });
 export type PedalMap = z.infer<typeof pedalMapSchema>;
 

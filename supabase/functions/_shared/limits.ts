@@ -1,6 +1,7 @@
 export const limits = {
   titleLength: 120,
   artistLength: 120,
+  noteLength: 120,
   setlistNameLength: 80,
   fileNameLength: 255,
   trackBytes: 52_428_800,

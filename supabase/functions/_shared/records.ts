@@ -33,6 +33,9 @@ export const songSchema = stamped.extend({
   audioFileId: id.optional(),
   lyricsId: id.optional(),
   autoTurnId: id.optional(),
+  note: oneLine('note', limits.noteLength).optional(),
+  /** The track's share of full volume; full when absent. */
+  trackLevel: z.number().min(0).max(1).optional(),
 });
 
 export const lyricsSchema = stamped.extend({
