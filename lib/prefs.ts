@@ -7,6 +7,10 @@ export const prefsSchema = z.object({
   lastSetlistId: z.guid().optional().catch(undefined),
   fontScale: z.number().min(fontScaleRange.min).max(fontScaleRange.max).catch(1.5),
   autoTurnEnabled: z.boolean().catch(true),
+  showPreview: z.boolean().catch(true),
+  hideChords: z.boolean().catch(false),
+  stageGuard: z.boolean().catch(false),
+  muted: z.boolean().catch(false),
 });
 
 export type Prefs = z.infer<typeof prefsSchema>;
