@@ -3,4 +3,5 @@ export { expect } from '@playwright/test';
 export { trackPath } from '@/dev/fixtures/tracks';
 
 export { createBand, test } from './band';
+export { fillDisk } from './deviceStorage';
 export { seedLibrary } from './seedLibrary';
