@@ -12,11 +12,18 @@ import { useStoredValue } from './useStoredValue';
 const [PedalDeviceProvider, usePedalDevice] = createContextHook(() => {
   const [pedal] = useState(createPedal);
   const keys = usePedalKeys(pedal);
-  const { value: map } = useStoredValue('footlines/pedal-map', pedalMapSchema);
+  const {
+    value: map,
+    isLoaded,
+    update: storeMap,
+  } = useStoredValue('footlines/pedal-map', pedalMapSchema);
 
   useEffect(() => overlayStack.subscribe(keys.reclaim), [keys]);
 
-  return useMemo(() => ({ pedal, keys, map }), [pedal, keys, map]);
+  return useMemo(
+    () => ({ pedal, keys, map, isLoaded, storeMap }),
+    [pedal, keys, map, isLoaded, storeMap],
+  );
 });
 
 export { usePedalDevice };

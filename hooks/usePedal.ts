@@ -14,12 +14,23 @@ interface PedalOptions {
   underOverlays?: boolean;
   /** Down and Up are `next` and `prev`, as a list needs them. */
   isList?: boolean;
+  /**
+   * Lets a pedal that cannot hold reach `onHold` by "previous" then "next". Only the "previous"
+   * goes to `onAction`, so `onHold` has one press to take back, as it has after a real hold.
+   */
+  takesRock?: boolean;
 }
 
 /** Calls `onAction` as a switch goes down, for as long as this screen is the one in front. */
 export function usePedal(
   onAction: (action: PedalAction) => void,
-  { onHold, enabled = true, underOverlays = false, isList = false }: PedalOptions = {},
+  {
+    onHold,
+    enabled = true,
+    underOverlays = false,
+    isList = false,
+    takesRock = isList,
+  }: PedalOptions = {},
 ): void {
   const { pedal, keys, map } = usePedalDevice();
   const isListening = useIsFocused() && enabled;
@@ -33,9 +44,10 @@ export function usePedal(
     return pedal.listen({
       map,
       isList,
+      takesRock,
       canHear: () => underOverlays || overlayStack.isEmpty(),
       onPress: (action) => press(action),
       onHold: (action) => hold(action),
     });
-  }, [pedal, keys, map, isListening, isList, underOverlays]);
+  }, [pedal, keys, map, isListening, isList, takesRock, underOverlays]);
 }

@@ -20,6 +20,29 @@ type UseKeyEvents = (
 /** Long enough for focus to reach the next field, and for the events of a restart to arrive. */
 const FOCUS_SETTLE_MS = 100;
 
+/** Longer than any wait between a held key's repeats. */
+const LONGEST_REPEAT_GAP_MS = 1000;
+
+/** The web's names for keys that expo-key-event leaves as numbers. */
+const UNNAMED_KEYS = Platform.select<Record<string, string>>({
+  android: {
+    4: 'GoBack',
+    24: 'AudioVolumeUp',
+    25: 'AudioVolumeDown',
+    85: 'MediaPlayPause',
+    86: 'MediaStop',
+    87: 'MediaTrackNext',
+    88: 'MediaTrackPrevious',
+    89: 'MediaRewind',
+    90: 'MediaFastForward',
+    126: 'MediaPlay',
+    127: 'MediaPause',
+    160: 'Enter',
+    164: 'AudioVolumeMute',
+  },
+  default: { 88: 'Enter', 127: 'AudioVolumeMute', 128: 'AudioVolumeUp', 129: 'AudioVolumeDown' },
+});
+
 const noKeys = { startListening(): void {}, stopListening(): void {} };
 
 // expo-key-event throws on import where its native half is absent, as it is in Expo Go.
@@ -34,6 +57,7 @@ const useKeyEvents: UseKeyEvents = requireOptionalNativeModule('ExpoKeyEvent')
  */
 export function usePedalKeys(pedal: Pedal): PedalKeys {
   const restartedAt = useRef(0);
+  const lastDown = useRef({ key: '', at: 0 });
 
   const { startListening, stopListening } = useKeyEvents(onKeyEvent, {
     listenToRelease: true,
@@ -54,10 +78,19 @@ export function usePedalKeys(pedal: Pedal): PedalKeys {
     if (Date.now() - restartedAt.current > FOCUS_SETTLE_MS) setTimeout(reclaim, FOCUS_SETTLE_MS);
   }, [reclaim]);
 
-  function onKeyEvent({ key, eventType, repeat, ctrlKey, altKey, metaKey }: KeyEvent): void {
-    if (eventType === 'release') return pedal.keyUp(key);
-    if (ctrlKey || altKey || metaKey) return;
-    const outcome = pedal.keyDown({ key, isRepeat: repeat === true });
+  /** On iOS `repeat` only says that no release was seen, which is also so after a cancelled press. */
+  function isRepeat(key: string, repeat = false): boolean {
+    const before = lastDown.current;
+    lastDown.current = { key, at: Date.now() };
+    const isInStream = before.key === key && Date.now() - before.at < LONGEST_REPEAT_GAP_MS;
+    return repeat && (Platform.OS !== 'ios' || isInStream);
+  }
+
+  function onKeyEvent(event: KeyEvent): void {
+    const key = UNNAMED_KEYS[event.key] ?? event.key;
+    if (event.eventType === 'release') return pedal.keyUp(key);
+    const isShortcut = event.ctrlKey || event.altKey || event.metaKey;
+    const outcome = pedal.keyDown({ key, isRepeat: isRepeat(key, event.repeat), isShortcut });
     // Android also acts on an arrow, and may move focus to a control that would keep the keys.
     if (Platform.OS === 'android' && key.startsWith('Arrow') && isPedalKey(outcome)) reclaim();
   }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { commonPedalKeys } from '@/lib/pedal/keyNames';
 import { isPedalKey, type Pedal } from '@/lib/pedal/pedal';
 
 import type { PedalKeys } from './pedalKeys';
@@ -40,21 +41,22 @@ function listenToWindow(pedal: Pedal): () => void {
   function onKeyDown(event: KeyboardEvent): void {
     const key = keyNameOf(event);
     if (key === 'Tab') isTabbing = true;
-    if (event.ctrlKey || event.altKey || event.metaKey || event.isComposing) return;
+    if (event.isComposing) return;
 
     const focused = event.target instanceof HTMLElement ? event.target : document.body;
     const isFromField = isField(focused);
     const isControlKey = !isFromField && operatesControl(focused, key);
     if (isFromField ? !canFieldSpare(focused, key) : isTabbing && isControlKey) return;
 
-    const outcome = pedal.keyDown({ key, isRepeat: event.repeat, isFromField });
-    // A pedal that sends an unmapped Space must not press the last clicked button again.
-    const isStray = outcome === 'unmapped' && isControlKey;
+    const isShortcut = event.ctrlKey || event.altKey || event.metaKey;
+    const outcome = pedal.keyDown({ key, isRepeat: event.repeat, isShortcut, isFromField });
+    // A pedal's unmapped Space must not scroll away, or press the last clicked button again.
+    const isStray = outcome === 'unmapped' && commonPedalKeys.includes(key);
     if (!isPedalKey(outcome) && !isStray) return;
     event.preventDefault();
     event.stopPropagation();
     // The pedal has taken over, so its next press must not go to a field or a button.
-    if (outcome === 'acted' && focused !== document.body) focused.blur();
+    if (outcome === 'acted' && focused.tabIndex >= 0) focused.blur();
   }
 
   const listening = new AbortController();

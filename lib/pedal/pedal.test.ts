@@ -1,5 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { commonPedalKeys } from './keyNames';
 import { createPedal } from './pedal';
 import { actionOfKey, pedalMapSchema } from './pedalMap';
 
@@ -134,7 +135,7 @@ test.each([
 
 test('in any stream of keys, a press acts exactly when its action has rested for 250 ms', () => {
   const keyEvent = fc.record({
-    key: fc.constantFrom(...Object.values(map).flat(), 'Space', 'ArrowUp'),
+    key: fc.constantFrom(...commonPedalKeys),
     kind: fc.constantFrom('down', 'down', 'repeat', 'up'),
     gapMs: fc.oneof(fc.nat(60), fc.nat(700), fc.constantFrom(249, 250)),
   });

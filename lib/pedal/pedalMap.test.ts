@@ -23,10 +23,10 @@ test('a list follows a map that turns pages with Up and Down, either way round',
 });
 
 test('a stored map keeps its sound parts and unknown fields when one part is damaged', () => {
-  expect(pedalMapSchema.parse({ next: ['Space'], prev: 7, playStop: [], canHold: false })).toEqual({
+  expect(pedalMapSchema.parse({ next: ['Space'], prev: 7, playStop: [], colour: 'red' })).toEqual({
+    ...defaults,
     next: ['Space'],
-    prev: defaults.prev,
     playStop: [],
-    canHold: false,
+    colour: 'red',
   });
 });
