@@ -1,0 +1,14 @@
+/** The weights and slants that lyrics are measured and drawn in. */
+export const lyricFaces = {
+  plain: { fontWeight: '600', fontStyle: 'normal' },
+  italic: { fontWeight: '600', fontStyle: 'italic' },
+  bold: { fontWeight: '900', fontStyle: 'normal' },
+  boldItalic: { fontWeight: '900', fontStyle: 'italic' },
+} as const;
+
+/** The system font in a browser, spelt out so that a canvas measures what the page draws. */
+export const webFontFamily =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
+/** Apple's font widens as it gets smaller, so widths taken at a small size err on the safe side. */
+export const measuringSize = 20;
