@@ -24,11 +24,17 @@ function isRootOnDebian(): boolean {
   return isDebian && process.getuid?.() === 0;
 }
 
+/** Asks no questions, and waits for a new machine that is still installing packages of its own. */
+function aptGet(...args: string[]): void {
+  const unattended = ['-o', 'DPkg::Lock::Timeout=300', '-o', 'DPkg::Options::=--force-confold'];
+  run('apt-get', [...unattended, ...args], { DEBIAN_FRONTEND: 'noninteractive' });
+}
+
 export function installChromiumIfMissing(): void {
   if (findChromium()) return;
   if (isRootOnDebian()) {
-    run('apt-get', ['update']);
-    run('apt-get', ['install', '--yes', 'chromium'], { DEBIAN_FRONTEND: 'noninteractive' });
+    aptGet('update');
+    aptGet('install', '--yes', 'chromium');
   } else {
     run('npx', ['playwright', 'install', '--no-shell', 'chromium']);
   }
