@@ -15,7 +15,8 @@ const config = JSON.parse(
 );
 const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
-const activity = manifest.application[0].activity[0].$;
+const [application] = manifest.application;
+const activity = application.activity[0].$;
 const permissions = manifest['uses-permission'].map(({ $ }) => $['android:name']);
 
 test('the Supabase settings reach the app', () => {
@@ -27,7 +28,13 @@ test('the Supabase settings reach the app', () => {
 
 test('neither a connecting pedal nor a turn of the phone restarts the Android activity', () => {
   expect(activity['android:configChanges'].split('|')).toEqual(
-    expect.arrayContaining(['navigation', 'keyboard', 'keyboardHidden', 'orientation']),
+    expect.arrayContaining([
+      'navigation',
+      'keyboard',
+      'keyboardHidden',
+      'orientation',
+      'screenSize',
+    ]),
   );
 });
 
@@ -39,6 +46,8 @@ test('Android has room for a large library', () => {
 test('a track may play in the background', () => {
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio']);
   expect(permissions).toContain('android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK');
+  const services = application.service.map(({ $ }) => $['android:foregroundServiceType']);
+  expect(services).toEqual(['mediaPlayback']);
 });
 
 test('the app never asks for the microphone', () => {
