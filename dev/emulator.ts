@@ -28,6 +28,9 @@ export function runningEmulator(): ServerSettings | undefined {
 
 /** Makes sure that the local Supabase is running, with every migration applied. Its data stays. */
 export function startEmulator(): ServerSettings {
+  if (!hasSupabaseCli()) {
+    throw new ScriptFailure(`This command needs the Supabase CLI on PATH: ${CLI_GUIDE}`);
+  }
   return step('Local Supabase', () => {
     run('supabase', ['start']);
     run('supabase', ['migration', 'up']);

@@ -1,21 +1,12 @@
 import { installChromiumIfMissing } from './chromium';
-import {
-  CLI_GUIDE,
-  hasSupabaseCli,
-  runningEmulator,
-  startEmulator,
-  type ServerSettings,
-} from './emulator';
+import { runningEmulator, startEmulator, type ServerSettings } from './emulator';
 import { exportPhoneBundles, exportSite, TEST_SITE } from './exportApp';
-import { run, script, ScriptFailure, secondsSince, step } from './script';
+import { namedInArguments, run, script, secondsSince, step } from './script';
 
 let emulator: ServerSettings | undefined;
 
 /** Tests make accounts, so they only ever get the local emulator, whatever the settings say. */
 function localServer(): ServerSettings {
-  if (!hasSupabaseCli()) {
-    throw new ScriptFailure(`The tests need the Supabase CLI on PATH: ${CLI_GUIDE}`);
-  }
   return (emulator ??= startEmulator());
 }
 
@@ -23,7 +14,8 @@ const CHECKS: Record<string, () => void> = {
   lint: () => run('npx', ['eslint', '--max-warnings', '0']),
   format: () => run('npx', ['prettier', '--check', '.']),
   types: () => run('npx', ['tsc', '--noEmit']),
-  unit: () => run('npx', ['jest'], localServer()),
+  // By default jest leaves one core idle, which is half of a small CI machine.
+  unit: () => run('npx', ['jest', '--maxWorkers=100%'], localServer()),
   database: () => run('supabase', ['test', 'db'], localServer()),
   // A build needs only the URL and key, so it leaves a running emulator untouched.
   site: () => exportSite(TEST_SITE, runningEmulator() ?? localServer()),
@@ -34,19 +26,10 @@ const CHECKS: Record<string, () => void> = {
   phones: exportPhoneBundles,
 };
 
-const ALL_NAMES = Object.keys(CHECKS);
+const USUAL_CHECKS = Object.keys(CHECKS).filter((name) => name !== 'phones');
 
 script(() => {
-  const asked = process.argv.slice(2);
-  const unknown = asked.find((name) => !ALL_NAMES.includes(name));
-  if (unknown !== undefined) {
-    throw new ScriptFailure(`There is no check "${unknown}". Choose from ${ALL_NAMES.join(', ')}.`);
-  }
-  const chosen = asked.length > 0 ? asked : ALL_NAMES.filter((name) => name !== 'phones');
-
   const startMs = performance.now();
-  for (const [name, check] of Object.entries(CHECKS)) {
-    if (chosen.includes(name)) step(name, check);
-  }
+  for (const [name, check] of namedInArguments('check', CHECKS, USUAL_CHECKS)) step(name, check);
   console.log(`\nAll passed in ${secondsSince(startMs)}.`);
 });

@@ -32,6 +32,22 @@ export function step<Result>(title: string, work: () => Result): Result {
   }
 }
 
+/** The choices that the command line names, or else the usual ones, in the order of `choices`. */
+export function namedInArguments<Choice>(
+  noun: string,
+  choices: Record<string, Choice>,
+  usual = Object.keys(choices),
+): [name: string, choice: Choice][] {
+  const names = Object.keys(choices);
+  const asked = process.argv.slice(2);
+  const unknown = asked.find((name) => !names.includes(name));
+  if (unknown !== undefined) {
+    throw new ScriptFailure(`There is no ${noun} "${unknown}". Choose from ${names.join(', ')}.`);
+  }
+  const chosen = asked.length > 0 ? asked : usual;
+  return Object.entries(choices).filter(([name]) => chosen.includes(name));
+}
+
 function reportFailure(error: unknown): void {
   console.error(error instanceof ScriptFailure ? error.message : error);
   process.exitCode = 1;
