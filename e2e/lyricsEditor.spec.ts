@@ -1,4 +1,4 @@
-import { expect, seedLibrary, test } from './support';
+import { expect, fillDisk, seedLibrary, test } from './support';
 import { lyricsText, pressTool, typePages } from './support/lyricsEditor';
 
 const lines = (page) => lyricsText(page).locator('p').allTextContents();
@@ -171,18 +171,12 @@ test('a missing title and too many pages are refused with the reason', async ({ 
 test('a failed write keeps the text, and the next save stores it', async ({ page }) => {
   await openLyrics(page);
   await typePages(page, ['Lamps along the pier', 'Row me home']);
-  const freeSpace = await page.evaluateHandle(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('No room', 'QuotaExceededError');
-    };
-    return () => void (IDBObjectStore.prototype.put = put);
-  });
+  const freeSpace = await fillDisk(page);
   await button(page, 'Save').click();
   await expect(page.getByText('storage is full')).toBeVisible();
   expect(await lines(page)).toEqual(['Lamps along the pier', 'Row me home']);
 
-  await freeSpace.evaluate((free) => free());
+  await freeSpace();
   await saveAndReopen(page);
   expect(await lines(page)).toEqual(['Lamps along the pier', 'Row me home']);
 });

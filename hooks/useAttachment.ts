@@ -1,3 +1,4 @@
+import type { AudioFile } from '@shared/records';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
@@ -19,7 +20,7 @@ export interface Attaching {
 }
 
 /** Holds a chosen track until its song is saved, and frees it however the editor is left. */
-export function useAttachment(onAttach: (audioFileId: string) => void): Attaching {
+export function useAttachment(onAttach: (audio: AudioFile) => void): Attaching {
   const library = useLibrary();
   const { unsavedTracks } = useTracks();
   const [attachment, setAttachment] = useState<Attachment>();
@@ -47,7 +48,7 @@ export function useAttachment(onAttach: (audioFileId: string) => void): Attachin
       if (!track || !isOpen.current) return track?.release();
       const chosen = attachmentOf(library, track, newId());
       setAttachment(chosen);
-      onAttach(chosen.audio.id);
+      onAttach(chosen.audio);
     },
   });
 

@@ -10,6 +10,7 @@ import { useTracks } from '@/contexts/TrackContext';
 import { explain, Refusal } from '@/lib/refusal';
 import { saveSong } from '@/lib/song/saveSong';
 import { editsBetween, formOf, songFormSchema, type SongForm } from '@/lib/song/songForm';
+import { titleOfFile } from '@/lib/song/titleOfFile';
 import { newId } from '@/services/newId';
 
 import { useAttachment, type Attaching } from './useAttachment';
@@ -27,6 +28,7 @@ export interface SongEditing {
   problem: string | undefined;
   /** An empty id unlinks. */
   link: (field: 'audioFileId' | 'lyricsId' | 'autoTurnId', id: string) => void;
+  setLevel: (trackLevel: number) => void;
   save: () => Promise<boolean>;
   /** The lyrics and cue editors work on the stored song, so it is saved on the way to them. */
   saveAndOpen: (href: Href) => Promise<void>;
@@ -48,7 +50,11 @@ export function useSongEditor(id: string): SongEditing {
   });
   const form = { ...saved, ...useWatch({ control }) };
   const link: SongEditing['link'] = (field, to) => setValue(field, to, { shouldDirty: true });
-  const attaching = useAttachment((audioFileId) => link('audioFileId', audioFileId));
+  const attaching = useAttachment((audio) => {
+    link('audioFileId', audio.id);
+    if (getValues('title').trim()) return;
+    setValue('title', titleOfFile(audio.fileName), { shouldDirty: true, shouldValidate: true });
+  });
   const { attachment } = attaching;
   const storedAudio = useRecord('audio', form.audioFileId);
 
@@ -86,6 +92,7 @@ export function useSongEditor(id: string): SongEditing {
     hasUnsavedChanges: !!attachment || Object.keys(editsBetween(saved, form)).length > 0,
     problem: error ? explain(error) : undefined,
     link,
+    setLevel: (trackLevel) => setValue('trackLevel', trackLevel, { shouldDirty: true }),
     save,
     saveAndOpen,
   };

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useTracks } from '@/contexts/TrackContext';
 import type { TrackPlayer } from '@/lib/audio/trackPlayer';
+import { FULL_LEVEL } from '@/lib/song/trackLevel';
 import type { AudioFile } from '@shared/records';
 
 export interface Transport {
@@ -19,7 +20,7 @@ export interface Transport {
 }
 
 /** Plays, pauses and seeks one track. The player lives only while the screen is in front. */
-export function useTransport(audio: AudioFile | undefined): Transport {
+export function useTransport(audio: AudioFile | undefined, level = FULL_LEVEL): Transport {
   const { openPlayer } = useTracks();
   const [player, setPlayer] = useState<TrackPlayer | null>();
   const [isPlaying, setIsPlaying] = useState(false);
@@ -40,6 +41,8 @@ export function useTransport(audio: AudioFile | undefined): Transport {
       };
     }, [audio, openPlayer]),
   );
+
+  useEffect(() => player?.setVolume(level), [player, level]);
 
   const seekTo = useCallback(
     async (positionMs: number): Promise<void> => {

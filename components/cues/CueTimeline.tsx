@@ -4,7 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
 import { colors } from '@/constants/colors';
-import { radii, sizes, spacing } from '@/constants/layout';
+import { radii, sizes } from '@/constants/layout';
+import type { Timeline } from '@/hooks/useTimeline';
 import { formatCueTime } from '@/lib/cues/cueTime';
 
 import { CueLine, placeOnLine, type CueLineProps } from './CueLine';
@@ -18,14 +19,8 @@ const STEPS_MS: Partial<Record<string, number>> = {
   ArrowLeft: -5000,
 };
 
-interface CueTimelineProps extends CueLineProps {
-  /** The time under a dragging finger, then undefined as it lifts. */
-  onDrag: (positionMs: number | undefined) => void;
-  onSeek: (positionMs: number) => void;
-}
-
 /** The cue line as a slider: tap or drag to move through the track. */
-export function CueTimeline({ onDrag, onSeek, ...line }: CueTimelineProps): ReactNode {
+export function CueTimeline({ onDrag, onSeek, ...line }: Timeline & CueLineProps): ReactNode {
   const { positionMs, durationMs } = line;
   const [width, setWidth] = useState(1);
 
@@ -77,7 +72,6 @@ export function CueTimeline({ onDrag, onSeek, ...line }: CueTimelineProps): Reac
 const styles = StyleSheet.create({
   timeline: {
     height: sizes.target,
-    marginBottom: -spacing.inner,
     justifyContent: 'center',
     cursor: 'pointer',
   },

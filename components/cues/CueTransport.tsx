@@ -1,13 +1,13 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, tint } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import { usePlayerPosition } from '@/hooks/usePlayerPosition';
+import { useTimeline } from '@/hooks/useTimeline';
 import type { Transport } from '@/hooks/useTransport';
 import { formatCueTime, TENTH_MS } from '@/lib/cues/cueTime';
 import { formatLength } from '@/lib/format';
@@ -67,28 +67,26 @@ interface RunningClockProps extends Omit<CueTransportProps, 'title'> {
 
 /** Renders ten times a second. The parts that stand still come in as elements, which React skips. */
 function RunningClock({ transport, cuesMs, heading, button }: RunningClockProps): ReactNode {
-  const { player, isPlaying, landing, durationMs = 0, seekTo } = transport;
-  const playingMs = usePlayerPosition(player, isPlaying, TENTH_MS);
-  const [draggedMs, setDraggedMs] = useState<number>();
-  const positionMs = draggedMs ?? (isPlaying ? playingMs : landing.positionMs);
+  const timeline = useTimeline(transport, TENTH_MS);
 
   return (
-    <View>
+    <View style={styles.transport}>
       <View style={styles.row}>
         <View style={styles.clock}>
           {heading}
           <AppText role="timer" variant="clock" numberOfLines={1} maxFontSizeMultiplier={1}>
-            {formatCueTime(positionMs)}
+            {formatCueTime(timeline.positionMs)}
           </AppText>
         </View>
         {button}
       </View>
-      <CueTimeline {...{ positionMs, durationMs, cuesMs }} onDrag={setDraggedMs} onSeek={seekTo} />
+      <CueTimeline {...timeline} cuesMs={cuesMs} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  transport: { marginBottom: -spacing.inner },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
   length: { flexShrink: 0, marginRight: spacing.row },

@@ -42,6 +42,12 @@ export function SongEditor({ id }: { id: string }): ReactNode {
           />
         }
       />
+      <FormField
+        control={control}
+        name="note"
+        label="Note on page 1"
+        placeholder="Key, capo, who counts in"
+      />
       <TwoPanes
         first={<TrackSection {...editing} />}
         second={

@@ -4,20 +4,21 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CueLine } from '@/components/cues/CueLine';
+import { CueTimeline } from '@/components/cues/CueTimeline';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/layout';
-import { usePlayerPosition } from '@/hooks/usePlayerPosition';
+import { useTimeline } from '@/hooks/useTimeline';
 import { useTransport } from '@/hooks/useTransport';
 import { formatLength } from '@/lib/format';
 
 const CLOCK_STEP_MS = 250;
 
-export function TrackPreview({ audio }: { audio: AudioFile }): ReactNode {
-  const { status, player, durationMs = 0, isPlaying, playOrPause } = useTransport(audio);
-  const positionMs = usePlayerPosition(player, isPlaying, CLOCK_STEP_MS);
+export function TrackPreview({ audio, level }: { audio: AudioFile; level: number }): ReactNode {
+  const transport = useTransport(audio, level);
+  const timeline = useTimeline(transport, CLOCK_STEP_MS);
+  const { status, isPlaying, playOrPause } = transport;
 
   if (status === 'missing') {
     return (
@@ -39,10 +40,10 @@ export function TrackPreview({ audio }: { audio: AudioFile }): ReactNode {
         onPress={playOrPause}
       />
       <View style={styles.line}>
-        <CueLine positionMs={positionMs} durationMs={durationMs} cuesMs={[]} />
+        <CueTimeline {...timeline} cuesMs={[]} />
       </View>
       <AppText role="timer" variant="badge" tone="second">
-        {formatLength(positionMs)}
+        {formatLength(timeline.positionMs)}
       </AppText>
     </View>
   );
@@ -50,5 +51,5 @@ export function TrackPreview({ audio }: { audio: AudioFile }): ReactNode {
 
 const styles = StyleSheet.create({
   preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.inner },
-  line: { flex: 1 },
+  line: { flex: 1, marginLeft: 4 },
 });

@@ -12,9 +12,10 @@ import { limits } from '@shared/limits';
 
 import { PartAction } from './PartAction';
 import { PartCard } from './PartCard';
+import { TrackLevel } from './TrackLevel';
 import { TrackPreview } from './TrackPreview';
 
-export function TrackSection({ audio, attaching, link }: SongEditing): ReactNode {
+export function TrackSection({ form, audio, attaching, link, setLevel }: SongEditing): ReactNode {
   const { attachment, problem } = attaching;
   const choosing = { icon: Paperclip, busy: attaching.isChoosing, onPress: attaching.choose };
 
@@ -35,12 +36,19 @@ export function TrackSection({ audio, attaching, link }: SongEditing): ReactNode
           actions={
             <>
               <PartAction {...choosing} label="Replace" aria-label="Replace track" />
-              <PartAction kind="outline" icon={X} label="Remove" aria-label="Remove track" onPress={remove} />
+              <PartAction
+                kind="outline"
+                icon={X}
+                label="Remove"
+                aria-label="Remove track"
+                onPress={remove}
+              />
             </>
           }
         >
           {/* Keyed, because choosing a missing file again changes nothing in its record. */}
-          <TrackPreview key={attachment?.track.uri} audio={audio} />
+          <TrackPreview key={attachment?.track.uri} audio={audio} level={form.trackLevel} />
+          <TrackLevel level={form.trackLevel} onChange={setLevel} />
         </PartCard>
       ) : (
         <PartCard

@@ -4,7 +4,7 @@ import type { AudioFile } from '@shared/records';
 import { Refusal } from '@/lib/refusal';
 
 import { formatSize } from './formatSize';
-import { formatOfBytes, type TrackFormat } from './trackFormat';
+import { formatOfBytes, isAppleLossless, type TrackFormat } from './trackFormat';
 
 /** A file that the band has chosen, not yet checked. */
 export interface ChosenFile {
@@ -31,6 +31,13 @@ export interface NewTrack {
 
 const EXTENSION = /\.(mp3|m4a)$/i;
 
+function whyUnplayable(bytes: Uint8Array): string {
+  const cause = isAppleLossless(bytes)
+    ? 'is Apple Lossless, which does not play on this device.'
+    : 'does not play on this device, and may be damaged.';
+  return `${cause} Export it again as an mp3, or as an m4a with AAC.`;
+}
+
 /** Rejects with a `Refusal` that gives the reason, having released the file. */
 export async function checkTrack(file: ChosenFile, probes: TrackProbes): Promise<NewTrack> {
   const { name, sizeBytes, release } = file;
@@ -50,9 +57,7 @@ export async function checkTrack(file: ChosenFile, probes: TrackProbes): Promise
     const format =
       formatOfBytes(bytes) ??
       refuse('does not hold mp3 or m4a audio, despite its name. Export it as one of those.');
-    const durationMs =
-      (await probes.lengthMs(uri)) ??
-      refuse('does not play on this device. Export it again as an mp3, or as an m4a with AAC.');
+    const durationMs = (await probes.lengthMs(uri)) ?? refuse(whyUnplayable(bytes));
 
     const isMisnamed = !name.toLowerCase().endsWith(format);
     const fileName = isMisnamed ? name.replace(EXTENSION, `.${format}`) : name;

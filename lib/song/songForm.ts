@@ -1,10 +1,14 @@
 import { songSchema, type Song } from '@shared/records';
 import * as z from 'zod';
 
-/** What the Song editor edits. An empty string stands for "none". */
+import { FULL_LEVEL } from './trackLevel';
+
+/** What the Song editor edits. */
 export const songFormSchema = z.object({
   title: songSchema.shape.title,
   artist: songSchema.shape.artist.unwrap(),
+  note: songSchema.shape.note.unwrap(),
+  trackLevel: songSchema.shape.trackLevel.unwrap(),
   audioFileId: z.string(),
   lyricsId: z.string(),
   autoTurnId: z.string(),
@@ -15,13 +19,28 @@ export type SongForm = z.infer<typeof songFormSchema>;
 /** The fields that were changed; one that was cleared is present, and undefined. */
 export type SongEdits = Partial<SongForm>;
 
+/** What stands in the form for a field that the song does not have. */
+const blank: SongForm = {
+  title: '',
+  artist: '',
+  note: '',
+  trackLevel: FULL_LEVEL,
+  audioFileId: '',
+  lyricsId: '',
+  autoTurnId: '',
+};
+
 const fields = songFormSchema.keyof().options;
 
 export function formOf(song: Song | undefined): SongForm {
-  return Object.fromEntries(fields.map((field) => [field, song?.[field] ?? ''])) as SongForm;
+  const values = fields.map((field) => [field, song?.[field] ?? blank[field]]);
+  return Object.fromEntries(values) as SongForm;
 }
 
 export function editsBetween(saved: SongForm, edited: SongForm): SongEdits {
-  const changed = fields.filter((field) => edited[field] !== saved[field]);
-  return Object.fromEntries(changed.map((field) => [field, edited[field] || undefined]));
+  return Object.fromEntries(
+    fields
+      .filter((field) => edited[field] !== saved[field])
+      .map((field) => [field, edited[field] === blank[field] ? undefined : edited[field]]),
+  );
 }

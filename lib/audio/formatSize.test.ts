@@ -1,0 +1,14 @@
+import { limits } from '@shared/limits';
+
+import { formatSize } from './formatSize';
+
+test.each([
+  [1, '1 KB'],
+  [5_108, '5 KB'],
+  [1_022_976, '999 KB'],
+  [1_022_977, '1 MB'],
+  [4_404_019, '4.2 MB'],
+  [limits.trackBytes, '50 MB'],
+])('%d bytes are %s', (bytes, size) => {
+  expect(formatSize(bytes)).toBe(size);
+});
