@@ -103,6 +103,29 @@ test('the pedal and the corner stamp the playing track', async ({ page }) => {
   expect(seconds(await cueTime(page, 3).inputValue())).toBe(second);
 });
 
+test('two switches play, mark, pause and take a mark again', async ({ page }) => {
+  await page.evaluate(() => localStorage.setItem('footlines/pedal-map', '{"isTwoSwitch":true}'));
+  await openEditor(page);
+  await expect(button(page, 'Play')).toBeEnabled();
+  await expect(page.getByText('Pedal plays, then marks page 2')).toBeVisible();
+  await page.keyboard.press('PageDown');
+  for (const number of [2, 3]) {
+    await playsPast(page, (await clock(page)) + 0.5);
+    await expect(page.getByText(`Pedal or corner marks page ${number}`)).toBeVisible();
+    await page.keyboard.press('PageDown');
+  }
+  await expect(cueRows(page)).toHaveCount(2);
+
+  // Held past the debounce, so that the second press is not taken for a bounce.
+  await page.keyboard.press('PageUp', { delay: 300 });
+  await expect(button(page, 'Play')).toBeVisible();
+  await expect(cueRows(page)).toHaveCount(2);
+  await page.keyboard.press('PageUp');
+  await expect(cueRows(page)).toHaveCount(1);
+  await expect(page.getByRole('timer')).toHaveText(await cueTime(page, 2).inputValue());
+  await expect(page.getByText('Pedal plays, then marks page 3')).toBeVisible();
+});
+
 test('the timeline seeks, a cue plays, and the end rewinds', async ({ page }) => {
   await openEditor(page, { cuesMs: [10_000, 23_000] });
   await expect(button(page, 'Play')).toBeEnabled();

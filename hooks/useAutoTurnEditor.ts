@@ -2,6 +2,7 @@ import { useEffect, useMemo, useReducer, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useLibrary } from '@/contexts/LibraryContext';
+import { usePedalDevice } from '@/contexts/PedalContext';
 import { useToast } from '@/contexts/ToastContext';
 import { cueChanges } from '@/lib/cues/cueChanges';
 import {
@@ -13,6 +14,7 @@ import {
   type CueDraft,
   type CueEdit,
 } from '@/lib/cues/cueDraft';
+import { cueCommandOf, markingHint, retakeStartMs, type CueCommand } from '@/lib/cues/cuePedal';
 import { cueProblems, type CueProblem } from '@/lib/cues/cueRules';
 import { followCues } from '@/lib/cues/followCues';
 import { pageIndexAt } from '@/lib/cues/pageAt';
@@ -28,6 +30,8 @@ export interface CueEditor {
   lyrics: Lyrics | undefined;
   pages: readonly LyricPage[];
   pageIndex: number;
+  /** What the next press will do. */
+  hint: string;
   transport: Transport;
   draft: CueDraft;
   cuesMs: readonly number[];
@@ -57,7 +61,9 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
   const showToast = useToast();
   const lyrics = useRecord('lyrics', song.lyricsId);
   const pages = useMemo(() => pagesOf(lyrics?.body ?? ''), [lyrics]);
-  const transport = useTransport(useRecord('audio', song.audioFileId));
+  const transport = useTransport(useRecord('audio', song.audioFileId), song.trackLevel);
+  const { player, isPlaying, landing, playOrPause } = transport;
+  const mode = { isTwoSwitch: usePedalDevice().map.isTwoSwitch, isPlaying };
   const savedMs = saved?.cuesMs ?? [];
   const [draft, edit] = useReducer(editCueDraft, savedMs, draftOfCues);
   const cuesMs = useMemo(() => timesOf(draft.rows), [draft.rows]);
@@ -72,10 +78,8 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
   if (wasRefused && problems.length === 0) setWasRefused(false);
 
   function stamp(): void {
-    if (!transport.player) return;
-    const positionMs = transport.isPlaying
-      ? transport.player.positionMs()
-      : transport.landing.positionMs;
+    if (!player) return;
+    const positionMs = isPlaying ? player.positionMs() : landing.positionMs;
     const message = stampProblem(draft.rows, positionMs, pages.length);
     showToast(message ? { message } : undefined);
     if (!message) edit({ type: 'stamp', positionMs });
@@ -89,16 +93,21 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
     return true;
   }
 
-  usePedal((action) => {
-    if (action === 'next') stamp();
-    else if (action === 'prev') edit({ type: 'undo' });
-    else transport.playOrPause();
-  });
+  const undo = (): void => edit({ type: 'undo' });
+
+  function retake(): void {
+    undo();
+    transport.seekTo(retakeStartMs(timesOf((draft.before ?? draft).rows), landing.positionMs));
+  }
+
+  const commands: Record<CueCommand, () => void> = { playOrPause, stamp, undo, retake };
+  usePedal((action) => commands[cueCommandOf(action, mode)]());
 
   return {
     lyrics,
     pages,
     pageIndex,
+    hint: markingHint({ ...mode, ...bounds, restingMs: landing.positionMs, cuesMs, pageIndex }),
     transport,
     draft,
     cuesMs,

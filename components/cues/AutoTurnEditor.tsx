@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CornerZone } from '@/components/pedal/CornerZone';
+import { PagePreview } from '@/components/stage/PagePreview';
 import { Banner } from '@/components/ui/Banner';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { Screen, useColumnStyle } from '@/components/ui/Screen';
@@ -14,7 +15,6 @@ import type { AutoTurnConfig, Song } from '@shared/records';
 import { CueFooter } from './CueFooter';
 import { CueList } from './CueList';
 import { NothingToTurn, TrackNeeded } from './CueNeeds';
-import { CuePage } from './CuePage';
 import { CueTransport } from './CueTransport';
 
 interface AutoTurnEditorProps {
@@ -60,14 +60,18 @@ export function AutoTurnEditor({ song, saved }: AutoTurnEditorProps): ReactNode 
           <View style={[column, styles.content]}>
             <TwoPanes
               first={
-                <>
-                  {hasTrack ? (
+                hasTrack ? (
+                  <>
                     <CueTransport title={song.title} transport={transport} cuesMs={editor.cuesMs} />
-                  ) : (
-                    <TrackNeeded song={song} isMissing={transport.status === 'missing'} />
-                  )}
-                  {hasTrack && <CuePage editor={editor} />}
-                </>
+                    <PagePreview
+                      pages={editor.pages}
+                      pageIndex={editor.pageIndex}
+                      hint={editor.hint}
+                    />
+                  </>
+                ) : (
+                  <TrackNeeded song={song} isMissing={transport.status === 'missing'} />
+                )
               }
               second={<CueList editor={editor} />}
             />
