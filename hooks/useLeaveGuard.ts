@@ -1,9 +1,10 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation, usePathname } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 
 import { useConfirm, type Question } from '@/contexts/ConfirmContext';
 import { goBack } from '@/hooks/goBack';
+import { catchBrowserBack } from '@/services/browserBack';
 import { askBeforeClosingTab } from '@/services/tabClosing';
 
 /**
@@ -20,6 +21,14 @@ export function useLeaveGuard(shouldAsk: boolean, question: Question): () => voi
   });
 
   useEffect(() => (shouldAsk ? askBeforeClosingTab() : undefined), [shouldAsk]);
+
+  const pathname = usePathname();
+  const isGuarding = useIsFocused() && shouldAsk;
+  // A layout effect, so that it has stopped before the router rewinds the history after a leave.
+  useLayoutEffect(
+    () => (isGuarding ? catchBrowserBack(pathname, goBack) : undefined),
+    [isGuarding, pathname],
+  );
 
   return useCallback(() => {
     isExcused.current = true;

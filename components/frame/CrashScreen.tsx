@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 
-/** Offers a full restart, since a re-render does not fetch again a screen that failed to load. */
+/** Offers a full restart, which reads everything afresh from the device. */
 export function CrashScreen(): ReactNode {
   return (
     <Screen>

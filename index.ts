@@ -1,0 +1,2 @@
+import './services/browserBack';
+import 'expo-router/entry';
