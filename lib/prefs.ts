@@ -1,6 +1,11 @@
 import * as z from 'zod';
 
-export const fontScaleRange = { min: 1, max: 3 } as const;
+export const fontScaleRange = { min: 1, max: 3, step: 0.25 } as const;
+
+export function stepFontScale(fontScale: number, direction: 1 | -1): number {
+  const { min, max, step } = fontScaleRange;
+  return Math.min(Math.max((Math.round(fontScale / step) + direction) * step, min), max);
+}
 
 /** How this device shows a band's songs. Never synced. */
 export const prefsSchema = z.object({

@@ -15,6 +15,7 @@ export class DevicePlayer implements TrackPlayer {
   private readonly statusSubscription: { remove(): void };
   private state: 'resting' | 'playing' | 'released' = 'resting';
   private hasFailed = false;
+  private volume = 1;
   /** The position while resting or seeking, when the platform's own cannot be trusted. */
   private heldMs = 0;
   private seeksUnderWay = 0;
@@ -39,7 +40,7 @@ export class DevicePlayer implements TrackPlayer {
     this.state = 'playing';
     this.startCheck = setTimeout(() => this.reportIfStopped(), START_CHECK_MS);
     try {
-      this.native.muted = false;
+      this.applyVolume();
       this.native.play();
       this.keepAliveInBackground(true);
     } catch {
@@ -51,10 +52,9 @@ export class DevicePlayer implements TrackPlayer {
     if (this.state !== 'playing') return;
     clearTimeout(this.startCheck);
     this.native.pause();
-    // Phones resume after a call without asking. Muted, nothing is heard before that is undone.
-    this.native.muted = true;
     this.heldMs = this.positionMs();
     this.state = 'resting';
+    this.applyVolume();
     this.keepAliveInBackground(false);
   }
 
@@ -78,7 +78,8 @@ export class DevicePlayer implements TrackPlayer {
   }
 
   setVolume(volume: number): void {
-    if (this.state !== 'released') this.native.volume = volume;
+    this.volume = volume;
+    if (this.state !== 'released') this.applyVolume();
   }
 
   release(): void {
@@ -87,6 +88,14 @@ export class DevicePlayer implements TrackPlayer {
     this.state = 'released';
     this.statusSubscription.remove();
     this.free();
+  }
+
+  private applyVolume(): void {
+    // Phones resume after a call without asking: muted, nothing is heard before that is undone.
+    // Safari on iOS ignores the volume, so silence needs `muted` there too.
+    this.native.muted = this.state !== 'playing' || this.volume === 0;
+    // Second, because unmuting on Android brings back the last volume above zero.
+    this.native.volume = this.volume;
   }
 
   private onStatus(status: AudioStatus): void {

@@ -5,6 +5,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { ConfirmProvider } from '@/contexts/ConfirmContext';
 import { LibraryProvider } from '@/contexts/LibraryContext';
 import { PrefsProvider } from '@/contexts/PrefsContext';
+import { ResumeProvider } from '@/contexts/ResumeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { TrackProvider } from '@/contexts/TrackContext';
 
@@ -22,7 +23,9 @@ export default function BandLayout(): ReactNode {
         <PrefsProvider>
           <LibraryProvider>
             <TrackProvider>
-              <BandFrame />
+              <ResumeProvider>
+                <BandFrame />
+              </ResumeProvider>
             </TrackProvider>
           </LibraryProvider>
         </PrefsProvider>

@@ -13,18 +13,20 @@ interface BadgeProps {
   tone?: Tone;
   /** A circle, for a position in a list. */
   round?: boolean;
+  /** Readable from standing height. */
+  large?: boolean;
   testID?: string;
 }
 
-export function Badge({ label, tone, round, testID }: BadgeProps): ReactNode {
+export function Badge({ label, tone, round, large, testID }: BadgeProps): ReactNode {
   const palette = usePalette();
   const backgroundColor = tone ? tint(palette[tone], 0.1) : colors.crimson;
   return (
-    <View style={[styles.badge, round && styles.round, { backgroundColor }]}>
+    <View style={[styles.badge, round && styles.round, large && styles.large, { backgroundColor }]}>
       <AppText
         testID={testID}
         variant="badge"
-        style={{ color: tone ? palette[tone] : colors.onCrimson }}
+        style={[large && styles.largeLabel, { color: tone ? palette[tone] : colors.onCrimson }]}
       >
         {label}
       </AppText>
@@ -41,5 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  large: { minHeight: 32, paddingHorizontal: 10 },
+  largeLabel: { fontSize: 18 },
   round: { paddingHorizontal: 4, borderRadius: radii.pill },
 });

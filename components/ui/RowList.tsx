@@ -19,6 +19,8 @@ interface RowListProps<Row> {
   columnStyle: ViewStyle;
   /** The search that the rows answer. A new one starts from the top. */
   query?: string;
+  /** The row that is at the top when the list opens. */
+  firstRowIndex?: number;
   testID?: string;
   ref?: Ref<RowListHandle>;
 }
@@ -30,6 +32,7 @@ export function RowList<Row extends { id: string }>({
   empty,
   columnStyle,
   query,
+  firstRowIndex,
   testID,
   ref,
 }: RowListProps<Row>): ReactNode {
@@ -41,7 +44,7 @@ export function RowList<Row extends { id: string }>({
     centreRow: (index) => void list.current?.scrollToIndex({ index, viewPosition: 0.5 }),
   }));
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (query !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   return (
@@ -54,6 +57,7 @@ export function RowList<Row extends { id: string }>({
         <FlashList
           ref={list}
           data={rows}
+          initialScrollIndex={firstRowIndex}
           keyExtractor={(row) => row.id}
           renderItem={({ item }) => (
             <View style={[columnStyle, styles.row]}>{renderRow(item)}</View>

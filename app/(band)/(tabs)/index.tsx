@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { HomeButtons } from '@/components/home/HomeButtons';
 import { HomeHeader } from '@/components/home/HomeHeader';
+import { ResumeRow } from '@/components/home/ResumeRow';
 import { SetlistToolbar } from '@/components/home/SetlistToolbar';
 import { SyncBanner } from '@/components/home/SyncBanner';
 import { UnreadableBanner } from '@/components/home/UnreadableBanner';
@@ -12,6 +13,7 @@ export default function HomeRoute(): ReactNode {
     <Screen wide>
       <HomeHeader />
       <SetlistToolbar />
+      <ResumeRow />
       <SyncBanner />
       <UnreadableBanner />
       <HomeButtons />

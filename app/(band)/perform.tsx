@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+
+import { Performance } from '@/components/stage/Performance';
+import { DarkSurface } from '@/contexts/PaletteContext';
+import { PedalArea } from '@/contexts/PedalAreaContext';
+
+export default function PerformRoute(): ReactNode {
+  const { setlist, song, resume } = useLocalSearchParams<{
+    setlist?: string;
+    song?: string;
+    resume?: string;
+  }>();
+
+  return (
+    <DarkSurface>
+      <StatusBar style="light" />
+      <PedalArea>
+        <Performance
+          key={setlist ?? song}
+          address={{ setlistId: setlist, songId: song }}
+          isResumed={!!resume}
+        />
+      </PedalArea>
+    </DarkSurface>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useStageSlice } from '@/contexts/StageContext';
+import { useStageLayout } from '@/hooks/useStageLayout';
+import { previewLabel, previewLine } from '@/lib/stage/captions';
+
+function Countdown(): ReactNode {
+  return (
+    <AppText variant="groupLabel" tone="muted" numberOfLines={1} style={styles.countdown}>
+      {useStageSlice(previewLabel)}
+    </AppText>
+  );
+}
+
+function ComingLine(): ReactNode {
+  const { previewSize: fontSize, previewLines } = useStageLayout();
+  const lineHeight = Math.round(fontSize * 1.25);
+  return (
+    <AppText
+      variant="note"
+      tone="second"
+      numberOfLines={previewLines}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight, height: lineHeight * previewLines }}
+    >
+      {useStageSlice(previewLine)}
+    </AppText>
+  );
+}
+
+/** What comes next. Its height is fixed, so that a turn never refits the lyrics. */
+export function StageFoot(): ReactNode {
+  return (
+    <View testID="stage-preview" style={styles.foot}>
+      <Countdown />
+      <ComingLine />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { gap: 2, paddingTop: 6 },
+  countdown: { fontVariant: ['tabular-nums'] },
+});

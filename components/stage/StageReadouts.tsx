@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CueLine } from '@/components/cues/CueLine';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { useStageSlice } from '@/contexts/StageContext';
+import { positionCaption, timeLeftCaption } from '@/lib/stage/captions';
+import { isPlayable } from '@/lib/stage/presses';
+
+export function PageIndicator(): ReactNode {
+  const label = useStageSlice(({ page, song }) => `${page + 1}/${song.pages.length}`);
+  return <Badge large testID="page-indicator" label={label} />;
+}
+
+export function SetPosition(): ReactNode {
+  return (
+    <AppText variant="note" tone="second" numberOfLines={2} style={styles.position}>
+      {useStageSlice(positionCaption)}
+    </AppText>
+  );
+}
+
+export function TrackStatus(): ReactNode {
+  const timeLeft = useStageSlice(timeLeftCaption);
+  const isMuted = useStageSlice(({ settings }) => settings.muted);
+  return (
+    <View style={styles.status}>
+      {isMuted && <Badge tone="warning" label="Muted" />}
+      {!!timeLeft && (
+        <AppText testID="time-left" variant="note" tone="second" style={styles.time}>
+          {timeLeft}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function ProgressLine(): ReactNode {
+  const positionMs = useStageSlice((state) => state.positionMs);
+  const durationMs = useStageSlice((state) => state.durationMs);
+  const cuesMs = useStageSlice((state) =>
+    isPlayable(state) && state.settings.autoTurnEnabled ? state.song.cuesMs : undefined,
+  );
+  return <CueLine positionMs={positionMs} durationMs={durationMs} cuesMs={cuesMs ?? []} />;
+}
+
+const styles = StyleSheet.create({
+  position: { flexShrink: 1 },
+  status: { alignItems: 'center' },
+  time: { fontVariant: ['tabular-nums'], lineHeight: 18 },
+});

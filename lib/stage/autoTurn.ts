@@ -1,0 +1,63 @@
+import { pageIndexAt } from '@/lib/cues/pageAt';
+
+import { lastStepOf, type Place, type StageState } from './stageState';
+
+export function isAutoTurning({ settings, song, transport }: StageState): boolean {
+  return settings.autoTurnEnabled && song.cuesMs !== undefined && transport !== 'stopped';
+}
+
+/** When a long page's later screenfuls are due, spread evenly over the page's time. */
+function stepTimesMs(state: StageState, page: number): number[] {
+  const { song, durationMs } = state;
+  const fromMs = song.cuesMs?.[page - 1] ?? 0;
+  const lengthMs = Math.min(song.cuesMs?.[page] ?? durationMs, durationMs) - fromMs;
+  const laterSteps = lengthMs > 0 ? lastStepOf(state, page) : 0;
+  const eachMs = lengthMs / (laterSteps + 1);
+  return Array.from({ length: laterSteps }, (_, index) => fromMs + eachMs * (index + 1));
+}
+
+function timedPlace(state: StageState, positionMs: number): Place {
+  const page = pageIndexAt(state.song.cuesMs ?? [], positionMs);
+  return { page, step: pageIndexAt(stepTimesMs(state, page), positionMs) };
+}
+
+/** Shows what the cues call for, whatever was turned to by hand. */
+export function snapToCues(state: StageState): StageState {
+  return isAutoTurning(state) ? { ...state, ...timedPlace(state, state.positionMs) } : state;
+}
+
+/** Moves the track's clock on. The page changes only as a cue passes, so a manual turn holds. */
+export function advanceTo(state: StageState, positionMs: number, at: number): StageState {
+  // A phone's reading can slip back a little, which must not pass a cue twice.
+  if (positionMs <= state.positionMs) return state;
+  const moved = { ...state, positionMs };
+  if (!isAutoTurning(state)) return moved;
+
+  const before = timedPlace(state, state.positionMs);
+  const due = timedPlace(state, positionMs);
+  const hasCuePassed = due.page > before.page;
+  const shouldTurn =
+    due.page === state.page
+      ? due.step > state.step && (hasCuePassed || due.step > before.step)
+      : hasCuePassed;
+  return shouldTurn ? { ...moved, ...due, autoTurnedAt: at } : moved;
+}
+
+/** The next cue that will change the page on show, and the page that it leads to. */
+export function comingTurn(state: StageState): { atMs: number; page: number } | undefined {
+  if (!isAutoTurning(state)) return undefined;
+  return state.song.cuesMs
+    ?.map((atMs, index) => ({ atMs, page: index + 1 }))
+    .find(
+      ({ atMs, page }) =>
+        atMs > state.positionMs && atMs <= state.durationMs && page !== state.page,
+    );
+}
+
+/** The next position at which the screen changes: a cue, a step or a second of the countdown. */
+export function nextChangeMs(state: StageState, positionMs: number): number {
+  const { page, step } = timedPlace(state, positionMs);
+  const leftMs = (state.song.cuesMs?.[page] ?? state.durationMs) - positionMs;
+  const secondMs = positionMs + (Math.max(leftMs, 0) % 1000 || 1000);
+  return Math.min(secondMs, stepTimesMs(state, page)[step] ?? Infinity);
+}
