@@ -32,7 +32,7 @@ export interface StageState extends Place {
   song: StageSong;
   view: 'song' | 'endCard' | 'exit';
   /** Set while a request is on stage: how the set's current item was left. */
-  beforeRequest: Pick<StageState, 'page' | 'step' | 'view' | 'hasFinished'> | undefined;
+  beforeRequest: Pick<StageState, 'page' | 'view' | 'hasFinished'> | undefined;
   /** The screenfuls that each page takes on this device; empty until they are measured. */
   stepCounts: readonly number[];
   track: 'none' | 'loading' | 'ready' | 'missing';

@@ -49,8 +49,8 @@ export function openItem(state: StageState, index: number, read: ReadSong, page 
 }
 
 export function openRequest(state: StageState, song: StageSong, atPage = 0): StageState {
-  const { page, step, view, hasFinished } = state;
-  const beforeRequest = state.beforeRequest ?? { page, step, view, hasFinished };
+  const { page, view, hasFinished } = state;
+  const beforeRequest = state.beforeRequest ?? { page, view, hasFinished };
   return { ...state, ...visit(song, atPage), beforeRequest };
 }
 
