@@ -1,39 +1,27 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { breakpoints } from '@/constants/layout';
-
-interface StageLayout {
-  /** A phone on its side, where height is scarce. */
-  isShort: boolean;
-  gutter: number;
-  titleSize: number;
-  noticeSize: number;
-  previewSize: number;
-  previewLines: number;
-}
+import { marginsOf } from '@/lib/reading/proportions';
 
 const SHORT_HEIGHT = 480;
 
-const upright = {
-  isShort: false,
-  gutter: 20,
-  titleSize: 20,
-  noticeSize: 15,
-  previewSize: 20,
-  previewLines: 2,
-};
-const sideways = { ...upright, isShort: true, previewSize: 18, previewLines: 1 };
-const roomy = {
-  ...upright,
-  gutter: 44,
-  titleSize: 26,
-  noticeSize: 20,
-  previewSize: 28,
-  previewLines: 1,
+const upright = { titleSize: 20, noticeSize: 15, previewSize: 20, previewLines: 2 };
+const sideways = { titleSize: 20, noticeSize: 15, previewSize: 18, previewLines: 1 };
+const roomy = { titleSize: 26, noticeSize: 20, previewSize: 28, previewLines: 1 };
+
+type StageLayout = typeof upright & {
+  /** A phone on its side, where height is scarce. */
+  isShort: boolean;
+  /** The lyrics' own side margin, for what lines up with them. */
+  gutter: number;
 };
 
 export function useStageLayout(): StageLayout {
   const { width, height } = useWindowDimensions();
-  if (height < SHORT_HEIGHT && width > height) return sideways;
-  return width >= breakpoints.tablet ? roomy : upright;
+  const { left, right } = useSafeAreaInsets();
+  const isShort = height < SHORT_HEIGHT && width > height;
+  const standing = width >= breakpoints.tablet ? roomy : upright;
+  const gutter = marginsOf({ width: width - left - right, height }).side;
+  return { ...(isShort ? sideways : standing), isShort, gutter };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CornerZone } from '@/components/pedal/CornerZone';
+import { UnmappedKeyHint } from '@/components/pedal/UnmappedKeyHint';
 import { spacing } from '@/constants/layout';
 import { usePrefs } from '@/contexts/PrefsContext';
 import { useStage, useStageSlice } from '@/contexts/StageContext';
@@ -22,8 +23,8 @@ export function StageBody(): ReactNode {
   const isOver = useStageSlice(({ view }) => view !== 'song');
   const turn = useCallback(() => stage.press('next', 'hand'), [stage]);
   const margins = {
-    paddingLeft: left + gutter,
-    paddingRight: right + gutter,
+    paddingLeft: left,
+    paddingRight: right,
     paddingBottom: Math.max(bottom, isShort ? spacing.row : spacing.gutter),
   };
 
@@ -37,11 +38,16 @@ export function StageBody(): ReactNode {
   return (
     <>
       <View style={[styles.fill, margins]}>
-        <StageNotices />
+        <View style={{ marginHorizontal: gutter }}>
+          <StageNotices />
+        </View>
         <View style={styles.fill}>
           <StagePage />
         </View>
-        {showPreview && <StageFoot />}
+        <View style={{ marginHorizontal: gutter }}>
+          {showPreview && <StageFoot />}
+          <UnmappedKeyHint style={styles.hint} />
+        </View>
       </View>
       <CornerZone onTap={turn} />
     </>
@@ -50,4 +56,5 @@ export function StageBody(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hint: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

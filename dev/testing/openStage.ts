@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import { openLibrary, type Library } from '@/lib/library/library';
 import type { PedalAction } from '@/lib/pedal/pedalMap';
 import { playTracks } from '@/lib/stage/playTracks';
@@ -13,7 +14,12 @@ import { sampleLibrary, type LibraryOutline, type SampleIds } from './sampleLibr
 export const LOAD_MS = 40;
 
 const songs: LibraryOutline['songs'] = [
-  { title: 'Cued', pages: ['One', '[Chorus]\n[G]Two', 'Three'], track: 'tone-25s.mp3', cuesMs: [10_000, 20_000] },
+  {
+    title: 'Cued',
+    pages: ['One', '[Chorus]\n[G]Two', 'Three'],
+    track: 'tone-25s.mp3',
+    cuesMs: [10_000, 20_000],
+  },
   { title: 'Uncued', pages: ['One', 'Two'], track: 'tone-8s.mp3' },
   { title: 'Short', pages: ['One'], track: 'tone-3s.mp3' },
   { title: 'Cut', pages: ['One', 'Two'], track: 'tone-8s.m4a', cuesMs: [1000, 2000, 3000] },
@@ -37,17 +43,26 @@ interface Gig {
 }
 
 /** A stage on a setlist of the songs above, with fake players. It needs Jest's fake timers. */
-export async function openStage(titles: string[] | string, settings: Partial<StageSettings> = {}): Promise<Gig> {
+export async function openStage(
+  titles: string[] | string,
+  settings: Partial<StageSettings> = {},
+): Promise<Gig> {
   const setlists = [{ name: 'Friday', songs: [titles].flat() }];
   const { changes, ids, tracksByHash } = sampleLibrary({ songs, setlists });
   const library = await openLibrary(memoryRecordStore(new Map()));
   await library.save(changes);
 
-  const address = Array.isArray(titles) ? { setlistId: ids.setlists.Friday } : { songId: ids.songs[titles] };
+  const address = Array.isArray(titles)
+    ? { setlistId: ids.setlists.Friday }
+    : { songId: ids.songs[titles] };
   const set = findSet(library, address);
   if (typeof set === 'string') throw new Error(set);
   const defaults = { autoTurnEnabled: true, stageGuard: false, muted: false, isTwoSwitch: false };
-  const stage = createStage({ set, index: 0, page: 0 }, { ...defaults, ...settings }, songReader(library));
+  const stage = createStage(
+    { set, index: 0, page: 0 },
+    { ...defaults, ...settings },
+    songReader(library),
+  );
 
   const players: FakePlayer[] = [];
   const close = playTracks(stage, async ({ hash, durationMs = 0 }) => {
@@ -75,6 +90,7 @@ export async function openStage(titles: string[] | string, settings: Partial<Sta
       const { song, page, transport, view } = stage.state();
       return view === 'song' ? `${song.title} ${page + 1}/${song.pages.length} ${transport}` : view;
     },
-    measure: (stepCounts) => stage.dispatch({ type: 'measured', pages: stage.state().song.pages, stepCounts }),
+    measure: (stepCounts) =>
+      stage.dispatch({ type: 'measured', pages: stage.state().song.pages, stepCounts }),
   };
 }

@@ -9,7 +9,13 @@ const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 test('pages turn on the very millisecond of each cue', async () => {
   const { pedal, shown } = await openStage(['Cued']);
   await pedal('next', 'playStop');
-  for (const [ms, page] of [[0, 1], [9999, 1], [1, 2], [9999, 2], [1, 3]]) {
+  for (const [ms, page] of [
+    [0, 1],
+    [9999, 1],
+    [1, 2],
+    [9999, 2],
+    [1, 3],
+  ]) {
     await wait(ms);
     expect(shown()).toBe(`Cued ${page}/3 playing`);
   }
@@ -41,7 +47,10 @@ test('auto-turn can be off, and catches up when it is turned on', async () => {
   await pedal('playStop');
   await wait(21_000);
   expect(shown()).toBe('Cued 1/3 playing');
-  stage.dispatch({ type: 'settings', settings: { ...stage.state().settings, autoTurnEnabled: true } });
+  stage.dispatch({
+    type: 'settings',
+    settings: { ...stage.state().settings, autoTurnEnabled: true },
+  });
   expect(shown()).toBe('Cued 3/3 playing');
 });
 
@@ -56,7 +65,14 @@ test('a long page’s steps are spread over its time, the last page’s up to th
   });
   await wait(24_000);
   const lastStepMs = Math.ceil((20_000 + stage.state().durationMs) / 2);
-  expect(firstSeenAt).toMatchObject({ '0.1': 2500, '0.2': 5000, '0.3': 7500, '1.0': 10_000, '2.0': 20_000, '2.1': lastStepMs });
+  expect(firstSeenAt).toMatchObject({
+    '0.1': 2500,
+    '0.2': 5000,
+    '0.3': 7500,
+    '1.0': 10_000,
+    '2.0': 20_000,
+    '2.1': lastStepMs,
+  });
 });
 
 test('a timed step never pulls back a singer who is ahead', async () => {
@@ -84,7 +100,8 @@ test('the page is right after timers have slept behind a locked screen', async (
 
 test('the foot counts down to the coming line, then names the next song', async () => {
   const { pedal, stage } = await openStage(['Cued', 'Short']);
-  const captions = () => [previewLabel, previewLine, timeLeftCaption].map((of) => of(stage.state()));
+  const captions = () =>
+    [previewLabel, previewLine, timeLeftCaption].map((of) => of(stage.state()));
   expect(captions()).toEqual(['Next page', 'Two', '0:25']);
   await pedal('playStop');
   await wait(4000);

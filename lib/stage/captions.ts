@@ -1,5 +1,6 @@
 import { formatLength } from '@/lib/format';
-import { firstLineOf } from '@/lib/lyrics/pages';
+import { lineText, type LyricPage } from '@/lib/lyrics/pages';
+import { labelOf } from '@/lib/reading/labels';
 import { sungText } from '@/lib/reading/sungText';
 
 import { comingTurn } from './autoTurn';
@@ -33,12 +34,19 @@ export function promptCaption(state: StageState): string {
   return comingSong(state) ? 'Press again for the next song' : 'Press again to end the set';
 }
 
+/** The first words sung on a page, or its label, such as "Solo", if it has none. */
+function openingWords(page: LyricPage): string {
+  const lines = page.map(lineText);
+  const sung = lines.find((line) => !labelOf(line) && sungText(line));
+  return sung ? sungText(sung) : (lines.map(labelOf).find(Boolean)?.name ?? '');
+}
+
 /** What "next" leads to: a label, and the words to read ahead. */
 function comingUp(state: StageState): { label: string; line: string } {
   const { song, page, step, set, beforeRequest } = state;
   if (step < lastStepOf(state, page)) return { label: 'Next', line: 'More of this page' };
   const nextPage = song.pages[page + 1];
-  if (nextPage) return { label: 'Next page', line: sungText(firstLineOf(nextPage)) };
+  if (nextPage) return { label: 'Next page', line: openingWords(nextPage) };
   const coming = comingSong(state);
   if (coming) return { label: beforeRequest ? 'Back to' : 'Next song', line: coming.title };
   return { label: set.setlist ? 'Last page of the set' : 'Last page', line: '' };

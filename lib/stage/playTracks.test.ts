@@ -23,12 +23,21 @@ test('the coming track is loaded ahead, so it starts with no wait', async () => 
 });
 
 test('five quick skips leave the title, the lyrics and the track in agreement', async () => {
-  const { pedal, shown, players, stage } = await openStage(['Short', 'Wordless', 'Short', 'Wordless', 'Short', 'Uncued']);
+  const { pedal, shown, players, stage } = await openStage([
+    'Short',
+    'Wordless',
+    'Short',
+    'Wordless',
+    'Short',
+    'Uncued',
+  ]);
   await pedal('next', 'next', 'playStop', 'next', 'next', 'next', 'playStop');
   await wait(LOAD_MS);
   expect(shown()).toBe('Uncued 1/2 playing');
   const sounding = players.filter(({ isPlaying }) => isPlaying);
-  expect(sounding.map(({ durationMs }) => durationMs)).toEqual([stage.state().song.audio.durationMs]);
+  expect(sounding.map(({ durationMs }) => durationMs)).toEqual([
+    stage.state().song.audio.durationMs,
+  ]);
 });
 
 test('100 song changes hold two players at most, and leaving releases them all', async () => {
@@ -80,7 +89,9 @@ test('an interruption keeps page and position, says so, and play carries on', as
 
 test('a track plays at its level; muted, it is silent and still turns pages', async () => {
   const { pedal, stage, shown, players, library, ids } = await openStage(['Short', 'Cued']);
-  await library.save([{ kind: 'song', record: { ...library.get('song', ids.songs.Cued), trackLevel: 0.4 } }]);
+  await library.save([
+    { kind: 'song', record: { ...library.get('song', ids.songs.Cued), trackLevel: 0.4 } },
+  ]);
   await pedal('next', 'playStop');
   expect(players[1].volume).toBe(0.4);
   stage.dispatch({ type: 'settings', settings: { ...stage.state().settings, muted: true } });

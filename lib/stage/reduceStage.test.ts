@@ -22,7 +22,10 @@ const settings = fc.record({
 });
 const anyAction = (songs) =>
   fc.oneof(
-    { weight: 16, arbitrary: of('press', { action: pedalAction, by: fc.constantFrom('foot', 'hand') }) },
+    {
+      weight: 16,
+      arbitrary: of('press', { action: pedalAction, by: fc.constantFrom('foot', 'hand') }),
+    },
     { weight: 16, arbitrary: of('tick', { byMs: fc.integer({ min: -200, max: 9000 }) }) },
     { weight: 4, arbitrary: of('loaded', { durationMs: fc.constant(25_000) }) },
     of('hold', { action: pedalAction }),
@@ -39,7 +42,8 @@ function rules(before, action, after) {
   const [wasPlaying, isPlaying] = [before, after].map(({ transport }) => transport === 'playing');
   const cuedPage = ({ song, positionMs }) => pageIndexAt(song.cuesMs ?? [], positionMs);
   const isTick = action.type === 'tick';
-  const hasCuePassed = isTick && before.settings.autoTurnEnabled && cuedPage(after) > cuedPage(before);
+  const hasCuePassed =
+    isTick && before.settings.autoTurnEnabled && cuedPage(after) > cuedPage(before);
   const isWithin = (value, last) => Number.isInteger(value) && value >= 0 && value <= last;
 
   return {
@@ -51,11 +55,20 @@ function rules(before, action, after) {
     ],
     'the song is the set’s item': [!after.beforeRequest, after.song.title === TITLES[after.index]],
     'only a press starts a track': [isPlaying && !wasPlaying, action.type === 'press'],
-    'only a playable song on show plays': [isPlaying, after.view === 'song' && ['loading', 'ready'].includes(after.track)],
+    'only a playable song on show plays': [
+      isPlaying,
+      after.view === 'song' && ['loading', 'ready'].includes(after.track),
+    ],
     'a song opens stopped': [!isSameVisit, after.transport === 'stopped'],
     'stopped is rewound': [after.transport === 'stopped', after.positionMs === 0],
-    'a press moves one song at most': [action.type === 'press', Math.abs(after.index - before.index) <= 1],
-    'the clock changes neither song nor transport': [isTick, isSameVisit && after.transport === before.transport],
+    'a press moves one song at most': [
+      action.type === 'press',
+      Math.abs(after.index - before.index) <= 1,
+    ],
+    'the clock changes neither song nor transport': [
+      isTick,
+      isSameVisit && after.transport === before.transport,
+    ],
     'a cue applies the formula': [hasCuePassed, after.page === cuedPage(after)],
     'between cues the page holds': [isTick && !hasCuePassed, after.page === before.page],
     'previous never leaves a playing song': [wasPlaying && action.action === 'prev', isSameVisit],
@@ -69,7 +82,10 @@ function rules(before, action, after) {
 test('10,000 random presses, taps and ticks break no rule', async () => {
   const { stage, library } = await openStage(TITLES);
   const timedAction = fc.tuple(anyAction(library.list('song')), fc.nat(1500));
-  const timedActions = fc.array(timedAction, { minLength: ACTIONS_A_RUN, maxLength: ACTIONS_A_RUN });
+  const timedActions = fc.array(timedAction, {
+    minLength: ACTIONS_A_RUN,
+    maxLength: ACTIONS_A_RUN,
+  });
   const timesApplied = {};
 
   const holds = fc.property(settings, fc.noBias(timedActions), (startSettings, actions) => {

@@ -80,7 +80,9 @@ describe('Resume', () => {
 
     const [point] = save.mock.lastCall;
     expect(describePoint(library, point)).toBe('Uncued, page 2 · Friday');
-    expect(openingState(openingAt(library, point), stage.state().settings, stage.read)).toMatchObject({
+    expect(
+      openingState(openingAt(library, point), stage.state().settings, stage.read),
+    ).toMatchObject({
       song: { title: 'Uncued' },
       page: 1,
       transport: 'stopped',
@@ -92,7 +94,10 @@ describe('Resume', () => {
   test('follows its song through edits, and is not offered once the song has gone', async () => {
     const { library, ids, stage } = await openStage(['Cued', 'Short', 'Cued']);
     const point = { setlistId: ids.setlists.Friday, songId: ids.songs.Cued, index: 2, page: 7 };
-    expect(openingState(openingAt(library, point), {}, stage.read)).toMatchObject({ index: 2, page: 2 });
+    expect(openingState(openingAt(library, point), {}, stage.read)).toMatchObject({
+      index: 2,
+      page: 2,
+    });
     await edit(library, 'setlist', point.setlistId, { songIds: [ids.songs.Short, ids.songs.Cued] });
     expect(openingAt(library, point).index).toBe(1);
     await edit(library, 'setlist', point.setlistId, { songIds: [ids.songs.Short] });
