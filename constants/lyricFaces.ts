@@ -1,9 +1,9 @@
-/** The weights and slants that lyrics are measured and drawn in. */
+/** What lyrics are measured and drawn in. Plain stays under 600, which many fonts draw as bold. */
 export const lyricFaces = {
-  plain: { fontWeight: '600', fontStyle: 'normal' },
-  italic: { fontWeight: '600', fontStyle: 'italic' },
-  bold: { fontWeight: '900', fontStyle: 'normal' },
-  boldItalic: { fontWeight: '900', fontStyle: 'italic' },
+  plain: { fontWeight: '500', fontStyle: 'normal' },
+  italic: { fontWeight: '500', fontStyle: 'italic' },
+  bold: { fontWeight: '800', fontStyle: 'normal' },
+  boldItalic: { fontWeight: '800', fontStyle: 'italic' },
 } as const;
 
 /** The system font in a browser, spelt out so that a canvas measures what the page draws. */

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { lyricFaces, measuringSize } from '@/constants/lyricFaces';
@@ -31,21 +31,24 @@ export function useTextWidth(pages: readonly (readonly ReadLine[])[]): TextMeasu
   const ruler = useRef<View>(null);
   const letters = useRef<(Text | null)[]>([]);
 
-  useLayoutEffect(() => {
+  const readRuler = useCallback(() => {
     if (!ruler.current) return;
     // Inside a dialog that is still growing, everything measures too small by the same share.
     const zoom = ruler.current.getBoundingClientRect().width / RULER_WIDTH;
+    // A hidden screen has no layout. The ruler is read when it gets one.
+    if (zoom === 0) return;
     const measured = unknown.map(({ key }, index): [string, number] => {
       const width = letters.current[index]?.getBoundingClientRect().width ?? 0;
       return [key, width / zoom / measuringSize];
     });
     setWidths((known) => new Map([...known, ...measured]));
   }, [unknown]);
+  useLayoutEffect(readRuler, [readRuler]);
 
   if (widthOf) return { widthOf };
   return {
     ruler: (
-      <View ref={ruler} aria-hidden style={styles.ruler}>
+      <View ref={ruler} aria-hidden onLayout={readRuler} style={styles.ruler}>
         {unknown.map(({ key, text, face }, index) => (
           <Text
             key={key}

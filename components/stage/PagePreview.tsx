@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LyricRows } from '@/components/reading/LyricRows';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { BlackCard } from '@/components/ui/Card';
 import { spacing } from '@/constants/layout';
-import { lineText, type LyricPage } from '@/lib/lyrics/pages';
+import { useBox } from '@/hooks/useBox';
+import { useTextWidth } from '@/hooks/useTextWidth';
+import type { LyricPage } from '@/lib/lyrics/pages';
+import { previewSize } from '@/lib/reading/proportions';
+import { readPage } from '@/lib/reading/readPage';
+import { rowsOf } from '@/lib/reading/rows';
 
 interface PagePreviewProps {
   pages: readonly LyricPage[];
@@ -15,6 +21,17 @@ interface PagePreviewProps {
 
 /** One page as the stage shows it, at an editor's size. */
 export function PagePreview({ pages, pageIndex, hint }: PagePreviewProps): ReactNode {
+  const [box, boxProps] = useBox();
+  const width = box?.width;
+  const size = previewSize(useWindowDimensions().fontScale);
+  const page = box && pages[pageIndex];
+  const read = useMemo(() => (page ? [readPage(page, false)] : []), [page]);
+  const { widthOf, ruler } = useTextWidth(read);
+  const rows = useMemo(
+    () => (width && widthOf ? rowsOf(read.flat(), { size, width, widthOf }) : []),
+    [read, size, width, widthOf],
+  );
+
   return (
     <BlackCard>
       <View style={styles.heading}>
@@ -23,9 +40,10 @@ export function PagePreview({ pages, pageIndex, hint }: PagePreviewProps): React
           {hint}
         </AppText>
       </View>
-      <AppText testID="stage-lyrics" variant="barTitle">
-        {pages[pageIndex]?.map(lineText).join('\n')}
-      </AppText>
+      <View {...boxProps} testID="stage-lyrics">
+        <LyricRows rows={rows} />
+      </View>
+      {ruler}
     </BlackCard>
   );
 }

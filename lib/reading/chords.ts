@@ -1,5 +1,5 @@
 const NOTE = '[A-H][#b♯♭]?';
-const QUALITY = String.raw`[Mm]aj|min?|ma|dim|aug|sus|add|alt|(?:no|omit)(?=\d)|[#b♯♭/](?=\d)|[mMΔ∆°ºø+\-\d(),]`;
+const QUALITY = String.raw`[Mm]aj|min?|ma|dim|aug|sus|add|alt|(?:no|omit)(?=\d)|[#b♯♭/](?=\d)|m(?!m\b|mm)|,(?!$)|[MΔ∆°ºø+\-\d()]`;
 const NAME = String.raw`${NOTE}(?:${QUALITY}){0,14}(?:/${NOTE})?|N\.?C\.?`;
 const chordName = new RegExp(String.raw`^(?:${NAME}|\((?:${NAME})\))\*?$`);
 
@@ -48,11 +48,11 @@ export function withoutInlineChords(line: string): string {
 
 /**
  * A line with chords and nothing to sing: `[G] [D] x2`, or `Am  F  C` without brackets.
- * `A B C` and `Am` could be sung, so bare chords count only when spelling or spacing settles it.
+ * `A B C` and `Hm Hm` can be sung, so bare chords count only when spelling or spacing settles it.
  */
 export function isChordLine(line: string): boolean {
   const rest = withoutInlineChords(line);
-  const names = tokensOf(rest).filter((token) => !isBarMark(token));
+  const names = [...new Set(tokensOf(rest))].filter((token) => !isBarMark(token));
   if (rest !== line) return names.length === 0;
   if (names.length === 0 || !names.every(isChord)) return false;
   return names.length === 1

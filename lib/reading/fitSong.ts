@@ -1,6 +1,6 @@
 import type { Frame } from './proportions';
 import type { ReadLine } from './readPage';
-import { heightOf, setPage, type Row, type SetPage } from './rows';
+import { rowsOf, tryPage, type Row } from './rows';
 import { stepsOf } from './steps';
 import type { TextWidth } from './textWidth';
 
@@ -14,19 +14,18 @@ export interface FittedPage {
 const SAME_SIZE_RATIO = 1.25;
 
 /** The largest size at which a page fits and breaks no more words than it must. */
-function largestFit(setAt: (size: number) => SetPage, frame: Frame): number {
-  function fits(size: number): boolean {
-    const { rows, brokenWords } = setAt(size);
-    if (heightOf(rows) > frame.height) return false;
-    return brokenWords === 0 || brokenWords <= setAt(frame.smallest).brokenWords;
-  }
+function largestFit(lines: readonly ReadLine[], frame: Frame, widthOf: TextWidth): number {
+  const { width, height } = frame;
+  const brokenAt = (size: number): number | undefined =>
+    tryPage(lines, { size, width, widthOf }, height);
 
-  let [fitting, tooLarge] = [frame.smallest, frame.largest];
-  if (fits(tooLarge)) return tooLarge;
-  if (!fits(fitting)) return fitting;
+  let [fitting, tooLarge] = [frame.smallest, frame.largest + 1];
+  if (brokenAt(frame.largest) === 0) return frame.largest;
+  const unavoidable = brokenAt(fitting);
+  if (unavoidable === undefined) return fitting;
   while (tooLarge - fitting > 1) {
     const middle = Math.floor((fitting + tooLarge) / 2);
-    if (fits(middle)) fitting = middle;
+    if ((brokenAt(middle) ?? Infinity) <= unavoidable) fitting = middle;
     else tooLarge = middle;
   }
   return fitting;
@@ -49,14 +48,9 @@ export function fitSong(
   frame: Frame,
   widthOf: TextWidth,
 ): FittedPage[] {
-  const setters = pages.map((lines) => {
-    const tried: Record<number, SetPage> = {};
-    return (size: number) =>
-      (tried[size] ??= setPage(lines, { size, width: frame.width, widthOf }));
-  });
-  const sizes = steadied(setters.map((setAt) => largestFit(setAt, frame)));
-  return setters.map((setAt, index) => {
-    const size = sizes[index] ?? frame.smallest;
-    return { size, steps: stepsOf(setAt(size).rows, frame.height) };
+  const sizes = steadied(pages.map((lines) => largestFit(lines, frame, widthOf)));
+  return sizes.map((size, index) => {
+    const rows = rowsOf(pages[index] ?? [], { size, width: frame.width, widthOf });
+    return { size, steps: stepsOf(rows, frame.height) };
   });
 }

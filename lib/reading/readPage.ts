@@ -30,7 +30,9 @@ function partsOf(line: LyricLine): Partial<Record<LineKind, LyricLine>> {
   const chords = isChordLine(text) ? text : label?.chords;
   if (!label && !chords) return { sung: line };
   return {
-    label: label && [{ text: label.name, color: line.find((span) => span.color)?.color }],
+    label: label && [
+      { text: label.name, bold: true, color: line.find((span) => span.color)?.color },
+    ],
     chords: chords ? [{ text: tokensOf(chords.replace(/[[\]]/g, ' ')).join('   ') }] : undefined,
   };
 }
@@ -62,5 +64,7 @@ export function readPage(page: LyricPage, hideChords: boolean): ReadLine[] {
       opensVerse = false;
     }
   }
-  return lines;
+  // A blank screen would look like a fault.
+  const isAllHidden = lines.length === 0 && page.some((line) => isChordLine(lineText(line)));
+  return isAllHidden ? readPage([[{ text: '[Chords hidden]' }]], true) : lines;
 }

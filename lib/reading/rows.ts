@@ -1,70 +1,99 @@
 import { fontSizeOf, gapBetween, rowHeightOf } from './proportions';
 import type { ReadLine } from './readPage';
 import type { Marks } from './words';
-import { wrapLine, type Setting, type WrappedRow } from './wrapLine';
+import { wrapEvenly } from './wrapEvenly';
+import { hasChords, wrapLine, type Setting, type WrappedRow } from './wrapLine';
 
-/** One row of text on the screen, with all that is needed to draw it. */
-export interface Row {
-  line: ReadLine;
-  startsLine: boolean;
-  runs: { text: string; marks: Marks }[];
-  chords: { name: string; offset: number }[];
-  fontSize: number;
-  chordSize: number;
+interface RowHeights {
   /** Left out when the row is the first on the screen. */
   gapAbove: number;
   chordHeight: number;
   textHeight: number;
 }
 
-function contentOf({ placed }: WrappedRow): Pick<Row, 'runs' | 'chords'> {
-  const runs: Row['runs'] = [];
-  const chords: Row['chords'] = [];
-  for (const { syllable, padding, chordOffset } of placed) {
-    const { marks, chord } = syllable;
-    const text = ' '.repeat(padding) + syllable.text + syllable.spaces;
-    const last = runs.at(-1);
-    if (last?.marks === marks) last.text += text;
-    else runs.push({ text, marks });
-    if (chord) chords.push({ name: chord, offset: chordOffset });
-  }
-  return { runs, chords };
+/** One row of text on the screen, with all that is needed to draw it. */
+export interface Row extends RowHeights {
+  line: ReadLine;
+  startsLine: boolean;
+  runs: { text: string; marks: Marks }[];
+  chords: { name: string; offset: number }[];
+  indent: number;
+  fontSize: number;
+  chordSize: number;
+  /** It ends close to the edge, where a small error in measuring would matter. */
+  tight: boolean;
 }
 
-export interface SetPage {
-  rows: Row[];
-  brokenWords: number;
+const TIGHT_SHARE = 0.9;
+
+function runsOf({ placed }: WrappedRow): Row['runs'] {
+  const runs: Row['runs'] = [];
+  for (const { syllable, padding } of placed) {
+    const text = ' '.repeat(padding) + syllable.text + syllable.spaces;
+    const last = runs.at(-1);
+    if (last?.marks === syllable.marks) last.text += text;
+    else runs.push({ text, marks: syllable.marks });
+  }
+  // An underline stops at the row's last letter.
+  const last = runs.at(-1);
+  if (last?.marks.underline && last.text.endsWith(' ')) {
+    last.text = last.text.trimEnd();
+    runs.push({ text: ' ', marks: {} });
+  }
+  return runs;
+}
+
+function heightsOf(row: WrappedRow, size: number, line: ReadLine, above?: ReadLine): RowHeights {
+  return {
+    gapAbove: above ? gapBetween(above, line, size) : 0,
+    chordHeight: hasChords(row) ? rowHeightOf({ kind: 'chords', tall: false }, size) : 0,
+    textHeight: rowHeightOf(line, size),
+  };
+}
+
+export function heightOf(rows: readonly RowHeights[]): number {
+  const total = rows.reduce((sum, row) => sum + row.gapAbove + row.chordHeight + row.textHeight, 0);
+  return total - (rows[0]?.gapAbove ?? 0);
+}
+
+/** How many words a page must break at one size; undefined if it is then taller than `height`. */
+export function tryPage(
+  lines: readonly ReadLine[],
+  setting: Setting,
+  height: number,
+): number | undefined {
+  let [used, broken] = [0, 0];
+  for (const [lineIndex, line] of lines.entries()) {
+    const { rows, brokenWords } = wrapLine(line, setting);
+    const above = lines[lineIndex - 1];
+    used += above ? gapBetween(above, line, setting.size) : 0;
+    used += heightOf(rows.map((row) => heightsOf(row, setting.size, line)));
+    if (used > height) return undefined;
+    broken += brokenWords;
+  }
+  return broken;
 }
 
 /** A page's rows at one size. */
-export function setPage(lines: readonly ReadLine[], setting: Setting): SetPage {
+export function rowsOf(lines: readonly ReadLine[], setting: Setting): Row[] {
   const { size, width } = setting;
-  const page: SetPage = { rows: [], brokenWords: 0 };
-  lines.forEach((line, lineIndex) => {
-    const above = lines[lineIndex - 1];
-    const { rows, brokenWords } = wrapLine(line, setting);
-    page.brokenWords += brokenWords;
-    rows.forEach((row, index) => {
-      const { runs, chords } = contentOf(row);
+  return lines.flatMap((line, lineIndex) =>
+    wrapEvenly(line, setting).rows.map((row, index) => {
       // Below 1 only for a single character or chord that is wider than the screen.
       const squeeze = Math.min(1, width / row.width);
-      page.rows.push({
+      return {
         line,
         startsLine: index === 0,
-        runs,
-        chords,
+        runs: runsOf(row),
+        chords: row.placed.flatMap(({ syllable: { chord }, chordOffset }) =>
+          chord ? { name: chord, offset: chordOffset * squeeze } : [],
+        ),
+        indent: row.indent * squeeze,
         fontSize: fontSizeOf(line.kind, size) * squeeze,
         chordSize: fontSizeOf('chords', size) * squeeze,
-        gapAbove: above && index === 0 ? gapBetween(above, line, size) : 0,
-        chordHeight: chords.length > 0 ? rowHeightOf({ kind: 'chords', tall: false }, size) : 0,
-        textHeight: rowHeightOf(line, size),
-      });
-    });
-  });
-  return page;
-}
-
-export function heightOf(rows: readonly Row[]): number {
-  const total = rows.reduce((sum, row) => sum + row.gapAbove + row.chordHeight + row.textHeight, 0);
-  return total - (rows[0]?.gapAbove ?? 0);
+        tight: row.width > width * TIGHT_SHARE,
+        ...heightsOf(row, size, line, index === 0 ? lines[lineIndex - 1] : undefined),
+      };
+    }),
+  );
 }

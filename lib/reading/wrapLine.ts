@@ -21,6 +21,7 @@ export interface PlacedSyllable {
 
 export interface WrappedRow {
   placed: PlacedSyllable[];
+  indent: number;
   /** How far its letters and chords reach. */
   width: number;
   textEnd: number;
@@ -34,22 +35,30 @@ export interface WrappedLine {
 }
 
 const CHORD_GAP = 0.5;
+const HANGING_INDENT = 0.8;
 
-function emptyRow(): WrappedRow {
-  return { placed: [], width: 0, textEnd: 0, chordEnd: 0 };
+function emptyRow(indent: number): WrappedRow {
+  return { placed: [], indent, width: 0, textEnd: indent, chordEnd: 0 };
+}
+
+export function hasChords({ placed }: WrappedRow): boolean {
+  return placed.some(({ syllable }) => syllable.chord);
 }
 
 /** Breaks a line into rows no wider than `width`, with each chord over its syllable. */
 export function wrapLine(line: ReadLine, { size, width, widthOf }: Setting): WrappedLine {
   const [textSize, chordSize] = [fontSizeOf(line.kind, size), fontSizeOf('chords', size)];
   const rows: WrappedRow[] = [];
-  let row = emptyRow();
+  // Chords fill the gap that would tell a new line from a wrapped one, so an indent does that job.
+  const isChorded = line.words.some((word) => word.some(({ chord }) => chord));
+  const indent = isChorded ? size * HANGING_INDENT : 0;
+  let row = emptyRow(0);
   let brokenWords = 0;
 
   function measure(text: string, marks: Marks): number {
     if (line.kind !== 'label') return widthOf(text, faceOf(marks)) * textSize;
     const capitals = text.toUpperCase();
-    return (widthOf(capitals, 'plain') + capitals.length * labelTracking) * textSize;
+    return (widthOf(capitals, faceOf(marks)) + capitals.length * labelTracking) * textSize;
   }
 
   /** The word as it would lie after `before`. */
@@ -74,22 +83,23 @@ export function wrapLine(line: ReadLine, { size, width, widthOf }: Setting): Wra
       textEnd += measure(spaces, marks);
       return { syllable, padding, chordOffset };
     });
-    return { placed, width: reach, textEnd, chordEnd };
+    return { placed, indent: before.indent, width: reach, textEnd, chordEnd };
   }
 
   /** A syllable in parts that each fit a row, cut between whole characters. */
   function cut({ text, spaces, marks, chord }: Syllable): Syllable[] {
     const letters = [...splitGraphemes(text)];
     const parts: Syllable[] = [];
+    const room = width - indent;
     let start = 0;
     do {
       let end = start;
-      for (let used = 0; end < letters.length && used <= width; end += 1) {
+      for (let used = 0; end < letters.length && used <= room; end += 1) {
         used += measure(letters[end] ?? '', marks);
       }
       // Joined letters can be wider than the same letters apart, so measure the part itself.
       const part = (): string => letters.slice(start, end).join('');
-      while (end > start + 1 && measure(part(), marks) > width) end -= 1;
+      while (end > start + 1 && measure(part(), marks) > room) end -= 1;
       parts.push({
         text: part(),
         spaces: end === letters.length ? spaces : '',
@@ -102,8 +112,8 @@ export function wrapLine(line: ReadLine, { size, width, widthOf }: Setting): Wra
   }
 
   function endRow(): void {
-    if (row.width > 0) rows.push(row);
-    row = emptyRow();
+    if (row.placed.some(({ syllable }) => syllable.text || syllable.chord)) rows.push(row);
+    row = emptyRow(rows.length > 0 ? indent : 0);
   }
 
   function add(word: Word, mayCut: boolean): void {
