@@ -4,8 +4,11 @@ import { Platform } from 'react-native';
 const PedalAreaContext = createContext(false);
 
 /** Wraps a screen that the pedal drives. */
-export function PedalArea({ children }: PropsWithChildren): ReactNode {
-  return <PedalAreaContext value>{children}</PedalAreaContext>;
+export function PedalArea({
+  isActive = true,
+  children,
+}: PropsWithChildren<{ isActive?: boolean }>): ReactNode {
+  return <PedalAreaContext value={isActive}>{children}</PedalAreaContext>;
 }
 
 /** Android hands a pedal's keys to the focused control too, so there Enter would also click it. */

@@ -1,4 +1,4 @@
-import { expect, seedLibrary, test } from './support';
+import { expect, hold, seedLibrary, step, test } from './support';
 
 const pages = ['First page', 'Second page', 'Third page'];
 const songs = [
@@ -15,20 +15,6 @@ const setlists = [
 
 const highlight = (page, list = 'song-list') => page.getByTestId(list).locator('[aria-current]');
 const search = (page) => page.getByRole('textbox', { name: 'Search' });
-
-/** Presses as a foot does, slower than the debounce. */
-async function step(page, key) {
-  await page.keyboard.press(key);
-  await page.waitForTimeout(270);
-}
-
-/** Keeps a key down for a second, repeating as a keyboard does. */
-async function hold(page, key) {
-  for (let repeats = 0; repeats < 20; repeats += 1) {
-    await page.keyboard.down(key);
-    await page.waitForTimeout(50);
-  }
-}
 
 async function openSongs(page, library = { songs }) {
   await seedLibrary(page, library);

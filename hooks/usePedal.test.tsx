@@ -1,55 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { useIsFocused } from 'expo-router';
 import { AppState, DeviceEventEmitter, Platform, TextInput } from 'react-native';
 
 import { PedalProvider } from '@/contexts/PedalContext';
+import { keyView, press, send, wait } from '@/dev/testing/nativeKeys';
 import { overlayStack } from '@/services/overlayStack';
 
 import { usePedal } from './usePedal';
 
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
-
-// expo-key-event's own JavaScript runs here, over a stand-in for its hidden native view.
-jest.mock('expo', () => {
-  const expo = jest.requireActual('expo');
-  const keyView = Object.assign(new expo.EventEmitter(), {
-    exists: false,
-    hasFocus: false,
-    startListening() {
-      if (!keyView.exists) Object.assign(keyView, { exists: true, hasFocus: true });
-    },
-    stopListening: () => void Object.assign(keyView, { exists: false, hasFocus: false }),
-  });
-  const orKeyView = (find) => (name) => (name === 'ExpoKeyEvent' ? keyView : find(name));
-  return {
-    ...expo,
-    requireNativeModule: orKeyView(expo.requireNativeModule),
-    requireOptionalNativeModule: orKeyView(expo.requireOptionalNativeModule),
-  };
-});
-
-const keyView = requireNativeModule('ExpoKeyEvent');
-const codes = Platform.select({
-  ios: { pageDown: 78, pageUp: 75, right: 79, left: 80, down: 81, enter: 40, space: 44 },
-  android: { pageDown: 93, pageUp: 92, right: 22, left: 21, down: 20, enter: 66, space: 62 },
-});
-const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
-
-function send(event, key, fields) {
-  if (keyView.hasFocus) act(() => keyView.emit(event, { key: String(codes[key]), ...fields }));
-}
-
-/** Android repeats a held key after half a second; iOS does not. */
-function press(key, forMs = 100, fields = {}) {
-  send('onKeyPress', key, fields);
-  for (let elapsed = 50; elapsed <= forMs; elapsed += 50) {
-    wait(50);
-    if (Platform.OS === 'android' && elapsed >= 500) send('onKeyPress', key, { repeat: true });
-  }
-  send('onKeyRelease', key);
-  wait(200);
-}
+jest.mock('expo', () => jest.requireActual('@/dev/testing/nativeKeys').expoWithKeyView);
 
 function Listener({ heard, options }) {
   usePedal((action) => heard.push(action), {
@@ -145,4 +105,20 @@ test('a press whose release is lost to the background is no hold', async () => {
   AppState.addEventListener.mock.lastCall[1]('background');
   wait(2000);
   expect(heard).toEqual(['next']);
+});
+
+test('the keypad’s Enter is Enter', async () => {
+  const heard = await mount();
+  press('keypadEnter');
+  expect(heard).toEqual(['playStop']);
+});
+
+test('a lone “repeat” is a new press on iOS, where it follows a lost release', async () => {
+  const heard = await mount({ onHold: undefined });
+  send('onKeyPress', 'pageDown');
+  wait(500);
+  send('onKeyPress', 'pageDown', { repeat: true });
+  wait(5000);
+  send('onKeyPress', 'pageDown', { repeat: true });
+  expect(heard).toEqual(Platform.OS === 'ios' ? ['next', 'next'] : ['next']);
 });

@@ -13,7 +13,7 @@ import { PedalArea } from '@/contexts/PedalAreaContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { DestinationLink } from './DestinationLink';
-import { tabDestinations } from './destinations';
+import { railDestinations } from './destinations';
 import { NewItemSheet } from './NewItemSheet';
 
 /** The wide screen's navigation. Performance has the whole screen to itself. */
@@ -38,7 +38,7 @@ export function Rail(): ReactNode {
               onPress={() => setIsAdding(true)}
               style={styles.add}
             />
-            {tabDestinations.map((destination) => (
+            {railDestinations.map((destination) => (
               <DestinationLink key={destination.href} destination={destination} place="rail" />
             ))}
           </ScrollView>

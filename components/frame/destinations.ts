@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
@@ -15,4 +16,10 @@ export const tabDestinations: readonly Destination[] = [
   { label: 'Home', icon: House, href: '/', owns: /^\/$/ },
   { label: 'Songs', icon: Music, href: '/songs', owns: /^\/(song|lyrics|auto-turn)/ },
   { label: 'Setlists', icon: ListMusic, href: '/setlists', owns: /^\/(edit-)?setlist/ },
+];
+
+/** The rail has room for screens that a phone reaches from Home. */
+export const railDestinations: readonly Destination[] = [
+  ...tabDestinations,
+  { label: 'Pedal', icon: Footprints, href: '/pedal', owns: /^\/pedal/ },
 ];

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Play from 'lucide-react-native/icons/play';
@@ -6,14 +7,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HeroButton } from '@/components/ui/HeroButton';
+import { usePedalDevice } from '@/contexts/PedalContext';
 import { useLibrarySlice } from '@/hooks/useRecords';
 import { countOf } from '@/lib/format';
+import { describePedal } from '@/lib/pedal/pedalWords';
 
 import { HomeTile } from './HomeTile';
 
 export function HomeButtons(): ReactNode {
   const songCount = useLibrarySlice((library) => library.list('song').length);
   const setlistCount = useLibrarySlice((library) => library.list('setlist').length);
+  const { map } = usePedalDevice();
 
   return (
     <>
@@ -38,6 +42,7 @@ export function HomeButtons(): ReactNode {
           detail="Plan a gig"
           href="/edit-setlists"
         />
+        <HomeTile icon={Footprints} title="Pedal Setup" detail={describePedal(map)} href="/pedal" />
       </View>
     </>
   );

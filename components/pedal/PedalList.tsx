@@ -5,6 +5,8 @@ import { RowList, type RowListHandle } from '@/components/ui/RowList';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { usePedalHighlight } from '@/hooks/usePedalHighlight';
 
+import { OpeningHint } from './OpeningHint';
+
 interface PedalListProps<Row> {
   rows: readonly Row[];
   renderRow: (row: Row, state: { highlighted: boolean; onPress: () => void }) => ReactNode;
@@ -33,16 +35,19 @@ export function PedalList<Row extends { id: string }>({
   useEffect(() => centreHighlight(), [width]);
 
   return (
-    <RowList
-      ref={list}
-      testID={testID}
-      rows={rows}
-      renderRow={(row) =>
-        renderRow(row, { highlighted: row === rows[index], onPress: () => open(row) })
-      }
-      empty={empty}
-      query={query}
-      columnStyle={useColumnStyle()}
-    />
+    <>
+      {rows.length > 0 && <OpeningHint />}
+      <RowList
+        ref={list}
+        testID={testID}
+        rows={rows}
+        renderRow={(row) =>
+          renderRow(row, { highlighted: row === rows[index], onPress: () => open(row) })
+        }
+        empty={empty}
+        query={query}
+        columnStyle={useColumnStyle()}
+      />
+    </>
   );
 }

@@ -157,3 +157,63 @@ test('in any stream of keys, a press acts exactly when its action has rested for
   });
   fc.assert(property, { seed: 250, numRuns: 200 });
 });
+
+describe('a pedal that cannot hold', () => {
+  const rocking = { map: { ...map, canHold: false }, isList: true, takesRock: true };
+
+  function heardOf(steps, overrides) {
+    const { press, heard } = setUp({ ...rocking, ...overrides });
+    for (const step of steps) (typeof step === 'number' ? wait : press)(step);
+    return heard;
+  }
+
+  test.each([
+    [['PageUp', 700, 'PageDown'], 'prev, hold next'],
+    [['PageUp', 701, 'PageDown'], 'prev, next'],
+    [['PageDown', 300, 'PageUp'], 'next, prev'],
+    [['PageUp', 40, 'PageUp', 300, 'PageDown', 40, 'PageDown'], 'prev, hold next'],
+    [['PageUp', 300, 'PageUp', 300, 'PageDown'], 'prev, prev, next'],
+    [['PageUp', 900, 'PageUp', 300, 'PageDown', 300, 'PageDown'], 'prev, prev, hold next, next'],
+  ])('%j is heard as %s', (steps, expected) => {
+    expect(heardOf(steps).join(', ')).toBe(expected);
+  });
+
+  test.each([[{ takesRock: false }], [{ map }]])('only rocks where that is asked for', (other) => {
+    expect(heardOf(['PageUp', 300, 'PageDown'], other)).toEqual(['prev', 'next']);
+  });
+
+  test('does not rock across two screens', () => {
+    const { pedal, press } = setUp(rocking);
+    press('PageUp');
+    const front = addScreen(pedal, rocking);
+    press('PageDown');
+    expect(front.heard).toEqual(['next']);
+  });
+
+  test('leaves a keyboard on the same device its long press', () => {
+    const { down, heard } = setUp(rocking);
+    down('ArrowRight');
+    wait(600);
+    expect(heard).toEqual(['next', 'hold next']);
+  });
+});
+
+test('a learner takes every key from the screen, but not the ways to move about or leave', () => {
+  const { pedal, press, down, repeat, heard } = setUp();
+  const learnt = [];
+  pedal.listen({
+    canHear: () => true,
+    onKey: (key) => learnt.push(key),
+    onKeyHold: (key) => learnt.push(`hold ${key}`),
+  });
+  repeat('Enter');
+  for (const key of ['Tab', 'Shift', 'Escape', 'GoBack']) expect(press(key)).toBe('unheard');
+  expect(pedal.keyDown({ key: 'KeyR', isRepeat: false, isShortcut: true })).toBe('unheard');
+  press('PageDown');
+  press('Space');
+  wait(40);
+  down('Space');
+  wait(3000);
+  expect(learnt).toEqual(['PageDown', 'Space', 'hold Space']);
+  expect(heard).toEqual([]);
+});

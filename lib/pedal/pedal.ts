@@ -94,7 +94,6 @@ export function createPedal(): Pedal {
       lastTold = listener;
       endsRock = createRockWatch();
     }
-    const rocks = listener.takesRock && !listener.map.canHold;
     const onHold = (): void => {
       if (listener !== frontListener()) return;
       listener.onHold(action);
@@ -102,11 +101,12 @@ export function createPedal(): Pedal {
     };
     // A switch may bounce on its way down to a hold, which belongs to whoever heard the press.
     // A key that a list only borrows never holds.
-    const canBecomeHold = listener === lastTold && action === mappedAction && !rocks;
+    const canBecomeHold = listener === lastTold && action === mappedAction;
     holds.press(key, canBecomeHold ? onHold : undefined);
     if (!isFresh) return { key, outcome: 'bounce', afterMs };
 
-    if (rocks && endsRock(action)) listener.onHold(action);
+    const isRock = listener.takesRock && !listener.map.canHold && endsRock(action);
+    if (isRock) listener.onHold(action);
     else listener.onPress(action);
     return { key, outcome: 'acted', action };
   }

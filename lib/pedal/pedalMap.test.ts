@@ -1,4 +1,16 @@
-import { actionOfKey, listActionOfKey, pedalMapSchema } from './pedalMap';
+import * as fc from 'fast-check';
+
+import { commonPedalKeys } from './keyNames';
+import {
+  actionOfKey,
+  assignKey,
+  defaultPedalMap,
+  isUntouched,
+  listActionOfKey,
+  pedalActions,
+  pedalMapSchema,
+  suggestsSetUp,
+} from './pedalMap';
 
 const defaults = pedalMapSchema.parse({});
 
@@ -29,4 +41,35 @@ test('a stored map keeps its sound parts and unknown fields when one part is dam
     playStop: [],
     colour: 'red',
   });
+});
+
+test('after any edits each key has the action it was last given, and only that', () => {
+  const edit = fc.tuple(
+    fc.constantFrom(...commonPedalKeys),
+    fc.constantFrom(...pedalActions, undefined),
+  );
+  const property = fc.property(fc.array(edit), (edits) => {
+    const edited = edits.reduce((map, [key, action]) => assignKey(map, key, action), defaults);
+    const stored = pedalMapSchema.parse(JSON.parse(JSON.stringify(edited)));
+    const lastGiven = new Map(edits);
+    for (const key of commonPedalKeys) {
+      const action = lastGiven.has(key) ? lastGiven.get(key) : actionOfKey(defaultPedalMap, key);
+      const owners = pedalActions.filter((owner) => stored[owner].includes(key));
+      expect(owners).toEqual(action ? [action] : []);
+    }
+  });
+  fc.assert(property, { seed: 7 });
+  expect(isUntouched(defaults)).toBe(true);
+});
+
+test('a map is untouched again once an edit is undone', () => {
+  const edited = assignKey(defaults, 'PageDown', undefined);
+  expect(isUntouched(edited)).toBe(false);
+  expect(isUntouched(assignKey(edited, 'PageDown', 'next'))).toBe(true);
+});
+
+test('only an unmapped Up or Space suggests the wizard', () => {
+  const suggesting = (map) => [...commonPedalKeys, 'KeyQ'].filter((key) => suggestsSetUp(map, key));
+  expect(suggesting(defaults)).toEqual(['ArrowUp', 'Space']);
+  expect(suggesting(assignKey(defaults, 'ArrowUp', 'prev'))).toEqual(['Space']);
 });

@@ -35,9 +35,8 @@ export function listActionOfKey(map: PedalMap, key: string): PedalAction | undef
   return action;
 }
 
-/** Gives a key to one action, or to none, and takes it from whichever had it. */
+/** Makes a key the newest of one action, or of none, and takes it from whichever had it. */
 export function assignKey(map: PedalMap, key: string, action: PedalAction | undefined): PedalMap {
-  if (actionOfKey(map, key) === action) return map;
   const assigned = { ...map };
   for (const other of pedalActions) assigned[other] = map[other].filter((kept) => kept !== key);
   if (action) assigned[action].push(key);

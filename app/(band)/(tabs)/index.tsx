@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { HomeButtons } from '@/components/home/HomeButtons';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { ResumeRow } from '@/components/home/ResumeRow';
+import { PedalInvitation } from '@/components/home/PedalInvitation';
 import { SetlistToolbar } from '@/components/home/SetlistToolbar';
 import { SyncBanner } from '@/components/home/SyncBanner';
 import { UnreadableBanner } from '@/components/home/UnreadableBanner';
@@ -16,6 +17,7 @@ export default function HomeRoute(): ReactNode {
       <ResumeRow />
       <SyncBanner />
       <UnreadableBanner />
+      <PedalInvitation />
       <HomeButtons />
     </Screen>
   );

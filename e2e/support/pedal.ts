@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+
+/** Presses each key as a foot does, slower than the debounce. */
+export async function step(page: Page, ...keys: string[]): Promise<void> {
+  for (const key of keys) {
+    await page.keyboard.press(key);
+    await page.waitForTimeout(270);
+  }
+}
+
+/** Keeps a key down, repeating as a keyboard does, and leaves it down. */
+export async function hold(page: Page, key: string, forMs = 1000): Promise<void> {
+  for (let elapsed = 0; elapsed < forMs; elapsed += 50) {
+    await page.keyboard.down(key);
+    await page.waitForTimeout(50);
+  }
+}
+
+/** Presses keys an exact time apart, which only the page itself can promise on a busy machine. */
+export async function pressApart(page: Page, keys: string[], gapMs: number): Promise<void> {
+  await page.evaluate(
+    ({ keys, gapMs }) => {
+      for (const key of keys) {
+        const nextAt = performance.now() + gapMs;
+        for (const type of ['keydown', 'keyup']) {
+          document.activeElement?.dispatchEvent(new KeyboardEvent(type, { key, bubbles: true }));
+        }
+        while (performance.now() < nextAt);
+      }
+    },
+    { keys, gapMs },
+  );
+}
