@@ -1,4 +1,5 @@
 import { expect, seedLibrary, test } from './support';
+import { button, press } from './support/stage';
 
 const pages = [
   'Lamps along the towpath',
@@ -15,7 +16,6 @@ async function openEditor(page, song = {}) {
   return { address, ids };
 }
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const cueTime = (page, number) => page.getByLabel(`Cue time for page ${number}`);
 const cueRows = (page) => page.getByTestId('cue-row');
 const seconds = (text) => Number(text.slice(3));
@@ -74,10 +74,10 @@ test('the pedal and the corner stamp the playing track', async ({ page }) => {
   await expect(button(page, 'Play')).toBeEnabled();
   await page.keyboard.press('Enter');
 
-  async function stampAfter(time, number, press) {
+  async function stampAfter(time, number, mark) {
     await playsPast(page, time);
     const before = await clock(page);
-    await press();
+    await mark();
     const stamped = seconds(await cueTime(page, number).inputValue());
     expect(stamped).toBeGreaterThanOrEqual(before);
     expect(stamped).toBeLessThan((await clock(page)) + 0.25);
@@ -116,8 +116,7 @@ test('two switches play, mark, pause and take a mark again', async ({ page }) =>
   }
   await expect(cueRows(page)).toHaveCount(2);
 
-  // Held past the debounce, so that the second press is not taken for a bounce.
-  await page.keyboard.press('PageUp', { delay: 300 });
+  await press(page, 'PageUp');
   await expect(button(page, 'Play')).toBeVisible();
   await expect(cueRows(page)).toHaveCount(2);
   await page.keyboard.press('PageUp');

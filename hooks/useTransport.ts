@@ -1,9 +1,10 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useId, useState } from 'react';
 
 import { useTracks } from '@/contexts/TrackContext';
 import type { TrackPlayer } from '@/lib/audio/trackPlayer';
 import { FULL_LEVEL } from '@/lib/song/trackLevel';
+import { stayAwake } from '@/services/stayAwake';
 import type { AudioFile } from '@shared/records';
 
 export interface Transport {
@@ -43,6 +44,10 @@ export function useTransport(audio: AudioFile | undefined, level = FULL_LEVEL): 
   );
 
   useEffect(() => player?.setVolume(level), [player, level]);
+
+  // A long verse passes without a touch, and the screen must still be on for its mark.
+  const awakeTag = useId();
+  useEffect(() => (isPlaying ? stayAwake(awakeTag) : undefined), [isPlaying, awakeTag]);
 
   const seekTo = useCallback(
     async (positionMs: number): Promise<void> => {

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CornerZone } from '@/components/pedal/CornerZone';
 import { PagePreview } from '@/components/stage/PagePreview';
 import { Banner } from '@/components/ui/Banner';
 import { EditorScreen } from '@/components/ui/EditorScreen';
-import { Screen, useColumnStyle } from '@/components/ui/Screen';
-import { TwoPanes } from '@/components/ui/TwoPanes';
-import { spacing } from '@/constants/layout';
+import { Screen } from '@/components/ui/Screen';
 import { PedalArea } from '@/contexts/PedalAreaContext';
 import { useAutoTurnEditor } from '@/hooks/useAutoTurnEditor';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import type { AutoTurnConfig, Song } from '@shared/records';
 
 import { CueFooter } from './CueFooter';
 import { CueList } from './CueList';
 import { NothingToTurn, TrackNeeded } from './CueNeeds';
+import { CuePanes } from './CuePanes';
 import { CueTransport } from './CueTransport';
 
 interface AutoTurnEditorProps {
@@ -26,8 +25,9 @@ interface AutoTurnEditorProps {
 export function AutoTurnEditor({ song, saved }: AutoTurnEditorProps): ReactNode {
   const editor = useAutoTurnEditor(song, saved);
   const { transport, refusedFor } = editor;
-  const column = useColumnStyle(true);
   const hasTrack = transport.status === 'ready' || transport.status === 'opening';
+  // Above a keyboard the cue being typed gets all the room.
+  const isMarking = !useIsKeyboardOpen() && hasTrack;
 
   // Cues left over from longer lyrics still open, so that they can be removed.
   if (editor.pages.length === 1 && editor.draft.rows.length === 0 && !editor.draft.before) {
@@ -54,35 +54,25 @@ export function AutoTurnEditor({ song, saved }: AutoTurnEditorProps): ReactNode 
             />
           )
         }
-        overlay={hasTrack && <CornerZone label="Mark the page turn" onTap={editor.stamp} />}
+        overlay={isMarking && <CornerZone label="Mark the page turn" onTap={editor.stamp} />}
       >
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <View style={[column, styles.content]}>
-            <TwoPanes
-              first={
-                hasTrack ? (
-                  <>
-                    <CueTransport title={song.title} transport={transport} cuesMs={editor.cuesMs} />
-                    <PagePreview
-                      pages={editor.pages}
-                      pageIndex={editor.pageIndex}
-                      hint={editor.hint}
-                    />
-                  </>
-                ) : (
-                  <TrackNeeded song={song} isMissing={transport.status === 'missing'} />
-                )
-              }
-              second={<CueList editor={editor} />}
-            />
-          </View>
-        </ScrollView>
+        <CuePanes
+          clock={
+            isMarking && (
+              <CueTransport title={song.title} transport={transport} cuesMs={editor.cuesMs} />
+            )
+          }
+          page={
+            hasTrack ? (
+              <PagePreview pages={editor.pages} pageIndex={editor.pageIndex} hint={editor.hint} />
+            ) : (
+              <TrackNeeded song={song} isMissing={transport.status === 'missing'} />
+            )
+          }
+          cues={<CueList editor={editor} />}
+        />
         <CueFooter editor={editor} showsCorner={hasTrack} />
       </EditorScreen>
     </PedalArea>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.section },
-});

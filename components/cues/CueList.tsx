@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/layout';
 import type { CueEditor } from '@/hooks/useAutoTurnEditor';
-import { firstLineOf } from '@/lib/lyrics/pages';
+import { openingWords } from '@/lib/lyrics/openingWords';
 
 import { CueRow } from './CueRow';
 
@@ -32,7 +32,7 @@ export function CueList({ editor }: { editor: CueEditor }): ReactNode {
           key={row}
           row={row}
           cue={cue}
-          firstLine={firstLineOf(pages[row + 1] ?? [])}
+          firstLine={openingWords(pages[row + 1] ?? [])}
           problem={problems.find((problem) => problem.row === row)?.message}
           onEdit={edit}
           onPlayFrom={transport.player ? transport.playFrom : undefined}

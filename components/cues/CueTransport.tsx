@@ -70,7 +70,7 @@ function RunningClock({ transport, cuesMs, heading, button }: RunningClockProps)
   const timeline = useTimeline(transport, TENTH_MS);
 
   return (
-    <View style={styles.transport}>
+    <View>
       <View style={styles.row}>
         <View style={styles.clock}>
           {heading}
@@ -86,7 +86,6 @@ function RunningClock({ transport, cuesMs, heading, button }: RunningClockProps)
 }
 
 const styles = StyleSheet.create({
-  transport: { marginBottom: -spacing.inner },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
   length: { flexShrink: 0, marginRight: spacing.row },

@@ -1,6 +1,6 @@
 import { documentOf } from '@shared/lyricsDocument';
 import type { LyricColor, LyricsBlock, LyricsText } from '@shared/lyricsDocument';
-import { isBlank, pageRanges } from '@shared/pageRanges';
+import { pageRanges } from '@shared/pageRanges';
 
 export interface LyricSpan {
   text: string;
@@ -38,10 +38,4 @@ export function pagesOf(body: string): LyricPage[] {
 
 export function lineText(line: LyricLine): string {
   return line.map(({ text }) => text).join('');
-}
-
-/** The first words sung on a page, past lines such as `[Chorus]` or `[G] [D]`; '' if none. */
-export function firstLineOf(page: LyricPage): string {
-  const sung = page.map(lineText).find((text) => !isBlank(text.replace(/\[[^[\]]*\]/g, '')));
-  return sung?.trim() ?? '';
 }

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useColumnStyle } from '@/components/ui/Screen';
+import { spacing } from '@/constants/layout';
+
+/** Two panes as wide as the narrowest phone. */
+const SIDE_BY_SIDE_WIDTH = 640;
+
+type CuePanesProps = Record<'clock' | 'page' | 'cues', ReactNode>;
+
+/** The clock stays in view as the cues scroll. On a screen that lies sideways, so does the page. */
+export function CuePanes({ clock, page, cues }: CuePanesProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = width > height && width >= SIDE_BY_SIDE_WIDTH;
+
+  return (
+    <View style={[useColumnStyle(true), styles.panes]}>
+      <View style={styles.pane}>
+        {clock}
+        <ScrollView {...scrolling}>
+          {!isSideBySide && page}
+          {cues}
+        </ScrollView>
+      </View>
+      {isSideBySide && (
+        <View style={styles.pane}>
+          <ScrollView {...scrolling}>{page}</ScrollView>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: spacing.section },
+  pane: { flex: 1 },
+  // Wider than its pane, so that the cards' shadows are not cut off.
+  scroller: { marginHorizontal: -spacing.inner },
+  content: { gap: spacing.inner, paddingHorizontal: spacing.inner, paddingBottom: spacing.section },
+});
+
+const scrolling = {
+  keyboardShouldPersistTaps: 'handled',
+  style: styles.scroller,
+  contentContainerStyle: styles.content,
+} as const;
