@@ -1,12 +1,12 @@
 import { expect, fillDisk, seedLibrary, test } from './support';
 import { lyricsText, pressTool, typePages } from './support/lyricsEditor';
+import { button } from './support/stage';
 
 const lines = (page) => lyricsText(page).locator('p').allTextContents();
 const breakLabels = (page) =>
   lyricsText(page)
     .getByRole('separator')
     .evaluateAll((breaks) => breaks.map(({ ariaLabel }) => ariaLabel));
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openLyrics(page, pages = ['']) {
   const ids = await seedLibrary(page, { songs: [{ title: 'Low Tide', pages }] });
@@ -40,6 +40,7 @@ test('new lyrics take the title of their song and reach its stage in one save', 
   const { songs } = await seedLibrary(page, { songs: [{ title: 'Low Tide' }] });
   await page.goto(`/lyrics/new?song=${songs['Low Tide']}`);
   await expect(page.getByLabel('Title')).toHaveValue('Low Tide');
+  await expect(lyricsText(page)).toBeFocused();
   await typePages(page, ['Lamps along the pier\nNets hung out to dry', 'Row me home']);
   await save(page);
 

@@ -5,8 +5,8 @@ import { LOSSLESS_TRACK_PATH } from '@/dev/fixtures/tracks';
 import { expect, fillDisk, seedLibrary, test, trackPath } from './support';
 import { typePages } from './support/lyricsEditor';
 import { attachTrack } from './support/songEditor';
+import { button } from './support/stage';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name });
 const level = (page) => page.getByRole('group', { name: 'Track level' });
 const fileOf = (name, buffer) => ({ name, buffer, mimeType: 'audio/mpeg' });
@@ -17,11 +17,15 @@ async function openSong(page, song, ...others) {
   await page.goto(`/song/${songs['Low Tide']}`);
 }
 
-async function saveAndReopen(page) {
-  await button(page, 'Save').click();
+async function reopen(page) {
   await expect(page).not.toHaveURL(/song\//);
   await page.goto('/songs');
   await button(page, 'Edit Low Tide').click();
+}
+
+async function saveAndReopen(page) {
+  await button(page, 'Save').click();
+  await reopen(page);
 }
 
 /** Starts the preview, and returns the audio element that sounds. */
@@ -108,6 +112,32 @@ test('a full disk is reported, and the song saves whole once there is room', asy
 
   await freeSpace();
   await saveAndReopen(page);
+  await playPreview(page);
+});
+
+test('Save waits for a file that is being checked, and stops if it is refused', async ({
+  page,
+}) => {
+  await openSong(page);
+  const reads = await page.evaluateHandle(() => {
+    const waiting = [];
+    File.prototype.arrayBuffer = async function () {
+      await new Promise((resume) => waiting.push(resume));
+      return Blob.prototype.arrayBuffer.call(this);
+    };
+    return waiting;
+  });
+  async function saveWhileReading(file) {
+    await attachTrack(page, file);
+    await button(page, 'Save').click();
+    await expect(button(page, 'Save')).toBeDisabled();
+    await reads.evaluate((waiting) => waiting.pop()());
+  }
+
+  await saveWhileReading(LOSSLESS_TRACK_PATH);
+  await expect(page.getByRole('alert')).toContainText('Apple Lossless');
+  await saveWhileReading(trackPath('tone-25s.mp3'));
+  await reopen(page);
   await playPreview(page);
 });
 

@@ -15,6 +15,8 @@ export interface Attaching {
   /** Why the last file was refused. */
   problem: string | undefined;
   choose: () => void;
+  /** Waits for a file that is still being checked. Null if that file is refused. */
+  settled: () => Promise<{ attachment: Attachment | undefined } | null>;
   /** Lets go of the chosen file, once it is saved or no longer wanted. */
   clear: () => void;
 }
@@ -25,6 +27,14 @@ export function useAttachment(onAttach: (audio: AudioFile) => void): Attaching {
   const { unsavedTracks } = useTracks();
   const [attachment, setAttachment] = useState<Attachment>();
   const isOpen = useRef(false);
+  // Refs, because a save that waits for a check outlives the render that started it.
+  const latest = useRef<Attachment>(undefined);
+  const check = useRef<Promise<boolean>>(undefined);
+
+  function hold(chosen: Attachment | undefined): void {
+    latest.current = chosen;
+    setAttachment(chosen);
+  }
 
   useEffect(() => {
     isOpen.current = true;
@@ -42,12 +52,12 @@ export function useAttachment(onAttach: (audio: AudioFile) => void): Attaching {
 
   useEffect(() => attachment?.track.release, [attachment]);
 
-  const { mutate, reset, isPending, error } = useMutation({
+  const { mutateAsync, reset, isPending, error } = useMutation({
     async mutationFn() {
       const track = await chooseTrack();
       if (!track || !isOpen.current) return track?.release();
       const chosen = attachmentOf(library, track, newId());
-      setAttachment(chosen);
+      hold(chosen);
       onAttach(chosen.audio);
     },
   });
@@ -56,10 +66,19 @@ export function useAttachment(onAttach: (audio: AudioFile) => void): Attaching {
     attachment,
     isChoosing: isPending,
     problem: error ? explain(error) : undefined,
-    choose: () => mutate(),
+    choose() {
+      check.current ??= mutateAsync()
+        .then(() => true)
+        .catch(() => false)
+        .finally(() => (check.current = undefined));
+    },
+    async settled() {
+      const isAccepted = (await check.current) ?? true;
+      return isAccepted ? { attachment: latest.current } : null;
+    },
     clear() {
       reset();
-      setAttachment(undefined);
+      hold(undefined);
     },
   };
 }

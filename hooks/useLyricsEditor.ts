@@ -52,7 +52,7 @@ interface LyricsEditing {
 }
 
 /** The app's half of the bridge; the page's half is editor-web/lyricsBridge.ts. */
-export function useLyricsEditor(storedBody: string): LyricsEditing {
+export function useLyricsEditor(storedBody: string, autofocus: boolean): LyricsEditing {
   const [body, onBody] = useState<string>();
   const [link] = useState(() => createEditorLink({ storedBody, channel: newId(), onBody }));
   const [bridgeExtensions] = useState(() => [
@@ -67,7 +67,7 @@ export function useLyricsEditor(storedBody: string): LyricsEditing {
     }),
   ]);
   // No `initialContent`: tentap writes that into a script, which "</script>" in a song would end.
-  const editor = useEditorBridge({ customSource: editorHtml, bridgeExtensions });
+  const editor = useEditorBridge({ customSource: editorHtml, bridgeExtensions, autofocus });
 
   return { editor, body, readBody: () => link.readBody(editor.tell) };
 }

@@ -7,7 +7,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useTracks } from '@/contexts/TrackContext';
-import { explain, Refusal } from '@/lib/refusal';
+import { explain } from '@/lib/refusal';
 import { saveSong } from '@/lib/song/saveSong';
 import { editsBetween, formOf, songFormSchema, type SongForm } from '@/lib/song/songForm';
 import { titleOfFile } from '@/lib/song/titleOfFile';
@@ -60,10 +60,10 @@ export function useSongEditor(id: string): SongEditing {
 
   const { mutateAsync, isPending, error } = useMutation({
     async mutationFn() {
-      if (attaching.isChoosing) throw new Refusal('The track is still being checked. Try again.');
-      if (!(await trigger(undefined, { shouldFocus: true }))) return false;
+      const track = await attaching.settled();
+      if (!track || !(await trigger(undefined, { shouldFocus: true }))) return false;
       const edits = editsBetween(saved, getValues());
-      await saveSong(library, trackStore, { id: songId, edits, attachment });
+      await saveSong(library, trackStore, { id: songId, edits, ...track });
       reset(formOf(library.get('song', songId)), { keepDirtyValues: false });
       attaching.clear();
       return true;

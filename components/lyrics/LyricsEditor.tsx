@@ -34,7 +34,8 @@ interface LyricsEditorProps {
 
 export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
   const library = useLibrary();
-  const { editor, body, readBody } = useLyricsEditor(draft.body);
+  // A song's new lyrics already have its title, so typing starts with the words.
+  const { editor, body, readBody } = useLyricsEditor(draft.body, songId !== undefined);
   const state = useBridgeState(editor);
   const form = useForm({ resolver, mode: 'onChange', defaultValues: { title: draft.title } });
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);

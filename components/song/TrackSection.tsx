@@ -18,6 +18,8 @@ import { TrackPreview } from './TrackPreview';
 export function TrackSection({ form, audio, attaching, link, setLevel }: SongEditing): ReactNode {
   const { attachment, problem } = attaching;
   const choosing = { icon: Paperclip, busy: attaching.isChoosing, onPress: attaching.choose };
+  // Drawn just above the button that was pressed, where it is sure to be in view.
+  const refusal = problem !== undefined && <Banner status="error" message={problem} />;
 
   function remove(): void {
     attaching.clear();
@@ -49,6 +51,7 @@ export function TrackSection({ form, audio, attaching, link, setLevel }: SongEdi
           {/* Keyed, because choosing a missing file again changes nothing in its record. */}
           <TrackPreview key={attachment?.track.uri} audio={audio} level={form.trackLevel} />
           <TrackLevel level={form.trackLevel} onChange={setLevel} />
+          {refusal}
         </PartCard>
       ) : (
         <PartCard
@@ -57,9 +60,10 @@ export function TrackSection({ form, audio, attaching, link, setLevel }: SongEdi
           title="No track yet"
           detail={`An mp3 or m4a file of up to ${formatSize(limits.trackBytes)}.`}
           actions={<PartAction {...choosing} label="Attach audio file" />}
-        />
+        >
+          {refusal}
+        </PartCard>
       )}
-      {problem !== undefined && <Banner status="error" message={problem} />}
     </Section>
   );
 }
