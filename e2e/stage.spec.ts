@@ -116,6 +116,24 @@ test('the title plays, an interruption pauses, and leaving a playing track asks 
   await expect.poll(() => audioOf(page)).toEqual([]);
 });
 
+test('a file that will not play says so at once, and the screen is kept awake', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const addressOf = URL.createObjectURL;
+    URL.createObjectURL = ({ type }) => addressOf(new Blob(['not audio'], { type }));
+    window.wakeLocks = 0;
+    navigator.wakeLock.request = async () => ({ count: (window.wakeLocks += 1) });
+  });
+  await openSong(page, { track: 'tone-8s.mp3' });
+  await expect(page.getByText(MISSING)).toBeVisible();
+  await page.waitForFunction(() => window.wakeLocks === 1);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.waitForFunction(() => window.wakeLocks === 2);
+  await press(page, 'PageDown');
+  await expectPlace(page, 'Night Ferry', '2/3');
+});
+
 test('stage settings take effect at once, and are kept', async ({ page }) => {
   await openSong(page, { track: 'tone-25s.mp3', cuesMs: [500] });
   await button(page, 'Stage settings').click();

@@ -77,6 +77,7 @@ test('a jump, a request and a restart all come back to the same place', async ({
   await press(page, 'Enter', 'PageDown');
   await expectPlace(page, 'Winter Fair', '2/2');
   await expect(page.getByText('Track missing – lyrics only')).toBeVisible();
+  await expect.poll(() => savedPlace(page)).toHaveProperty('request');
   await press(page, 'PageDown');
   await expectPlace(page, 'Slow Signal', '2/2');
 

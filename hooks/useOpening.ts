@@ -16,7 +16,7 @@ export function useOpening(address: SetAddress, isResumed: boolean): Opening | S
   const [opening] = useState(() => {
     const set = findSet(library, address);
     if (typeof set === 'string') return set;
-    const shouldResume = isResumed || pageReload.isOnReloadedPage();
+    const shouldResume = isResumed || pageReload.path() === '/perform';
     const saved = shouldResume && point && isPointIn(address, point) && openingAt(library, point);
     return saved || { set, index: 0, page: 0 };
   });

@@ -6,9 +6,15 @@ import { marginsOf } from '@/lib/reading/proportions';
 
 const SHORT_HEIGHT = 480;
 
-const upright = { titleSize: 20, noticeSize: 15, previewSize: 20, previewLines: 2 };
-const sideways = { titleSize: 20, noticeSize: 15, previewSize: 18, previewLines: 1 };
-const roomy = { titleSize: 26, noticeSize: 20, previewSize: 28, previewLines: 1 };
+const upright = {
+  titleSize: 20,
+  noticeSize: 15,
+  readoutSize: 14,
+  previewSize: 20,
+  previewLines: 2,
+};
+const sideways = { ...upright, previewSize: 18, previewLines: 1 };
+const roomy = { titleSize: 26, noticeSize: 20, readoutSize: 17, previewSize: 28, previewLines: 1 };
 
 type StageLayout = typeof upright & {
   /** A phone on its side, where height is scarce. */

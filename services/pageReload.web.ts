@@ -1,10 +1,10 @@
 const [arrival] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
-let reloadedUrl = arrival?.type === 'navigate' ? undefined : arrival?.name;
+let path = arrival && arrival.type !== 'navigate' ? new URL(arrival.name).pathname : undefined;
 
-/** Whether the browser reloaded or restored this address, until that has been dealt with. */
+/** The screen that the browser reloaded or restored, until that has been dealt with. */
 export const pageReload = {
-  isOnReloadedPage: (): boolean => reloadedUrl === location.href,
+  path: (): string | undefined => path,
   forget(): void {
-    reloadedUrl = undefined;
+    path = undefined;
   },
 };

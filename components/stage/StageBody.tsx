@@ -19,7 +19,7 @@ export function StageBody(): ReactNode {
   const stage = useStage();
   const { showPreview } = usePrefs().prefs;
   const { gutter, isShort } = useStageLayout();
-  const { left, right, bottom } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
   const isOver = useStageSlice(({ view }) => view !== 'song');
   const turn = useCallback(() => stage.press('next', 'hand'), [stage]);
   const margins = {
@@ -27,6 +27,8 @@ export function StageBody(): ReactNode {
     paddingRight: right,
     paddingBottom: Math.max(bottom, isShort ? spacing.row : spacing.gutter),
   };
+  // Over the foot where that is tall enough, and otherwise over the header: never over the words.
+  const hintPlace = showPreview && !isShort ? { bottom: margins.paddingBottom } : { top: top + 4 };
 
   if (isOver) {
     return (
@@ -38,17 +40,15 @@ export function StageBody(): ReactNode {
   return (
     <>
       <View style={[styles.fill, margins]}>
-        <View style={{ marginHorizontal: gutter }}>
-          <StageNotices />
-        </View>
+        <StageNotices />
         <View style={styles.fill}>
           <StagePage />
         </View>
-        <View style={{ marginHorizontal: gutter }}>
-          {showPreview && <StageFoot />}
-          <UnmappedKeyHint style={styles.hint} />
-        </View>
+        {showPreview && <StageFoot />}
       </View>
+      <UnmappedKeyHint
+        style={[styles.hint, { left: left + gutter, right: right + gutter }, hintPlace]}
+      />
       <CornerZone onTap={turn} />
     </>
   );
@@ -56,5 +56,5 @@ export function StageBody(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hint: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  hint: { position: 'absolute' },
 });

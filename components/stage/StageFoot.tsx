@@ -7,8 +7,14 @@ import { useStageLayout } from '@/hooks/useStageLayout';
 import { previewLabel, previewLine } from '@/lib/stage/captions';
 
 function Countdown(): ReactNode {
+  const { readoutSize: fontSize } = useStageLayout();
   return (
-    <AppText variant="groupLabel" tone="muted" numberOfLines={1} style={styles.countdown}>
+    <AppText
+      variant="groupLabel"
+      tone="muted"
+      numberOfLines={1}
+      style={[styles.countdown, { fontSize }]}
+    >
       {useStageSlice(previewLabel)}
     </AppText>
   );
@@ -33,7 +39,10 @@ function ComingLine(): ReactNode {
 /** What comes next. Its height is fixed, so that a turn never refits the lyrics. */
 export function StageFoot(): ReactNode {
   return (
-    <View testID="stage-preview" style={styles.foot}>
+    <View
+      testID="stage-preview"
+      style={[styles.foot, { marginHorizontal: useStageLayout().gutter }]}
+    >
       <Countdown />
       <ComingLine />
     </View>
@@ -41,6 +50,6 @@ export function StageFoot(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  foot: { gap: 2, paddingTop: 6 },
+  foot: { gap: 2, paddingTop: 10 },
   countdown: { fontVariant: ['tabular-nums'] },
 });

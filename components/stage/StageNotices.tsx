@@ -20,7 +20,7 @@ function SongNote({ note, type }: { note: string; type: TextStyle }): ReactNode 
     <AppText
       variant="row"
       tone="second"
-      style={type}
+      style={[type, styles.shrink]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       {note}
@@ -30,7 +30,7 @@ function SongNote({ note, type }: { note: string; type: TextStyle }): ReactNode 
 
 /** The strip over the lyrics. It is there even when empty, so a notice moves and covers no words. */
 export function StageNotices(): ReactNode {
-  const { noticeSize } = useStageLayout();
+  const { noticeSize, gutter, isShort } = useStageLayout();
   const note = useStageSlice(({ song }) => song.note);
   const isTrackMissing = useStageSlice(({ track }) => track === 'missing');
   const prompt = useStageSlice(promptCaption);
@@ -39,7 +39,11 @@ export function StageNotices(): ReactNode {
   return (
     <View
       aria-live="polite"
-      style={[styles.strip, { minHeight: type.lineHeight + 2 * STRIP_PADDING }]}
+      style={[
+        styles.strip,
+        isShort && styles.sideBySide,
+        { marginHorizontal: gutter, minHeight: type.lineHeight + 2 * STRIP_PADDING },
+      ]}
     >
       {isTrackMissing && (
         <View style={styles.missing}>
@@ -68,6 +72,7 @@ export function StageNotices(): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { paddingVertical: STRIP_PADDING, marginVertical: 2, gap: 2 },
+  sideBySide: { flexDirection: 'row', gap: spacing.gutter },
   missing: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
   shrink: { flexShrink: 1 },
   prompt: {

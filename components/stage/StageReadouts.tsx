@@ -5,6 +5,7 @@ import { CueLine } from '@/components/cues/CueLine';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { useStageSlice } from '@/contexts/StageContext';
+import { useStageLayout } from '@/hooks/useStageLayout';
 import { positionCaption, timeLeftCaption } from '@/lib/stage/captions';
 import { isPlayable } from '@/lib/stage/presses';
 
@@ -14,21 +15,28 @@ export function PageIndicator(): ReactNode {
 }
 
 export function SetPosition(): ReactNode {
+  const { readoutSize: fontSize } = useStageLayout();
   return (
-    <AppText variant="note" tone="second" numberOfLines={2} style={styles.position}>
+    <AppText variant="note" tone="second" numberOfLines={2} style={[styles.position, { fontSize }]}>
       {useStageSlice(positionCaption)}
     </AppText>
   );
 }
 
 export function TrackStatus(): ReactNode {
+  const { readoutSize: fontSize } = useStageLayout();
   const timeLeft = useStageSlice(timeLeftCaption);
   const isMuted = useStageSlice(({ settings }) => settings.muted);
   return (
     <View style={styles.status}>
       {isMuted && <Badge tone="warning" label="Muted" />}
       {!!timeLeft && (
-        <AppText testID="time-left" variant="note" tone="second" style={styles.time}>
+        <AppText
+          testID="time-left"
+          variant="note"
+          tone="second"
+          style={[styles.time, { fontSize }]}
+        >
           {timeLeft}
         </AppText>
       )}

@@ -98,6 +98,19 @@ test('the page is right after timers have slept behind a locked screen', async (
   expect(shown()).toBe('Cued 3/3 stopped');
 });
 
+test('a clock that slips back passes no cue twice, but a real seek is followed', async () => {
+  const { pedal, shown, players } = await openStage(['Cued']);
+  await pedal('playStop');
+  await wait(10_000);
+  await pedal('next');
+  await players[0].seekTo(9300);
+  await wait(2000);
+  expect(shown()).toBe('Cued 3/3 playing');
+  await players[0].seekTo(2000);
+  await wait(500);
+  expect(shown()).toBe('Cued 1/3 playing');
+});
+
 test('the foot counts down to the coming line, then names the next song', async () => {
   const { pedal, stage } = await openStage(['Cued', 'Short']);
   const captions = () =>

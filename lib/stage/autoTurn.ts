@@ -2,7 +2,10 @@ import { pageIndexAt } from '@/lib/cues/pageAt';
 
 import { lastStepOf, type Place, type StageState } from './stageState';
 
-export function isAutoTurning({ settings, song, transport }: StageState): boolean {
+/** A phone's reading can slip back this far. Any further is a seek from the lock screen. */
+const SLIP_MS = 1000;
+
+function isAutoTurning({ settings, song, transport }: StageState): boolean {
   return settings.autoTurnEnabled && song.cuesMs !== undefined && transport !== 'stopped';
 }
 
@@ -28,9 +31,9 @@ export function snapToCues(state: StageState): StageState {
 
 /** Moves the track's clock on. The page changes only as a cue passes, so a manual turn holds. */
 export function advanceTo(state: StageState, positionMs: number, at: number): StageState {
-  // A phone's reading can slip back a little, which must not pass a cue twice.
-  if (positionMs <= state.positionMs) return state;
   const moved = { ...state, positionMs };
+  if (positionMs < state.positionMs - SLIP_MS) return snapToCues(moved);
+  if (positionMs <= state.positionMs) return state;
   if (!isAutoTurning(state)) return moved;
 
   const before = timedPlace(state, state.positionMs);
