@@ -65,5 +65,5 @@ export function StageLyrics(props: StageLyricsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, pointerEvents: 'none', userSelect: 'none' },
+  area: { flex: 1, userSelect: 'none' },
 });

@@ -1,5 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { LyricRows } from '@/components/reading/LyricRows';
 import { AppText } from '@/components/ui/AppText';
@@ -7,11 +7,8 @@ import { Badge } from '@/components/ui/Badge';
 import { BlackCard } from '@/components/ui/Card';
 import { spacing } from '@/constants/layout';
 import { useBox } from '@/hooks/useBox';
-import { useTextWidth } from '@/hooks/useTextWidth';
+import { usePreviewRows } from '@/hooks/usePreviewRows';
 import type { LyricPage } from '@/lib/lyrics/pages';
-import { previewSize } from '@/lib/reading/proportions';
-import { readPage } from '@/lib/reading/readPage';
-import { rowsOf } from '@/lib/reading/rows';
 
 interface PagePreviewProps {
   pages: readonly LyricPage[];
@@ -22,15 +19,7 @@ interface PagePreviewProps {
 /** One page as the stage shows it, at an editor's size. */
 export function PagePreview({ pages, pageIndex, hint }: PagePreviewProps): ReactNode {
   const [box, boxProps] = useBox();
-  const width = box?.width;
-  const size = previewSize(useWindowDimensions().fontScale);
-  const page = box && pages[pageIndex];
-  const read = useMemo(() => (page ? [readPage(page, false)] : []), [page]);
-  const { widthOf, ruler } = useTextWidth(read);
-  const rows = useMemo(
-    () => (width && widthOf ? rowsOf(read.flat(), { size, width, widthOf }) : []),
-    [read, size, width, widthOf],
-  );
+  const { rows, minHeight, ruler } = usePreviewRows(pages, pageIndex, box?.width);
 
   return (
     <BlackCard>
@@ -40,7 +29,7 @@ export function PagePreview({ pages, pageIndex, hint }: PagePreviewProps): React
           {hint}
         </AppText>
       </View>
-      <View {...boxProps} testID="stage-lyrics">
+      <View {...boxProps} testID="stage-lyrics" style={{ minHeight }}>
         <LyricRows rows={rows} />
       </View>
       {ruler}

@@ -47,8 +47,8 @@ export function gapBetween(above: ReadLine, line: ReadLine, size: number): numbe
 }
 
 export function marginsOf({ width, height }: Box): { side: number; top: number; bottom: number } {
-  const top = Math.round(Math.min(width, height) * 0.045);
-  return { side: Math.round(width * 0.052), top, bottom: Math.round(top / 2) };
+  const top = Math.round(Math.min(width, height) * 0.015);
+  return { side: Math.round(width * 0.052), top, bottom: 2 * top };
 }
 
 /** `fontScale` is the band's setting, and `systemScale` the device's own text size. */
