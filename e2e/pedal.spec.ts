@@ -28,4 +28,39 @@ test('on stage a bounce or a hold turns one page, and no first press is lost', a
   await step(page, 'Enter', 'PageDown');
   await expect(indicator).toHaveText('5/6');
   await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Jump list' }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('anch');
+  await page.keyboard.press('Escape');
+  await step(page, 'ArrowLeft');
+  await expect(indicator).toHaveText('4/6');
+
+  // The switch goes down, and comes up while another window has the keys.
+  await page.evaluate(() => {
+    window.dispatchEvent(new KeyboardEvent('keydown', { key: 'PageDown' }));
+    window.dispatchEvent(new Event('blur'));
+  });
+  await step(page, 'KeyQ', 'PageDown');
+  await expect(indicator).toHaveText('6/6');
+});
+
+test('an editor’s field keeps the keys that move its caret, and gives up a foot’s', async ({
+  page,
+}) => {
+  const ids = await seedLibrary(page, {
+    songs: [{ title: 'Anchor' }, { title: 'Ballast' }],
+    setlists: [{ name: 'Friday', songs: ['Anchor', 'Ballast'] }],
+  });
+  await page.goto(`/setlist/${ids.setlists.Friday}`);
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await name.fill('Friday, late');
+  await step(page, 'ArrowRight');
+  await expect(page.getByRole('toolbar', { name: 'Anchor' })).toBeVisible();
+
+  await name.fill('Friday, later');
+  for (const key of ['ArrowLeft', 'ArrowRight', 'ArrowRight']) await page.keyboard.press(key);
+  await expect(name).toBeFocused();
+  await step(page, 'PageDown');
+  await expect(page.getByRole('toolbar', { name: 'Ballast' })).toBeVisible();
+  await expect(name).toHaveValue('Friday, later');
 });

@@ -7,6 +7,9 @@ import type { PedalKeys } from './pedalKeys';
 
 const ARROW_CONTROLS = '[role="slider"], [role="spinbutton"]';
 
+/** A Right this soon after the caret moved is a hand overshooting the text's end, and not a foot. */
+const CARET_REST_MS = 1000;
+
 /** The window hears every key wherever the focus is, so there is never anything to take back. */
 const windowKeys: PedalKeys = { reclaim(): void {}, noteBlur(): void {} };
 
@@ -22,9 +25,11 @@ function isField(element: HTMLElement): boolean {
 }
 
 /** Whether a key would neither change a field's text nor move along it. */
-function canFieldSpare(field: HTMLElement, key: string): boolean {
+function canFieldSpare(field: HTMLElement, key: string, caretMovedAt: number): boolean {
   if (!(field instanceof HTMLInputElement) || field.selectionStart === null) return false;
-  if (key === 'ArrowRight') return field.selectionStart === field.value.length;
+  if (key === 'ArrowRight') {
+    return field.selectionStart === field.value.length && Date.now() - caretMovedAt > CARET_REST_MS;
+  }
   return ['ArrowUp', 'ArrowDown', 'PageUp', 'PageDown', 'Enter'].includes(key);
 }
 
@@ -37,6 +42,7 @@ function operatesControl(element: HTMLElement, key: string): boolean {
 function listenToWindow(pedal: Pedal): () => void {
   // A clicked button keeps the focus too, but only one reached by Tab may keep Enter.
   let isTabbing = false;
+  let caretMovedAt = 0;
 
   function onKeyDown(event: KeyboardEvent): void {
     const key = keyNameOf(event);
@@ -46,7 +52,11 @@ function listenToWindow(pedal: Pedal): () => void {
     const focused = event.target instanceof HTMLElement ? event.target : document.body;
     const isFromField = isField(focused);
     const isControlKey = !isFromField && operatesControl(focused, key);
-    if (isFromField ? !canFieldSpare(focused, key) : isTabbing && isControlKey) return;
+    if (isTabbing && isControlKey) return;
+    if (isFromField && !canFieldSpare(focused, key, caretMovedAt)) {
+      if (key === 'ArrowLeft' || key === 'ArrowRight') caretMovedAt = Date.now();
+      return;
+    }
 
     const isShortcut = event.ctrlKey || event.altKey || event.metaKey;
     const outcome = pedal.keyDown({ key, isRepeat: event.repeat, isShortcut, isFromField });

@@ -51,6 +51,7 @@ export function KeyMapping({ editor }: { editor: PedalMapEditor }): ReactNode {
         />
       ))}
       <TwoSwitchRow
+        canHold={map.canHold}
         value={map.isTwoSwitch}
         onChange={(isTwoSwitch) => save({ ...map, isTwoSwitch })}
       />

@@ -38,12 +38,11 @@ export function PedalWizard({ editor, onClose }: PedalWizardProps): ReactNode {
     onClose();
   }
 
-  const restart = (
+  const restart = lesson.keys.length > 0 && (
     <Button
       kind="plain"
       size={wanted ? 'compact' : 'full'}
       label="Start again"
-      disabled={lesson.keys.length === 0}
       onPress={() => dispatch({ type: 'restart' })}
     />
   );
@@ -72,7 +71,11 @@ export function PedalWizard({ editor, onClose }: PedalWizardProps): ReactNode {
           <LessonResult map={editor.map} lesson={lesson} dispatch={dispatch} />
           <Section title="On stage">
             {lesson.hasTwoSwitches && (
-              <TwoSwitchRow value={wantsProfile} onChange={setWantsProfile} />
+              <TwoSwitchRow
+                canHold={lesson.canHold}
+                value={wantsProfile}
+                onChange={setWantsProfile}
+              />
             )}
             <SwitchRow
               title="Stage guard"

@@ -8,13 +8,12 @@ import { usePalette } from '@/contexts/PaletteContext';
 import { usePedalDevice } from '@/contexts/PedalContext';
 import { usePedalReports } from '@/hooks/usePedalReports';
 import { keyLabel } from '@/lib/pedal/keyNames';
-import type { KeyReport } from '@/lib/pedal/pedal';
-import { suggestsSetUp } from '@/lib/pedal/pedalMap';
+import { suggestsSetUp, type PedalMap } from '@/lib/pedal/pedalMap';
 
 const SHOWN_MS = 6000;
 
 interface UnmappedKeyHintProps {
-  /** Beside the wizard's button it stays until the key is mapped; elsewhere it passes. */
+  /** Beside the wizard's button it stays until the keys change; elsewhere it passes. */
   isBesideWizard?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,9 +22,9 @@ interface UnmappedKeyHintProps {
 export function UnmappedKeyHint({ isBesideWizard, style }: UnmappedKeyHintProps): ReactNode {
   const { map } = usePedalDevice();
   const palette = usePalette();
-  const [stray, setStray] = useState<KeyReport>();
-  usePedalReports((report) => {
-    if (report.outcome === 'unmapped' && suggestsSetUp(map, report.key)) setStray(report);
+  const [stray, setStray] = useState<{ key: string; map: PedalMap }>();
+  usePedalReports(({ key, outcome }) => {
+    if (outcome === 'unmapped' && suggestsSetUp(map, key)) setStray({ key, map });
   });
 
   useEffect(() => {
@@ -34,8 +33,7 @@ export function UnmappedKeyHint({ isBesideWizard, style }: UnmappedKeyHintProps)
     return () => clearTimeout(timer);
   }, [stray, isBesideWizard]);
 
-  if (stray && !suggestsSetUp(map, stray.key)) setStray(undefined);
-  if (!stray) return null;
+  if (stray?.map !== map) return null;
 
   return (
     <View style={[styles.hint, { backgroundColor: palette.page }, style]}>

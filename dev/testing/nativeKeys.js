@@ -34,12 +34,16 @@ const codes = {
   volumeUp: { ios: 128, android: 24 },
   back: { ios: 41, android: 4 },
 };
+const unnamedKeys = ['keypadEnter', 'volumeUp', 'back'];
 
 const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
 
 function send(event, name, fields) {
   const key = String(codes[name][Platform.OS]);
+  // In development the library warns of each number that it has no name for.
+  const warn = unnamedKeys.includes(name) && jest.spyOn(console, 'warn').mockImplementation();
   if (keyView.hasFocus) act(() => keyView.emit(event, { key, repeat: false, ...fields }));
+  if (warn) warn.mockRestore();
 }
 
 /** Android repeats a held key after half a second; iOS does not. */

@@ -126,11 +126,13 @@ test('only the newest listener that can hear is told', () => {
 });
 
 test.each([
-  [true, 'acted'],
-  [false, 'unheard'],
-])('a key from a text field, with isList %s, is %s', (isList, outcome) => {
+  ['Enter', true, 'acted'],
+  ['Enter', false, 'unheard'],
+  ['ArrowDown', false, 'unheard'],
+  ['PageDown', false, 'acted'],
+])('%s from a text field, with isList %s, is %s', (key, isList, outcome) => {
   const { pedal } = setUp({ isList });
-  expect(pedal.keyDown({ key: 'Enter', isRepeat: false, isFromField: true })).toBe(outcome);
+  expect(pedal.keyDown({ key, isRepeat: false, isFromField: true })).toBe(outcome);
 });
 
 test('in any stream of keys, a press acts exactly when its action has rested for 250 ms', () => {
@@ -171,6 +173,7 @@ describe('a pedal that cannot hold', () => {
     [['PageUp', 700, 'PageDown'], 'prev, hold next'],
     [['PageUp', 701, 'PageDown'], 'prev, next'],
     [['PageDown', 300, 'PageUp'], 'next, prev'],
+    [['ArrowUp', 300, 'ArrowDown'], 'prev, next'],
     [['PageUp', 40, 'PageUp', 300, 'PageDown', 40, 'PageDown'], 'prev, hold next'],
     [['PageUp', 300, 'PageUp', 300, 'PageDown'], 'prev, prev, next'],
     [['PageUp', 900, 'PageUp', 300, 'PageDown', 300, 'PageDown'], 'prev, prev, hold next, next'],

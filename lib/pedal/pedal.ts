@@ -10,7 +10,7 @@ interface KeyDown {
   isRepeat: boolean;
   /** Pressed with Control, Alt or Command. */
   isShortcut?: boolean;
-  /** Pressed in a text field that has no use for it. Only a list takes such a key. */
+  /** Pressed in a text field that has no use for it. */
   isFromField?: boolean;
 }
 
@@ -56,6 +56,12 @@ export interface Pedal {
 /** Whether the key was the pedal's, and so must not also scroll the page or press a button. */
 export function isPedalKey(outcome: KeyOutcome): boolean {
   return outcome === 'acted' || outcome === 'bounce' || outcome === 'held';
+}
+
+/** Outside a list, a typist's Enter stays the form's, and nothing typed starts or stops a track. */
+function takesFromField({ map, isList }: PedalListener, key: string): boolean {
+  const action = actionOfKey(map, key);
+  return isList || (key !== 'Enter' && (action === 'next' || action === 'prev'));
 }
 
 /** Turns a device's key events into presses and holds for the screen in front. */
@@ -106,7 +112,7 @@ export function createPedal(): Pedal {
     if (!isFresh) return { key, outcome: 'bounce', afterMs };
 
     const isRock = listener.takesRock && !listener.map.canHold && endsRock(action);
-    if (isRock) listener.onHold(action);
+    if (isRock && canBecomeHold) listener.onHold(action);
     else listener.onPress(action);
     return { key, outcome: 'acted', action };
   }
@@ -123,7 +129,7 @@ export function createPedal(): Pedal {
       const listener = frontListener();
       if (!listener) return 'unheard';
       const isLearner = 'onKey' in listener;
-      if (down.isFromField && (isLearner || !listener.isList)) return 'unheard';
+      if (down.isFromField && (isLearner || !takesFromField(listener, down.key))) return 'unheard';
       if (down.isRepeat) holds.repeat(down.key);
       if (isLearner) return teach(listener, down);
 

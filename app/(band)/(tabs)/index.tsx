@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { HomeButtons } from '@/components/home/HomeButtons';
 import { HomeHeader } from '@/components/home/HomeHeader';
-import { ResumeRow } from '@/components/home/ResumeRow';
 import { PedalInvitation } from '@/components/home/PedalInvitation';
+import { ResumeRow } from '@/components/home/ResumeRow';
 import { SetlistToolbar } from '@/components/home/SetlistToolbar';
 import { SyncBanner } from '@/components/home/SyncBanner';
 import { UnreadableBanner } from '@/components/home/UnreadableBanner';
