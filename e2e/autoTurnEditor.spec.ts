@@ -168,6 +168,17 @@ test('cues are nudged, shifted, cleared and brought back', async ({ page }) => {
   await expect(cueTime(page, 3)).toHaveValue('00:18.4');
 });
 
+test('a nudge that turns the page leaves its button under the finger', async ({ page }) => {
+  await openEditor(page, { pages: ['One line', 'la\n'.repeat(5)], cuesMs: [100] });
+  await expect(page.getByTestId('stage-lyrics')).toHaveText('One line');
+  const earlier = button(page, 'Turn to page 2 0.1 s earlier');
+  const top = async () => (await cueRows(page).boundingBox()).y;
+  const topBefore = await top();
+  await earlier.click();
+  await expect(page.getByTestId('stage-lyrics')).toContainText('la');
+  expect(await top()).toBe(topBefore);
+});
+
 test('asks which song, and opens the cues that it has', async ({ page }) => {
   await openEditor(page, { cuesMs: [10_000] });
   await page.goto('/auto-turn/new');

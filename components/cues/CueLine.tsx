@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { colors, stagePalette } from '@/constants/colors';
@@ -13,6 +13,22 @@ export interface CueLineProps {
 export function placeOnLine(ms: number, durationMs: number): DimensionValue {
   return `${durationMs > 0 ? Math.min(ms / durationMs, 1) * 100 : 0}%`;
 }
+
+// Memoised, so that a tick which also turns the page spends no time on the marks.
+const CueMarks = memo(function CueMarks({
+  cuesMs,
+  durationMs,
+}: Omit<CueLineProps, 'positionMs'>): ReactNode {
+  const backgroundColor = usePalette().text;
+  return cuesMs
+    .filter((cueMs) => cueMs <= durationMs)
+    .map((cueMs, index) => (
+      <View
+        key={index}
+        style={[styles.mark, { left: placeOnLine(cueMs, durationMs), backgroundColor }]}
+      />
+    ));
+});
 
 /** A thin progress line with a mark at each cue. */
 export function CueLine({ positionMs, durationMs, cuesMs }: CueLineProps): ReactElement {
@@ -29,17 +45,7 @@ export function CueLine({ positionMs, durationMs, cuesMs }: CueLineProps): React
           ]}
         />
       </View>
-      {cuesMs
-        .filter((cueMs) => cueMs <= durationMs)
-        .map((cueMs, index) => (
-          <View
-            key={index}
-            style={[
-              styles.mark,
-              { left: placeOnLine(cueMs, durationMs), backgroundColor: palette.text },
-            ]}
-          />
-        ))}
+      <CueMarks cuesMs={cuesMs} durationMs={durationMs} />
     </View>
   );
 }
