@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 import { lyricColors, stagePalette } from '@/constants/colors';
 import { lyricFaces } from '@/constants/lyricFaces';
@@ -7,7 +7,7 @@ import { labelTracking } from '@/lib/reading/proportions';
 import type { Row } from '@/lib/reading/rows';
 import { faceOf } from '@/lib/reading/textWidth';
 
-import { RowText } from './RowText';
+import { RowText, Run, Stack } from './RowParts';
 
 function drawRun({ text, marks }: Row['runs'][number], key: number): ReactNode {
   const { underline, color } = marks;
@@ -19,9 +19,9 @@ function drawRun({ text, marks }: Row['runs'][number], key: number): ReactNode {
     ...(color && { color: lyricColors[color].stage }),
   };
   return (
-    <Text key={key} style={style}>
+    <Run key={key} style={style}>
       {text}
-    </Text>
+    </Run>
   );
 }
 
@@ -32,42 +32,27 @@ function LyricRow({ row }: { row: Row }): ReactNode {
     rightToLeft
       ? { textAlign: 'right', marginRight: offset }
       : { textAlign: 'left', marginLeft: offset };
+  const textStyle: TextStyle = {
+    ...styles[kind],
+    ...startingAt(row.indent),
+    ...(kind === 'label' && !tall && { letterSpacing: fontSize * labelTracking }),
+    fontSize,
+    // A set line height makes a phone clip tall letters. These let them overhang the row.
+    marginTop: -fontSize,
+    marginBottom: -fontSize,
+  };
+  const chordStyle = { ...styles.chords, ...styles.above, fontSize: chordSize, top: chordSize / 4 };
   return (
-    // The line's script chooses its side, whatever the language of the device.
-    <View
-      style={[
-        styles.row,
-        { direction: 'ltr', height: chordHeight + textHeight, paddingTop: chordHeight },
-      ]}
-    >
-      <RowText
-        rightToLeft={rightToLeft}
-        tight={tight}
-        style={[
-          styles[kind],
-          startingAt(row.indent),
-          // A set line height makes a phone clip tall letters. This lets them overhang the row.
-          { fontSize, marginVertical: -fontSize },
-          kind === 'label' && !tall && { letterSpacing: fontSize * labelTracking },
-        ]}
-      >
+    <Stack style={{ ...styles.row, height: chordHeight + textHeight, paddingTop: chordHeight }}>
+      <RowText rightToLeft={rightToLeft} tight={tight} style={textStyle}>
         {row.runs.map(drawRun)}
       </RowText>
       {row.chords.map(({ name, offset }, index) => (
-        <RowText
-          key={index}
-          tight={tight}
-          style={[
-            styles.chords,
-            styles.overSyllable,
-            startingAt(offset),
-            { fontSize: chordSize, top: chordSize / 4 },
-          ]}
-        >
+        <RowText key={index} tight={tight} style={{ ...chordStyle, ...startingAt(offset) }}>
           {name}
         </RowText>
       ))}
-    </View>
+    </Stack>
   );
 }
 
@@ -79,18 +64,19 @@ export const LyricRows = memo(function LyricRows({ rows }: { rows: readonly Row[
     lines.at(-1)?.push(row);
   }
   return lines.map((line, lineIndex) => (
-    <View key={lineIndex} style={lineIndex > 0 && { marginTop: line[0]?.gapAbove }}>
+    <Stack key={lineIndex} style={{ marginTop: lineIndex > 0 ? line[0]?.gapAbove : 0 }}>
       {line.map((row, index) => (
         <LyricRow key={index} row={row} />
       ))}
-    </View>
+    </Stack>
   ));
 });
 
-const styles = StyleSheet.create({
-  row: { justifyContent: 'center' },
+const styles = {
+  // The line's script chooses its side, whatever the language of the device.
+  row: { direction: 'ltr', boxSizing: 'border-box', justifyContent: 'center' },
   sung: { ...lyricFaces.plain, color: stagePalette.text },
   label: { color: stagePalette.accent, textTransform: 'uppercase' },
   chords: { ...lyricFaces.plain, color: stagePalette.second },
-  overSyllable: { position: 'absolute', left: 0, right: 0 },
-});
+  above: { position: 'absolute', left: 0, right: 0 },
+} satisfies Record<string, TextStyle>;

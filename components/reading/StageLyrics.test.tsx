@@ -71,11 +71,11 @@ test('a turn or a step measures nothing, and the step is clamped', () => {
   expect(onStepCounts).toHaveBeenCalledTimes(1);
 });
 
-test('the next song measures only new letters: one for all Chinese, and Arabic as it joins', () => {
+test('the next song measures only new letters: one for all Chinese, and Arabic by the word', () => {
   const { show } = open(song('row me home'));
   measured = [];
   show({ pages: song('more whom 夜船岸 بحر') });
-  expect(measured).toEqual(['国', 'ب\u200D', '\u200Dح\u200D', '\u200Dر']);
+  expect(measured).toEqual(['国', 'بحر']);
   expect(screen.getByText(/more whom/)).toBeOnTheScreen();
 });
 

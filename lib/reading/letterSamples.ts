@@ -3,15 +3,15 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { ReadLine } from './readPage';
 import { faceOf, remembering, type Face, type TextWidth } from './textWidth';
 
-/** A letter to lay out, so that its width can be read. */
+/** A letter or word to lay out, so that its width can be read. */
 export interface Sample {
   key: string;
   text: string;
   face: Face;
 }
 
-const JOINER = '\u200D';
-const joiningLetter = /^[\u0620-\u064A\u066E-\u06D3]/;
+// Arabic letters change shape as they join, so their words are measured whole.
+const joinedWord = /^(?=.{1,24}$).*[\u0620-\u06D3]/;
 
 function keyOf(text: string, face: Face): string {
   return `${face} ${text}`;
@@ -19,15 +19,13 @@ function keyOf(text: string, face: Face): string {
 
 /** For each letter of a text, something of the same width that can be measured alone. */
 function standInsFor(text: string): string[] {
-  const letters = [...splitGraphemes(text)];
-  const joinTo = (index: number): string =>
-    joiningLetter.test(letters[index] ?? '') ? JOINER : '';
-  return letters.map((letter, index) => {
+  if (joinedWord.test(text)) return [text];
+  return [...splitGraphemes(text)].map((letter) => {
     if (letter === ' ') return '\u00A0';
     // Thousands of Chinese characters share one width, as do Korean syllables.
     if (/^[\u3400-\u9FFF]$/.test(letter) || letter === '\u3000') return '国';
     if (/^[\uAC00-\uD7A3]$/.test(letter)) return '한';
-    return joiningLetter.test(letter) ? joinTo(index - 1) + letter + joinTo(index + 1) : letter;
+    return letter;
   });
 }
 
@@ -39,7 +37,7 @@ export function samplesOf(pages: readonly (readonly ReadLine[])[]): Sample[] {
   function add(word: string, face: Face): void {
     if (seen.has(keyOf(word, face))) return;
     seen.add(keyOf(word, face));
-    for (const text of standInsFor(`${word} `)) {
+    for (const text of [word, ' '].flatMap(standInsFor)) {
       const key = keyOf(text, face);
       samples.set(key, { key, text, face });
     }
@@ -55,9 +53,12 @@ export function samplesOf(pages: readonly (readonly ReadLine[])[]): Sample[] {
   return [...samples.values()];
 }
 
-/** A text's width as the sum of its letters', from the measured samples by key. */
+/** A text's width as the sum of its letters', from the samples by key. Unknown ones count wide. */
 export function summedWidth(widths: ReadonlyMap<string, number>): TextWidth {
   return remembering((text, face) =>
-    standInsFor(text).reduce((sum, letter) => sum + (widths.get(keyOf(letter, face)) ?? 1), 0),
+    standInsFor(text).reduce(
+      (sum, letter) => sum + (widths.get(keyOf(letter, face)) ?? letter.length),
+      0,
+    ),
   );
 }

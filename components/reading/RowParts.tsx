@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 
-export interface RowTextProps extends Pick<TextProps, 'style' | 'children'> {
+export { Text as Run, View as Stack } from 'react-native';
+
+export interface PartProps {
+  /** One flat object, of properties that CSS spells the same way. */
+  style: TextStyle;
+  children: ReactNode;
+}
+
+export interface RowTextProps extends PartProps {
   rightToLeft?: boolean;
   tight: boolean;
 }
