@@ -58,7 +58,7 @@ export function useRunningOrder(firstSongIds: readonly string[]): Arranger {
   usePedal(
     (action) =>
       action === 'playStop' ? dispatch({ type: 'toggleCarry' }) : step(action === 'next' ? 1 : -1),
-    { onHold: (action) => action !== 'playStop' && dispatch({ type: 'hold' }) },
+    { takesRock: true, onHold: (action) => action !== 'playStop' && dispatch({ type: 'hold' }) },
   );
 
   return { order, dispatch, add, remove, step };

@@ -12,14 +12,17 @@ import { BlackCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { stagePalette } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
+import { usePedalDevice } from '@/contexts/PedalContext';
 import { useRecord } from '@/hooks/useRecords';
 import type { Arranger } from '@/hooks/useRunningOrder';
+import { describeLongPress } from '@/lib/pedal/pedalWords';
 import { selectedIndexOf } from '@/lib/setlist/runningOrder';
 
 /** What can be done with the selected song without a drag or a swipe. */
 export function SelectedSongBar({ arranger }: { arranger: Arranger }): ReactNode {
   const { order, dispatch, remove } = arranger;
   const insets = useSafeAreaInsets();
+  const { map } = usePedalDevice();
   const index = selectedIndexOf(order);
   const slot = order.slots[index];
   const title = useRecord('song', slot?.songId)?.title ?? 'Missing song';
@@ -32,7 +35,7 @@ export function SelectedSongBar({ arranger }: { arranger: Arranger }): ReactNode
     <BlackCard role="status" style={[styles.bar, place]}>
       <Footprints color={stagePalette.accent} size={20} />
       <AppText variant="note" numberOfLines={3} style={styles.message}>
-        Moving “{title}”. Press play or hold a switch to put it down.
+        Moving “{title}”. To put it down, {map.isTwoSwitch ? describeLongPress(map) : 'press play'}.
       </AppText>
     </BlackCard>
   ) : (
