@@ -169,6 +169,13 @@ test('a missing title and too many pages are refused with the reason', async ({ 
   expect(await lines(page)).toHaveLength(201);
 });
 
+test('a title of one long word leaves Save on the screen', async ({ page }) => {
+  const title = 'La'.repeat(60);
+  const { lyrics } = await seedLibrary(page, { songs: [{ title, pages: ['la'] }] });
+  await page.goto(`/lyrics/${lyrics[title]}`);
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
 test('a failed write keeps the text, and the next save stores it', async ({ page }) => {
   await openLyrics(page);
   await typePages(page, ['Lamps along the pier', 'Row me home']);

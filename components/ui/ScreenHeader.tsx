@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   // Both sides are as wide as "Save", which keeps the title centred.
   side: { minWidth: 68, flexDirection: 'row', alignItems: 'center', gap: spacing.row },
   end: { justifyContent: 'flex-end' },
-  title: { flex: 1 },
+  // On the web a text is otherwise never narrower than its longest word.
+  title: { flex: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
 });
