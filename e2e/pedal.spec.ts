@@ -1,4 +1,5 @@
-import { expect, hold, pressApart, seedLibrary, step, test } from './support';
+import { expect, hold, pressApart, seedLibrary, test } from './support';
+import { press } from './support/stage';
 
 const pages = ['One', 'Two', 'Three', 'Four', 'Five', 'Six'];
 
@@ -9,7 +10,7 @@ test('on stage a bounce or a hold turns one page, and no first press is lost', a
   await expect(indicator).toHaveText('1/6');
 
   await pressApart(page, ['PageDown', 'PageDown'], 40);
-  await step(page, 'ArrowUp');
+  await press(page, 'ArrowUp');
   await expect(page.getByText('Up Arrow does nothing yet')).toBeVisible();
   await expect(indicator).toHaveText('2/6');
 
@@ -20,19 +21,19 @@ test('on stage a bounce or a hold turns one page, and no first press is lost', a
   await expect(indicator).toHaveText('3/6');
 
   await page.getByTestId('stage-title').click();
-  await step(page, 'PageDown');
+  await press(page, 'PageDown');
   await expect(indicator).toHaveText('4/6');
 
   await page.getByRole('button', { name: 'Stage settings' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await step(page, 'Enter', 'PageDown');
+  await press(page, 'Enter', 'PageDown');
   await expect(indicator).toHaveText('5/6');
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.getByRole('button', { name: 'Jump list' }).click();
   await page.getByRole('textbox', { name: 'Search' }).fill('anch');
   await page.keyboard.press('Escape');
-  await step(page, 'ArrowLeft');
+  await press(page, 'ArrowLeft');
   await expect(indicator).toHaveText('4/6');
 
   // The switch goes down, and comes up while another window has the keys.
@@ -40,7 +41,7 @@ test('on stage a bounce or a hold turns one page, and no first press is lost', a
     window.dispatchEvent(new KeyboardEvent('keydown', { key: 'PageDown' }));
     window.dispatchEvent(new Event('blur'));
   });
-  await step(page, 'KeyQ', 'PageDown');
+  await press(page, 'KeyQ', 'PageDown');
   await expect(indicator).toHaveText('6/6');
 });
 
@@ -54,13 +55,13 @@ test('an editor’s field keeps the keys that move its caret, and gives up a foo
   await page.goto(`/setlist/${ids.setlists.Friday}`);
   const name = page.getByRole('textbox', { name: 'Name' });
   await name.fill('Friday, late');
-  await step(page, 'ArrowRight');
+  await press(page, 'ArrowRight');
   await expect(page.getByRole('toolbar', { name: 'Anchor' })).toBeVisible();
 
   await name.fill('Friday, later');
   for (const key of ['ArrowLeft', 'ArrowRight', 'ArrowRight']) await page.keyboard.press(key);
   await expect(name).toBeFocused();
-  await step(page, 'PageDown');
+  await press(page, 'PageDown');
   await expect(page.getByRole('toolbar', { name: 'Ballast' })).toBeVisible();
   await expect(name).toHaveValue('Friday, later');
 });

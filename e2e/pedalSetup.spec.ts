@@ -1,4 +1,5 @@
-import { expect, hold, pressApart, seedLibrary, step, test } from './support';
+import { expect, hold, pressApart, seedLibrary, test } from './support';
+import { button, press } from './support/stage';
 
 const pages = ['First page', 'Second page', 'Third page'];
 const library = {
@@ -9,7 +10,6 @@ const library = {
   ],
 };
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const highlight = (page, list) => page.getByTestId(list).locator('[aria-current]');
 
 test('the tester shows each key with its action, or why it was ignored', async ({ page }) => {
@@ -18,7 +18,7 @@ test('the tester shows each key with its action, or why it was ignored', async (
   await expect(log).toContainText('Press a switch');
   await expect(page.getByRole('tab').first()).toHaveText('Computer');
 
-  await step(page, 'Space');
+  await press(page, 'Space');
   await pressApart(page, ['ArrowRight', 'ArrowRight'], 40);
   await expect(log).toHaveText(
     /^Right ArrowIgnored: repeat after \d+ msRight ArrowNextSpaceNot mapped$/,
@@ -26,7 +26,7 @@ test('the tester shows each key with its action, or why it was ignored', async (
   await expect(page.getByText('Space does nothing yet')).toBeVisible();
   await hold(page, 'PageUp');
   await page.keyboard.up('PageUp');
-  await step(page, 'Enter');
+  await press(page, 'Enter');
   await expect(log).toHaveText(/^EnterPlay\/stopPage UpHeld down: counts oncePage UpPrevious/);
   await expect(log).toBeInViewport();
 
@@ -38,7 +38,7 @@ test('keys are added, moved, removed and reset, and survive a reload', async ({ 
   await page.goto('/pedal');
   await button(page, 'Next: Page Down, Right Arrow').click();
   await button(page, 'Remove Page Down').click();
-  await step(page, 'Space', 'Enter');
+  await press(page, 'Space', 'Enter');
   await expect(page.getByText('Enter is already Play/stop.')).toBeVisible();
   await expect(button(page, 'Remove Enter')).toBeHidden();
   await button(page, 'Move Enter to Next').click();
@@ -47,7 +47,7 @@ test('keys are added, moved, removed and reset, and survive a reload', async ({ 
   await page.reload();
   await expect(button(page, 'Next: Right Arrow, Space, Enter')).toBeVisible();
   await expect(button(page, 'Play/stop: Down Arrow')).toBeVisible();
-  await step(page, 'PageDown', 'Space');
+  await press(page, 'PageDown', 'Space');
   await expect(page.getByTestId('key-log')).toHaveText('SpaceNextPage DownNot mapped');
 
   await button(page, 'Reset to defaults').click();
@@ -78,7 +78,7 @@ test('a keyboard alone can change a key, and a failed save is shown and made goo
     }
   });
   await activate('Pause the key tester');
-  await step(page, 'PageDown');
+  await press(page, 'PageDown');
   await expect(page.getByTestId('key-log')).not.toBeInViewport();
 
   await activate('Previous: Page Up, Left Arrow');
@@ -103,7 +103,7 @@ test('Home invites a device once; its Up/Down pedal then works in lists and on s
   await expect(wizard).toContainText('Press and hold');
   await hold(page, 'ArrowDown');
   await page.keyboard.up('ArrowDown');
-  await step(page, 'ArrowUp', 'ArrowDown');
+  await press(page, 'ArrowUp', 'ArrowDown');
   await expect(wizard).toContainText('NextWas Play/stopDown');
   await expect(wizard).toContainText('Your pedal can hold a key');
   await expect(wizard.getByRole('switch', { name: 'Two-switch profile' })).toBeChecked();
@@ -120,11 +120,11 @@ test('Home invites a device once; its Up/Down pedal then works in lists and on s
   );
   await page.getByText('Start Playback').click();
   await expect(page.getByText('To open by foot, hold Next')).toBeVisible();
-  await step(page, 'ArrowDown', 'ArrowDown', 'ArrowUp');
+  await press(page, 'ArrowDown', 'ArrowDown', 'ArrowUp');
   await hold(page, 'ArrowDown');
   await page.keyboard.up('ArrowDown');
   await expect(page.getByTestId('stage-title')).toContainText('Ballast');
-  await step(page, 'ArrowDown', 'ArrowDown', 'ArrowUp');
+  await press(page, 'ArrowDown', 'ArrowDown', 'ArrowUp');
   await expect(page.getByTestId('page-indicator')).toHaveText('2/3');
 });
 
@@ -139,9 +139,9 @@ test('a pedal that cannot hold opens a row by Previous then Next', async ({ page
     await expect(button(page, 'Play/stop: Enter, Down Arrow')).toBeVisible();
     await button(page, 'Set up my pedal').click();
     await expect(wizard).toContainText('Press and hold');
-    await step(page, 'ArrowDown');
+    await press(page, 'ArrowDown');
     await expect(wizard).toContainText('previous page');
-    await step(page, 'ArrowUp');
+    await press(page, 'ArrowUp');
     await button(page, 'My pedal has two switches').click();
     await expect(wizard).toContainText('Your pedal did not hold its key');
     await button(page, ending).click();
@@ -149,7 +149,7 @@ test('a pedal that cannot hold opens a row by Previous then Next', async ({ page
   await button(page, 'Back').click();
   await page.getByText('Execute Setlist').click();
   await expect(page.getByText('press Previous, then quickly Next')).toBeVisible();
-  await step(page, 'ArrowDown');
+  await press(page, 'ArrowDown');
   await expect(highlight(page, 'setlist-list')).toContainText('Saturday');
   await pressApart(page, ['ArrowUp', 'ArrowDown'], 200);
   await expect(page.getByTestId('stage-title')).toContainText('Capstan');

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -29,10 +30,16 @@ export function PedalList<Row extends { id: string }>({
   const centreRow = (index: number): void => list.current?.centreRow(index);
   const { index, open } = usePedalHighlight({ rows, query, onOpen, onStep: centreRow });
 
-  // Turning the device changes which rows are in view.
+  // Turning the device changes which rows are in view, also while a song covers the list.
   const { width } = useWindowDimensions();
   const centreHighlight = useEffectEvent(() => centreRow(index));
-  useEffect(() => centreHighlight(), [width]);
+  const isFocused = useIsFocused();
+  const centredWidth = useRef(width);
+  useEffect(() => {
+    if (!isFocused || centredWidth.current === width) return;
+    centredWidth.current = width;
+    centreHighlight();
+  }, [width, isFocused]);
 
   return (
     <>

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/layout';
 import { useRowTabOrder } from '@/hooks/useRowTabOrder';
 
+import { RestWhileCovered } from './RestWhileCovered';
+
 export interface RowListHandle {
   centreRow(index: number): void;
 }
@@ -54,18 +56,20 @@ export function RowList<Row extends { id: string }>({
           {empty}
         </ScrollView>
       ) : (
-        <FlashList
-          ref={list}
-          data={rows}
-          initialScrollIndex={firstRowIndex}
-          keyExtractor={(row) => row.id}
-          renderItem={({ item }) => (
-            <View style={[columnStyle, styles.row]}>{renderRow(item)}</View>
-          )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={foot}
-        />
+        <RestWhileCovered>
+          <FlashList
+            ref={list}
+            data={rows}
+            initialScrollIndex={firstRowIndex}
+            keyExtractor={(row) => row.id}
+            renderItem={({ item }) => (
+              <View style={[columnStyle, styles.row]}>{renderRow(item)}</View>
+            )}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={foot}
+          />
+        </RestWhileCovered>
       )}
     </View>
   );

@@ -3,6 +3,6 @@ export { expect } from '@playwright/test';
 export { trackPath } from '@/dev/fixtures/tracks';
 
 export { createBand, test } from './band';
-export { hold, pressApart, step } from './pedal';
+export { hold, pressApart } from './pedal';
 export { fillDisk } from './deviceStorage';
 export { seedLibrary } from './seedLibrary';

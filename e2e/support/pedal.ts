@@ -1,13 +1,5 @@
 import type { Page } from '@playwright/test';
 
-/** Presses each key as a foot does, slower than the debounce. */
-export async function step(page: Page, ...keys: string[]): Promise<void> {
-  for (const key of keys) {
-    await page.keyboard.press(key);
-    await page.waitForTimeout(270);
-  }
-}
-
 /** Keeps a key down, repeating as a keyboard does, and leaves it down. */
 export async function hold(page: Page, key: string, forMs = 1000): Promise<void> {
   for (let elapsed = 0; elapsed < forMs; elapsed += 50) {
