@@ -2,7 +2,7 @@
 -- schema: a migration that forgets one fails here, and the failure names what it left open.
 begin;
 create extension if not exists pgtap with schema extensions;
-select plan(6);
+select plan(9);
 
 create temporary view unguarded_tables as
   select relname::text from pg_class
@@ -20,7 +20,23 @@ create temporary view functions_open_to_anon as
 
 select is_empty('select * from unguarded_tables', 'every table in public has row-level security');
 select is_empty('select * from relations_open_to_anon', 'anon can use no table or view in public');
-select is_empty('select * from functions_open_to_anon', 'anon can execute no function in public');
+select set_eq(
+  'select * from functions_open_to_anon', array['redeem_recovery_code'],
+  'anon can redeem a recovery code, and execute nothing else in public');
+select is_empty($$
+  select role from unnest(array['anon', 'authenticated']) as role
+  where has_schema_privilege(role, 'private', 'usage')
+$$, 'no caller can name anything in private');
+select set_eq($$
+  select proname::text from pg_proc
+  where pronamespace = 'private'::regnamespace
+    and has_function_privilege('authenticated', oid, 'execute')
+$$, array['signed_in_band'], 'the one open function in private is the one that policies call');
+select is_empty($$
+  select proname from pg_proc
+  where pronamespace in ('public'::regnamespace, 'private'::regnamespace)
+    and (proconfig @> array['search_path=""']) is not true
+$$, 'every function empties its search path');
 
 -- The rules must notice the mistakes that they exist for.
 create table public.careless_table (id int);
