@@ -62,17 +62,14 @@ test.each([
   expect(heard).toEqual(['prev']);
 });
 
-test.each([
-  [false, ['prev']],
-  [true, ['next', 'prev']],
-])('with underOverlays %s, presses under and after a sheet give %j', async (underOverlays, all) => {
-  const heard = await mount({ underOverlays });
+test('a screen hears nothing under a sheet, and the first press after it', async () => {
+  const heard = await mount();
   const close = overlayStack.open('sheet');
   press('pageDown');
   keyView.hasFocus = false;
   close();
   press('pageUp');
-  expect(heard).toEqual(all);
+  expect(heard).toEqual(['prev']);
 });
 
 test.each([

@@ -10,8 +10,6 @@ interface PedalOptions {
   onHold?: (action: PedalAction) => void;
   /** Pass false while a WebView is typed in: turning it on again takes the keys back from it. */
   enabled?: boolean;
-  /** Keeps hearing the pedal while a sheet or dialog is open. */
-  underOverlays?: boolean;
   /** Down and Up are `next` and `prev`, as a list needs them. */
   isList?: boolean;
   /**
@@ -24,13 +22,7 @@ interface PedalOptions {
 /** Calls `onAction` as a switch goes down, for as long as this screen is the one in front. */
 export function usePedal(
   onAction: (action: PedalAction) => void,
-  {
-    onHold,
-    enabled = true,
-    underOverlays = false,
-    isList = false,
-    takesRock = isList,
-  }: PedalOptions = {},
+  { onHold, enabled = true, isList = false, takesRock = isList }: PedalOptions = {},
 ): void {
   const { pedal, keys, map } = usePedalDevice();
   const isListening = useIsFocused() && enabled;
@@ -45,9 +37,9 @@ export function usePedal(
       map,
       isList,
       takesRock,
-      canHear: () => underOverlays || overlayStack.isEmpty(),
+      canHear: overlayStack.isEmpty,
       onPress: (action) => press(action),
       onHold: (action) => hold(action),
     });
-  }, [pedal, keys, map, isListening, isList, takesRock, underOverlays]);
+  }, [pedal, keys, map, isListening, isList, takesRock]);
 }
