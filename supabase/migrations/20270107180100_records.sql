@@ -63,8 +63,9 @@ begin
 end $$;
 
 -- Purging is deleting from the manifest: the records follow, and the purge revision rises.
+-- It also fires as Auth's own role, when the operator deletes a user in the dashboard.
 create function private.follow_purge() returns trigger
-language plpgsql set search_path = '' as $$
+language plpgsql security definer set search_path = '' as $$
 declare
   rules private.record_kinds;
 begin
