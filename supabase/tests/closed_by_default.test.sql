@@ -2,7 +2,7 @@
 -- schema: a migration that forgets one fails here, and the failure names what it left open.
 begin;
 create extension if not exists pgtap with schema extensions;
-select plan(9);
+select plan(10);
 
 create temporary view unguarded_tables as
   select relname::text from pg_class
@@ -37,6 +37,10 @@ select is_empty($$
   where pronamespace in ('public'::regnamespace, 'private'::regnamespace)
     and (proconfig @> array['search_path=""']) is not true
 $$, 'every function empties its search path');
+select is_empty($$
+  select proname from pg_proc
+  where pronamespace = 'private'::regnamespace and prorettype = 'trigger'::regtype and not prosecdef
+$$, 'every trigger runs as its owner, since the roles of Auth and Storage cannot reach private');
 
 -- The rules must notice the mistakes that they exist for.
 create table public.careless_table (id int);
