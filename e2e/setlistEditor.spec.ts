@@ -41,6 +41,13 @@ test('acceptance 6: setlist order and advance', async ({ page }) => {
   await button(page, 'Add 2 songs').click();
   await expectOrder(page, ['Compass', 'Anchor']);
 
+  // The list takes drags once it has measured its rows and placed them itself.
+  await expect(
+    page
+      .getByTestId('setlist-songs')
+      .locator('[style*="position: absolute"]')
+      .getByTestId('drag-grip'),
+  ).toHaveCount(2);
   await drag(page, page.getByTestId('drag-grip').nth(1), { y: -90 });
   await expect(page.getByTestId('setlist-song').filter({ hasText: 'Anchor' })).toContainText('1');
   await button(page, 'Save').click();

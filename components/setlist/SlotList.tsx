@@ -63,6 +63,8 @@ export function SlotList({
             rowGap={spacing.row}
             customHandle
             dragActivationDelay={0}
+            // A grip has no other use, so a drag that sets off within its first frame still counts.
+            dragActivationFailOffset={Infinity}
             overDrag="vertical"
             activeItemScale={1.02}
             inactiveItemOpacity={0.7}
