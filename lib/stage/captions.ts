@@ -1,7 +1,5 @@
 import { formatLength } from '@/lib/format';
-import { lineText, type LyricPage } from '@/lib/lyrics/pages';
-import { labelOf } from '@/lib/reading/labels';
-import { sungText } from '@/lib/reading/sungText';
+import { openingWords } from '@/lib/lyrics/openingWords';
 
 import { comingTurn } from './autoTurn';
 import { doesNextPlay, isPlayable } from './presses';
@@ -32,13 +30,6 @@ export function promptCaption(state: StageState): string {
   if (!firstPress) return '';
   if (firstPress.action !== 'next') return 'Press again to stop';
   return comingSong(state) ? 'Press again for the next song' : 'Press again to end the set';
-}
-
-/** The first words sung on a page, or its label, such as "Solo", if it has none. */
-function openingWords(page: LyricPage): string {
-  const lines = page.map(lineText);
-  const sung = lines.find((line) => !labelOf(line) && sungText(line));
-  return sung ? sungText(sung) : (lines.map(labelOf).find(Boolean)?.name ?? '');
 }
 
 /** What "next" leads to: a label, and the words to read ahead. */
