@@ -1,4 +1,4 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 
 import type { Stage } from '@/lib/stage/stage';
 import type { StageState } from '@/lib/stage/stageState';
@@ -15,4 +15,14 @@ export function useStage(): Stage {
 export function useStageSlice<Slice>(read: (state: StageState) => Slice): Slice {
   const stage = useStage();
   return useSyncExternalStore(stage.subscribe, () => read(stage.state()));
+}
+
+/** A slice of the running clock. It is drawn a moment later, so that a turn never waits for it. */
+export function useClockSlice<Slice>(read: (state: StageState) => Slice): Slice {
+  const stage = useStage();
+  const subscribe = useCallback(
+    (onChange: () => void) => stage.subscribe(() => setTimeout(onChange, 0)),
+    [stage],
+  );
+  return useSyncExternalStore(subscribe, () => read(stage.state()));
 }

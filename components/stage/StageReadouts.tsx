@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CueLine } from '@/components/cues/CueLine';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { useStageSlice } from '@/contexts/StageContext';
+import { useClockSlice, useStageSlice } from '@/contexts/StageContext';
 import { useStageLayout } from '@/hooks/useStageLayout';
 import { positionCaption, timeLeftCaption } from '@/lib/stage/captions';
 import { isPlayable } from '@/lib/stage/presses';
@@ -25,7 +25,7 @@ export function SetPosition(): ReactNode {
 
 export function TrackStatus(): ReactNode {
   const { readoutSize: fontSize } = useStageLayout();
-  const timeLeft = useStageSlice(timeLeftCaption);
+  const timeLeft = useClockSlice(timeLeftCaption);
   const isMuted = useStageSlice(({ settings }) => settings.muted);
   return (
     <View style={styles.status}>
@@ -45,7 +45,7 @@ export function TrackStatus(): ReactNode {
 }
 
 export function ProgressLine(): ReactNode {
-  const positionMs = useStageSlice((state) => state.positionMs);
+  const positionMs = useClockSlice((state) => state.positionMs);
   const durationMs = useStageSlice((state) => state.durationMs);
   const cuesMs = useStageSlice((state) =>
     isPlayable(state) && state.settings.autoTurnEnabled ? state.song.cuesMs : undefined,
