@@ -1,17 +1,25 @@
 import type { ServerSettings } from './emulator';
 import { run } from './script';
+import { addManifestAndPolicy } from './site/page';
+import { assertNoSecrets } from './site/secrets';
+import { writeServiceWorker } from './site/serviceWorker';
 
 /** Where the browser tests' build of the site goes. */
 export const TEST_SITE = process.env.E2E_DIST ?? '.cache/test-site';
+const PHONE_BUNDLES = '.cache/phones';
 
 // An export needs no network, and takes its settings only from the caller.
-const SEALED = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
+const OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
 
-export function exportSite(folder: string, settings: ServerSettings): void {
-  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', folder], {
-    ...SEALED,
+/** The one web build: what is tested and measured is what gets published. */
+export function exportSite(outputDirectory: string, settings: ServerSettings): void {
+  run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+    ...OFFLINE_ENV,
     ...settings,
   });
+  addManifestAndPolicy(outputDirectory, settings.EXPO_PUBLIC_SUPABASE_URL);
+  writeServiceWorker(outputDirectory);
+  assertNoSecrets(outputDirectory);
 }
 
 /** Bundling for phones catches imports that only the web accepts. */
@@ -21,7 +29,8 @@ export function exportPhoneBundles(): void {
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   run(
     'npx',
-    ['expo', 'export', ...platforms, ...bytecode, '--output-dir', '.cache/phones'],
-    SEALED,
+    ['expo', 'export', ...platforms, ...bytecode, '--output-dir', PHONE_BUNDLES],
+    OFFLINE_ENV,
   );
+  assertNoSecrets(PHONE_BUNDLES);
 }

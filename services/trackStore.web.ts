@@ -3,6 +3,8 @@ import { createStore, del, get, set } from 'idb-keyval';
 import { trackMimeTypes } from '@/lib/audio/trackFormat';
 import type { TrackStore } from '@/lib/audio/trackStore';
 
+import { requestPersistentStorage } from './persistentStorage';
+
 /** Blobs in IndexedDB, which a browser plays from disk without reading them into memory. */
 export function openTrackStore(bandId: string): TrackStore {
   const store = createStore(`footlines-tracks-${bandId}`, 'tracks');
@@ -20,8 +22,7 @@ export function openTrackStore(bandId: string): TrackStore {
     async keep(hash, format, sourceUri) {
       const source = await (await fetch(sourceUri)).blob();
       await set(hash, new Blob([source], { type: trackMimeTypes[format] }), store);
-      // Asks the browser not to clear tracks when space runs low. Not awaited: Firefox prompts.
-      void navigator.storage.persist();
+      requestPersistentStorage();
     },
 
     remove: (hash) => del(hash, store),

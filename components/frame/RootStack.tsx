@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/contexts/AccountContext';
+import { useAppPrecache } from '@/hooks/useAppPrecache';
 
 import { paperScreenOptions } from './screenOptions';
 
 /** Every address leads to Sign-in until this device has an account. */
 export function RootStack(): ReactNode {
   const { isLoaded, account } = useAccount();
+  useAppPrecache();
   if (!isLoaded) return <Screen />;
 
   return (

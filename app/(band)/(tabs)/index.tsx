@@ -7,6 +7,7 @@ import { ResumeRow } from '@/components/home/ResumeRow';
 import { SetlistToolbar } from '@/components/home/SetlistToolbar';
 import { SyncBanner } from '@/components/home/SyncBanner';
 import { UnreadableBanner } from '@/components/home/UnreadableBanner';
+import { UpdateBanner } from '@/components/home/UpdateBanner';
 import { Screen } from '@/components/ui/Screen';
 
 export default function HomeRoute(): ReactNode {
@@ -17,6 +18,7 @@ export default function HomeRoute(): ReactNode {
       <ResumeRow />
       <SyncBanner />
       <UnreadableBanner />
+      <UpdateBanner />
       <PedalInvitation />
       <HomeButtons />
     </Screen>
