@@ -13,6 +13,12 @@ export type Draft<Kind extends RecordKind> = Omit<RecordOf<Kind>, 'updatedAt' | 
 
 export type Change = { [Kind in RecordKind]: { kind: Kind; record: Draft<Kind> } }[RecordKind];
 
+/** TypeScript cannot relate `{ kind, record }` to the `Change` union while `Kind` is generic. */
+export function createChange<Kind extends RecordKind>(kind: Kind, record: Draft<Kind>): Change {
+  const change: { kind: RecordKind; record: object } = { kind, record };
+  return change as Change;
+}
+
 /** Validates, stamps and hashes a change. Throws a `Refusal` that names what is wrong. */
 export function entryForChange(change: Change, previous: Entry | undefined, nowMs: number): Entry {
   // An edit is always newer than what it replaces, even on a device whose clock is behind.

@@ -52,8 +52,31 @@ export class Library {
 
   /** The live record with this id; a tombstone counts as absent. */
   get<Kind extends RecordKind>(kind: Kind, id: string | undefined): RecordOf<Kind> | undefined {
-    const record = id === undefined ? undefined : this.shelf(kind).entry(id)?.record;
+    const record = this.getEntry(kind, id)?.record;
     return record?.deleted ? undefined : record;
+  }
+
+  /** The live record or tombstone with this id, with its hashes. */
+  getEntry<Kind extends RecordKind>(kind: Kind, id: string | undefined): Entry<Kind> | undefined {
+    return id === undefined ? undefined : this.shelf(kind).entry(id);
+  }
+
+  getTombstone<Kind extends RecordKind>(
+    kind: Kind,
+    id: string | undefined,
+  ): RecordOf<Kind> | undefined {
+    const record = this.getEntry(kind, id)?.record;
+    return record?.deleted ? record : undefined;
+  }
+
+  /** The tombstones of a kind, unordered. The same array until that kind changes. */
+  listTombstones<Kind extends RecordKind>(kind: Kind): readonly RecordOf<Kind>[] {
+    return this.shelf(kind).listTombstones();
+  }
+
+  /** The ids of the live records with this name, ignoring case and outer whitespace. */
+  findIdsByName(kind: RecordKind, name: string): readonly string[] {
+    return this.shelf(kind).findIdsByName(name);
   }
 
   /** The live records of a kind, A to Z. */
@@ -68,7 +91,15 @@ export class Library {
 
   /** Saves all of the changes or none. A record saved with `deleted` becomes a tombstone. */
   save(changes: readonly Change[]): Promise<void> {
-    const write = this.lastWrite.then(() => this.commit(changes));
+    return this.update(() => changes);
+  }
+
+  /**
+   * Like `save`, for changes that depend on stored records: no other write comes between the call
+   * to `getChanges` and the write of its result.
+   */
+  update(getChanges: () => readonly Change[]): Promise<void> {
+    const write = this.lastWrite.then(() => this.commit(getChanges()));
     this.lastWrite = write.catch(() => undefined);
     return write;
   }

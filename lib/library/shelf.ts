@@ -1,6 +1,7 @@
 import type { RecordKind, RecordOf } from '@shared/records';
 
 import type { Entry } from './entry';
+import { NameIndex } from './nameIndex';
 import { compareNames, nameOf } from './names';
 
 // Past this many changes at once, sorting afresh is cheaper than placing each one.
@@ -10,6 +11,9 @@ const mostPlacedOneByOne = 50;
 export class Shelf<Kind extends RecordKind> {
   private readonly entries = new Map<string, Entry<Kind>>();
   private sorted: readonly RecordOf<Kind>[] | undefined;
+  private tombstones: readonly RecordOf<Kind>[] | undefined;
+  // Built on first use, so that start-up does not pay for it.
+  private nameIndex: NameIndex<Kind> | undefined;
 
   constructor(private readonly kind: Kind) {}
 
@@ -26,11 +30,26 @@ export class Shelf<Kind extends RecordKind> {
     return this.sorted;
   }
 
+  listTombstones(): readonly RecordOf<Kind>[] {
+    this.tombstones ??= [...this.entries.values()]
+      .map((entry) => entry.record)
+      .filter((record) => record.deleted);
+    return this.tombstones;
+  }
+
+  findIdsByName(name: string): readonly string[] {
+    this.nameIndex ??= new NameIndex(this.kind, this.live());
+    return this.nameIndex.findIds(name);
+  }
+
   put(entries: readonly Entry<Kind>[]): void {
     if (entries.length > mostPlacedOneByOne) this.sorted = undefined;
     for (const entry of entries) {
       const replaced = this.entries.get(entry.record.id)?.record;
       this.entries.set(entry.record.id, entry);
+      this.tombstones = undefined;
+      if (replaced) this.nameIndex?.remove(replaced);
+      if (!entry.record.deleted) this.nameIndex?.add(entry.record);
       if (!this.sorted) continue;
       const others = this.sorted.filter((record) => record !== replaced);
       if (!entry.record.deleted) others.splice(this.placeOf(entry.record, others), 0, entry.record);

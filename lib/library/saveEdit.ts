@@ -1,0 +1,70 @@
+import { Refusal } from '@/lib/refusal';
+
+import { createChange, type Change, type Draft } from './change';
+import { createConflictCopy } from './conflictCopy';
+import type { Library } from './library';
+import { mergeFields } from './merge';
+import { validateName, type NamedKind } from './nameRule';
+import { nameOf } from './names';
+
+export interface Edit<Kind extends NamedKind> {
+  kind: Kind;
+  /** The version that the editor loaded or last saved; undefined for a new record. */
+  base: Draft<Kind> | undefined;
+  /** The editor's values. An omitted field is unchanged, and an undefined one is cleared. */
+  edited: Partial<Draft<Kind>> & { id: string };
+}
+
+export interface EditResult {
+  /** What to tell the user when a conflict copy was saved. */
+  conflictNotice?: string;
+}
+
+interface EditPlan extends EditResult {
+  changes: Change[];
+}
+
+function planEdit<Kind extends NamedKind>(
+  library: Library,
+  { kind, base, edited }: Edit<Kind>,
+): EditPlan {
+  const current = library.getEntry(kind, edited.id)?.record;
+  const baseVersion = base ?? current;
+  // The schema rejects a new record that lacks a required field.
+  const editedVersion = { ...baseVersion, ...edited } as Draft<Kind>;
+  const { merged, conflictingFields } =
+    baseVersion && current
+      ? mergeFields<Draft<Kind>>(baseVersion, editedVersion, current)
+      : { merged: editedVersion, conflictingFields: [] };
+
+  const nameError = validateName(library, kind, { id: edited.id, name: nameOf(kind, merged) });
+  if (nameError) throw new Refusal(nameError.message);
+
+  const changes = [createChange(kind, { ...merged, deleted: false })];
+  if (!current || conflictingFields.length === 0) return { changes };
+
+  const copy = createConflictCopy(kind, { ...current, deleted: false });
+  return {
+    changes: [...changes, createChange(kind, copy)],
+    conflictNotice: `This was also changed elsewhere. That version is kept as “${nameOf(kind, copy)}”.`,
+  };
+}
+
+/**
+ * Saves an editor's work without undoing what another tab or a sync changed since `edit.base`.
+ * Where both changed one field, the edit wins and the other version becomes a conflict copy. A
+ * record that was deleted meanwhile is restored. `getRelatedChanges` adds to the same atomic write.
+ */
+export async function saveEdit<Kind extends NamedKind>(
+  library: Library,
+  edit: Edit<Kind>,
+  getRelatedChanges: () => readonly Change[] = () => [],
+): Promise<EditResult> {
+  let conflictNotice: string | undefined;
+  await library.update(() => {
+    const plan = planEdit(library, edit);
+    conflictNotice = plan.conflictNotice;
+    return [...plan.changes, ...getRelatedChanges()];
+  });
+  return { conflictNotice };
+}
