@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { MenuRow, type MenuRowProps } from '@/components/ui/MenuRow';
 import { useRecord } from '@/hooks/useRecords';
 import { formatLength } from '@/lib/format';
-import { foundLineOf } from '@/lib/search/songSearch';
+import { findMatchedLine } from '@/lib/search/recordSearch';
 
 interface SongRowProps extends Partial<MenuRowProps> {
   song: Song;
@@ -18,7 +18,7 @@ interface SongRowProps extends Partial<MenuRowProps> {
 export function SongRow({ song, query = '', ...row }: SongRowProps): ReactNode {
   const audio = useRecord('audio', song.audioFileId);
   const lyrics = useRecord('lyrics', song.lyricsId);
-  const foundLine = lyrics && foundLineOf(song, lyrics, query);
+  const foundLine = lyrics && findMatchedLine(song, lyrics, query);
   const length = audio?.durationMs ? formatLength(audio.durationMs) : 'Track';
   const withoutTrack = lyrics ? 'Lyrics only' : 'No lyrics';
 
