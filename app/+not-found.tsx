@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 
 export default function NotFoundRoute(): ReactNode {
   return (
-    <Screen>
+    <Screen documentTitle="Page not found">
       <EmptyState
         icon={Compass}
         title="This page is not on the setlist"

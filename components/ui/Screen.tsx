@@ -6,11 +6,14 @@ import { contentWidths, spacing } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
+import { DocumentTitle } from './DocumentTitle';
 import { ScreenHeader } from './ScreenHeader';
 
 export interface ScreenProps extends PropsWithChildren {
   /** Without a title there is no header. */
   title?: string;
+  /** The browser tab's title, where it differs from `title`. */
+  documentTitle?: string;
   /** A tab's header: a large title and no back button. */
   tab?: boolean;
   /** At the header's right. */
@@ -38,6 +41,7 @@ export function useColumnStyle(wide = false): ViewStyle {
 
 export function Screen({
   title,
+  documentTitle = title,
   tab,
   action,
   pinned,
@@ -57,6 +61,7 @@ export function Screen({
 
   return (
     <View style={[styles.fill, { backgroundColor: usePalette().page }]}>
+      <DocumentTitle title={documentTitle} />
       <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, safeArea]}>
         <View style={column}>
           {title !== undefined && <ScreenHeader title={title} tab={tab} action={action} />}
