@@ -46,3 +46,14 @@ it('takes 200 pages, not counting empty ones', () => {
     'These lyrics have 201 pages, and the limit is 200.',
   );
 });
+
+it('rejects a body over 4 MB, measured with the escaping that the server stores', () => {
+  const boldText = { type: 'text', text: 'a', marks: [{ type: 'bold' }] };
+  const body = bodyOf({ type: 'paragraph', content: Array(65_000).fill(boldText) });
+  expect(body.length).toBeLessThan(4_000_000);
+  expect(lyricsBodyProblem(body)).toMatch('over the 4 MB limit');
+});
+
+it('accepts the largest unformatted body', () => {
+  expect(problemWith('🎸\n'.repeat(50_000))).toBeUndefined();
+});

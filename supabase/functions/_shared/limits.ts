@@ -7,6 +7,8 @@ export const limits = {
   trackBytes: 52_428_800,
   lyricsCharacters: 100_000,
   lyricsPages: 200,
+  // The server's limit for the whole record is 4,194,304 bytes, which leaves room for other fields.
+  lyricsBodyBytes: 4_000_000,
   setlistEntries: 500,
   librarySongs: 10_000,
 } as const;

@@ -50,6 +50,13 @@ function overLimit(count: number, limit: number, unit: string): string | undefin
   return `These lyrics have ${has} ${unit}, and the limit is ${allowed}. Split them into two songs.`;
 }
 
+/** Measures `body` as the server does: UTF-8 bytes, escaped as a string in the record's JSON. */
+function getSizeProblem(body: string): string | undefined {
+  const byteCount = new TextEncoder().encode(JSON.stringify(body)).length;
+  if (byteCount <= limits.lyricsBodyBytes) return undefined;
+  return `With their formatting, these lyrics are over the ${limits.lyricsBodyBytes / 1e6} MB limit. Remove some bold, italic, underline or colour, or split them into two songs.`;
+}
+
 /** Why a body cannot be stored, in words fit to show; undefined when it can. */
 export function lyricsBodyProblem(body: string): string | undefined {
   const blocks = documentOf(body)?.content;
@@ -60,6 +67,7 @@ export function lyricsBodyProblem(body: string): string | undefined {
   // Line ends count too, so that empty lines cannot grow a body without bound.
   return (
     overLimit(characters + blocks.length - 1, limits.lyricsCharacters, 'characters') ??
-    overLimit(pageRanges(blocks).length, limits.lyricsPages, 'pages')
+    overLimit(pageRanges(blocks).length, limits.lyricsPages, 'pages') ??
+    getSizeProblem(body)
   );
 }

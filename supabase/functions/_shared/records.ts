@@ -62,6 +62,8 @@ export const autoTurnSchema = stamped.extend({
       (cues) => cues.every((cue, index) => cue > (cues[index - 1] ?? -1)),
       'Each cue must come after the one before it.',
     ),
+  /** The page count of the lyrics that the cues were timed against; absent if unknown. */
+  pageCount: z.int().min(1).max(limits.lyricsPages).optional(),
 });
 
 export const audioFileSchema = stamped.extend({
