@@ -91,7 +91,7 @@ test('an update that activates after a song has started waits for Home', async (
   await expect(locateUpdatedScripts(page)).toHaveCount(0);
 
   await button(page, 'Exit').click();
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await button(page, 'Home').click();
   await expectUpdated(page);
 });
 
