@@ -66,7 +66,10 @@ test('an update waits for a song and an unsaved edit in other tabs', async ({
   expect(await page.evaluate(() => caches.keys())).toHaveLength(1);
 });
 
-test('an update that activates after a song has started waits for Home', async ({ page, host }) => {
+test('an update that activates after a song has started does not reload it', async ({
+  page,
+  host,
+}) => {
   await seedLibrary(page, { songs: [lowTide] });
   host.publishUpdate();
   await expect.poll(() => downloadUpdate(page)).toBe('installed');
@@ -92,6 +95,7 @@ test('an update that activates after a song has started waits for Home', async (
 
   await button(page, 'Exit').click();
   await button(page, 'Home').click();
+  await locateUpdateBanner(page).click();
   await expectUpdated(page);
 });
 

@@ -1,10 +1,9 @@
 import { useIsMutating } from '@tanstack/react-query';
 import { reloadAppAsync } from 'expo';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import type { ActivationResult } from '@/lib/appUpdates';
 import { appUpdates } from '@/services/appUpdates';
 
 interface AppUpdate {
@@ -24,21 +23,23 @@ function checkForUpdatesWhileFocused(): () => void {
 /** Checks for an update and reloads after `activate`, only while the calling screen is focused. */
 export function useAppUpdate(): AppUpdate {
   const isReady = useSyncExternalStore(appUpdates.subscribe, appUpdates.isReady);
-  const [activationResult, setActivationResult] = useState<ActivationResult>();
-  const isSaving = useIsMutating() > 0;
+  const [isBlockedByOtherTabs, setIsBlockedByOtherTabs] = useState(false);
+  const hasPendingMutation = useIsMutating() > 0;
+  const navigation = useNavigation();
 
   useFocusEffect(checkForUpdatesWhileFocused);
 
-  // Activation is asynchronous, so Performance may be the focused screen when it completes.
-  useFocusEffect(
-    useCallback(() => {
-      if (activationResult === 'activated' && !isSaving) void reloadAppAsync();
-    }, [activationResult, isSaving]),
-  );
+  async function activateAndReload(): Promise<void> {
+    const result = await appUpdates.activate();
+    setIsBlockedByOtherTabs(result === 'otherTabsOpen');
+    // Activation is asynchronous, so Performance may be the focused screen when it completes.
+    if (result === 'activated' && navigation.isFocused()) await reloadAppAsync();
+  }
 
   return {
-    isReady,
-    isBlockedByOtherTabs: activationResult === 'otherTabsOpen',
-    activate: () => void appUpdates.activate().then(setActivationResult),
+    // A reload would interrupt a save or a sync.
+    isReady: isReady && !hasPendingMutation,
+    isBlockedByOtherTabs,
+    activate: () => void activateAndReload(),
   };
 }
