@@ -1,49 +1,41 @@
 import createContextHook from '@nkzw/create-context-hook';
-import { useCallback, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
-import { type Account, deviceAccountSchema } from '@/lib/account/account';
-import type { Credentials } from '@/lib/account/credentials';
-import { dropSession, openServer } from '@/services/supabase';
+import { accountKey } from '@/lib/account/accountPlatform';
+import { AccountStore } from '@/lib/account/accountStore';
+import { getLocalBand } from '@/lib/account/localBands';
+import { accountPlatform } from '@/services/accountPlatform';
+import { subscribeToOtherTabWrites } from '@/services/otherTabs';
 
-import { useStoredValue } from './useStoredValue';
-
-// Who is signed in comes from our own record. Offline, the SDK's `getSession` can hang or say no one.
+// Routing uses the persisted `AccountRecord`: offline, the SDK's `getSession` hangs or returns
+// null.
 export const [AccountProvider, useAccount] = createContextHook(() => {
-  const { value, isLoaded, update } = useStoredValue('footlines/account', deviceAccountSchema);
-  const { account } = value;
+  const [accountStore] = useState(() => new AccountStore(accountPlatform));
+  const { subscribe, snapshot, load } = accountStore.stored;
+  const { value, isLoaded } = useSyncExternalStore(subscribe, snapshot);
 
-  const signIn = useCallback(
-    async (credentials: Credentials): Promise<void> => {
-      const { calls, client } = await openServer();
-      await update({ account: await calls.signInBand(client, credentials) });
-    },
-    [update],
-  );
+  useEffect(() => {
+    void load();
+    return subscribeToOtherTabWrites(accountKey, () => void load());
+  }, [load]);
 
-  const createAccount = useCallback(
-    async (credentials: Credentials): Promise<void> => {
-      const { calls, client } = await openServer();
-      await update({ account: await calls.createBand(client, credentials) });
-    },
-    [update],
-  );
-
-  const signOut = useCallback(async (): Promise<void> => {
-    await dropSession();
-    await update({ account: null });
-  }, [update]);
-
-  return useMemo(
-    () => ({ isLoaded, account, signIn, createAccount, signOut }),
-    [isLoaded, account, signIn, createAccount, signOut],
-  );
+  return useMemo(() => {
+    const { account, bands, hasSessionEnded } = value;
+    if (!account) return { isLoaded, accountStore, account, band: null };
+    const { bandName, createdAt } = account;
+    const { localId, recovery } = getLocalBand(bands, account);
+    const band = { bandName, createdAt, localId, recovery, hasSessionEnded };
+    return { isLoaded, accountStore, account, band };
+  }, [isLoaded, value, accountStore]);
 });
 
-/** The signed-in band. A screen that is closing after sign-out still gets the band it showed. */
-export function useBand(): Account {
-  const { account } = useAccount();
-  const [accountAtMount] = useState(account);
-  const band = account ?? accountAtMount;
+type Band = NonNullable<ReturnType<typeof useAccount>['band']>;
+
+/** The signed-in band. While unmounting after sign-out, returns the band captured at mount. */
+export function useBand(): Band {
+  const { band: current } = useAccount();
+  const [bandAtMount] = useState(current);
+  const band = current ?? bandAtMount;
   if (!band) throw new Error('useBand was called outside the signed-in screens.');
   return band;
 }

@@ -7,7 +7,7 @@ import { openRecordStore } from '@/services/recordStore';
 import { useBand } from './AccountContext';
 
 export const [LibraryProvider, useLibraryOpening] = createContextHook(() => {
-  const bandId = useBand().id;
+  const bandId = useBand().localId;
   const { data, isError, refetch } = useQuery({
     queryKey: ['library', bandId],
     queryFn: () => openLibrary(openRecordStore(bandId)),

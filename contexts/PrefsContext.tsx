@@ -11,7 +11,7 @@ import { useStoredValue } from './useStoredValue';
 
 export const [PrefsProvider, usePrefs] = createContextHook(() => {
   const showToast = useToast();
-  const key = bandKey(useBand().id, 'prefs');
+  const key = bandKey(useBand().localId, 'prefs');
   const { value: prefs, isLoaded, update } = useStoredValue(key, prefsSchema);
 
   const updatePrefs = useCallback(

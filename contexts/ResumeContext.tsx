@@ -8,7 +8,10 @@ import { useBand } from './AccountContext';
 import { useStoredValue } from './useStoredValue';
 
 export const [ResumeProvider, useResume] = createContextHook(() => {
-  const { value, isLoaded, update } = useStoredValue(bandKey(useBand().id, 'resume'), resumeSchema);
+  const { value, isLoaded, update } = useStoredValue(
+    bandKey(useBand().localId, 'resume'),
+    resumeSchema,
+  );
 
   // A full device must not put a message over the lyrics at every turn.
   const save = useCallback(

@@ -10,7 +10,7 @@ import { openTrackStore } from '@/services/trackStore';
 import { useBand } from './AccountContext';
 
 export const [TrackProvider, useTracks] = createContextHook(() => {
-  const bandId = useBand().id;
+  const bandId = useBand().localId;
 
   return useMemo(() => {
     const trackStore = openTrackStore(bandId);

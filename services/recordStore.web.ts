@@ -1,12 +1,15 @@
-import { createStore, entries, setMany } from 'idb-keyval';
+import { clear, createStore, entries, setMany, type UseStore } from 'idb-keyval';
 
 import type { RecordStore } from '@/lib/library/recordStore';
 
 import { requestPersistentStorage } from './persistentStorage';
 
+const openObjectStore = (bandId: string): UseStore =>
+  createStore(`footlines-records-${bandId}`, 'records');
+
 /** IndexedDB, because AsyncStorage is localStorage here and fills up at a few hundred songs. */
 export function openRecordStore(bandId: string): RecordStore {
-  const store = createStore(`footlines-records-${bandId}`, 'records');
+  const store = openObjectStore(bandId);
   return {
     readAll: () => entries<string, string>(store),
     write: (rows) =>
@@ -15,4 +18,9 @@ export function openRecordStore(bandId: string): RecordStore {
         store,
       ).then(requestPersistentStorage),
   };
+}
+
+/** Clears the object store: `deleteDatabase` would block on connections open in other tabs. */
+export function removeRecords(bandId: string): Promise<void> {
+  return clear(openObjectStore(bandId));
 }

@@ -3,11 +3,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { trackFormats } from '@/lib/audio/trackFormat';
 import type { TrackStore } from '@/lib/audio/trackStore';
 
+const getTrackDirectory = (bandId: string): Directory =>
+  new Directory(Paths.document, 'songs', bandId);
+
 /** Tracks are `songs/<band>/<hash>.<format>`: iOS picks its decoder by the extension. */
 export function openTrackStore(bandId: string): TrackStore {
-  const folder = new Directory(Paths.document, 'songs', bandId);
+  const directory = getTrackDirectory(bandId);
   const storedFile = (hash: string): File | undefined =>
-    trackFormats.map((format) => new File(folder, `${hash}.${format}`)).find((file) => file.exists);
+    trackFormats
+      .map((format) => new File(directory, `${hash}.${format}`))
+      .find((file) => file.exists);
 
   return {
     has: async (hash) => storedFile(hash) !== undefined,
@@ -18,12 +23,12 @@ export function openTrackStore(bandId: string): TrackStore {
     },
 
     async keep(hash, format, sourceUri) {
-      folder.create({ intermediates: true, idempotent: true });
+      directory.create({ intermediates: true, idempotent: true });
       // Named only once it is whole, so that a copy cut short never passes for the track.
-      const partUri = new File(folder, `${hash}.part`).uri;
+      const partUri = new File(directory, `${hash}.part`).uri;
       try {
         await new File(sourceUri).copy(new File(partUri), { overwrite: true });
-        await new File(partUri).move(new File(folder, `${hash}.${format}`), { overwrite: true });
+        await new File(partUri).move(new File(directory, `${hash}.${format}`), { overwrite: true });
       } catch (error) {
         const part = new File(partUri);
         if (part.exists) part.delete();
@@ -33,4 +38,9 @@ export function openTrackStore(bandId: string): TrackStore {
 
     remove: async (hash) => storedFile(hash)?.delete(),
   };
+}
+
+export async function removeTracks(bandId: string): Promise<void> {
+  const directory = getTrackDirectory(bandId);
+  if (directory.exists) directory.delete();
 }

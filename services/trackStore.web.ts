@@ -1,13 +1,16 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, set, type UseStore } from 'idb-keyval';
 
 import { trackMimeTypes } from '@/lib/audio/trackFormat';
 import type { TrackStore } from '@/lib/audio/trackStore';
 
 import { requestPersistentStorage } from './persistentStorage';
 
+const openObjectStore = (bandId: string): UseStore =>
+  createStore(`footlines-tracks-${bandId}`, 'tracks');
+
 /** Blobs in IndexedDB, which a browser plays from disk without reading them into memory. */
 export function openTrackStore(bandId: string): TrackStore {
-  const store = createStore(`footlines-tracks-${bandId}`, 'tracks');
+  const store = openObjectStore(bandId);
 
   return {
     has: async (hash) => (await get<Blob>(hash, store)) !== undefined,
@@ -27,4 +30,8 @@ export function openTrackStore(bandId: string): TrackStore {
 
     remove: (hash) => del(hash, store),
   };
+}
+
+export function removeTracks(bandId: string): Promise<void> {
+  return clear(openObjectStore(bandId));
 }

@@ -9,6 +9,7 @@ export default function SignedOutLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}>
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="create-account" />
+        <Stack.Screen name="recover" />
       </Stack>
     </CredentialsDraftProvider>
   );

@@ -2,24 +2,22 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CredentialsForm } from '@/components/account/CredentialsForm';
-import { WelcomeScreen } from '@/components/account/WelcomeScreen';
+import { SignedOutScreen } from '@/components/account/SignedOutScreen';
 import { useAccount } from '@/contexts/AccountContext';
-import { signInSchema } from '@/lib/account/credentials';
+import { signIn } from '@/lib/account/authentication';
 
 export default function SignInRoute(): ReactNode {
-  const { signIn } = useAccount();
+  const { accountStore } = useAccount();
   return (
-    <WelcomeScreen heading="Your lines, at your feet.">
+    <SignedOutScreen heading="Your lines, at your feet.">
       <CredentialsForm
-        schema={signInSchema}
-        passwordKind="current-password"
-        submitLabel="Sign in"
-        onSubmit={signIn}
+        onSubmit={(credentials) => signIn(accountStore, credentials)}
+        onRecover={() => router.navigate('/recover')}
         alternative={{
           label: 'Create band account',
           onPress: () => router.navigate('/create-account'),
         }}
       />
-    </WelcomeScreen>
+    </SignedOutScreen>
   );
 }

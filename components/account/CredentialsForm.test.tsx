@@ -3,12 +3,9 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 
 import { CredentialsDraftProvider } from '@/contexts/CredentialsDraftContext';
 import { newTestLogin } from '@/dev/logins';
-import { accountRefusal } from '@/lib/account/accountRefusal';
-import { newAccountSchema } from '@/lib/account/credentials';
+import { AccountError } from '@/lib/account/accountError';
 
 import { CredentialsForm } from './CredentialsForm';
-
-jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const { username, password } = newTestLogin();
 
@@ -17,9 +14,7 @@ function fillIn(onSubmit, typedPassword = password) {
     <QueryClientProvider client={new QueryClient()}>
       <CredentialsDraftProvider>
         <CredentialsForm
-          schema={newAccountSchema}
-          passwordKind="new-password"
-          submitLabel="Create band account"
+          isNewAccount
           onSubmit={onSubmit}
           alternative={{ label: 'Back to sign-in', onPress: jest.fn() }}
         />
@@ -50,7 +45,7 @@ it('sends nothing while a field is wrong', async () => {
 });
 
 it('shows a refusal and keeps what was typed', async () => {
-  fillIn(jest.fn().mockRejectedValue(accountRefusal('nameTaken')));
+  fillIn(jest.fn().mockRejectedValue(new AccountError('nameTaken')));
   pressGo();
   expect(await screen.findByText(/already taken/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(password);

@@ -6,10 +6,25 @@ import type { FieldValues } from 'react-hook-form';
 
 import { FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
+import { maxPasswordBytes, minPasswordLength } from '@/lib/account/credentials';
 
-export function PasswordField<Values extends FieldValues>(
-  props: ComponentProps<typeof FormField<Values, Values>>,
-): ReactNode {
+type PasswordFieldProps<Values extends FieldValues> = ComponentProps<
+  typeof FormField<Values, Values>
+> & {
+  /** Sets the `new-password` autofill hint instead of `current-password`. */
+  isNew?: boolean;
+};
+
+const newPasswordProps = {
+  autoComplete: 'new-password',
+  passwordRules: `minlength: ${minPasswordLength}; maxlength: ${maxPasswordBytes};`,
+  hint: `${minPasswordLength} characters or more. The whole band shares it.`,
+} as const;
+
+export function PasswordField<Values extends FieldValues>({
+  isNew,
+  ...field
+}: PasswordFieldProps<Values>): ReactNode {
   const [isShown, setIsShown] = useState(false);
   return (
     <FormField
@@ -17,16 +32,18 @@ export function PasswordField<Values extends FieldValues>(
       secureTextEntry={!isShown}
       autoCapitalize="none"
       autoCorrect={false}
+      autoComplete="current-password"
       trailing={
         <IconButton
           kind="bare"
           tone="second"
           icon={isShown ? EyeOff : Eye}
-          label={isShown ? 'Hide password' : 'Show password'}
+          label={`${isShown ? 'Hide' : 'Show'} ${field.label.toLowerCase()}`}
           onPress={() => setIsShown(!isShown)}
         />
       }
-      {...props}
+      {...(isNew && newPasswordProps)}
+      {...field}
     />
   );
 }

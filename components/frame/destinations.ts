@@ -3,6 +3,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
+import Users from 'lucide-react-native/icons/users';
 
 export interface Destination {
   label: string;
@@ -22,4 +23,5 @@ export const tabDestinations: readonly Destination[] = [
 export const railDestinations: readonly Destination[] = [
   ...tabDestinations,
   { label: 'Pedal', icon: Footprints, href: '/pedal', owns: /^\/pedal/ },
+  { label: 'Band', icon: Users, href: '/band', owns: /^\/band/ },
 ];

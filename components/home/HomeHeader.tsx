@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccountButton } from '@/components/account/AccountButton';
 import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { spacing } from '@/constants/layout';
 import { useBand } from '@/contexts/AccountContext';
@@ -26,7 +28,7 @@ export function HomeHeader(): ReactNode {
           {bandName}
         </AppText>
       </View>
-      <AccountButton />
+      <IconButton icon={Users} label="Band account" onPress={() => router.navigate('/band')} />
     </View>
   );
 }

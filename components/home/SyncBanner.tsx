@@ -9,7 +9,7 @@ import { bandKey } from '@/lib/storage/bandKey';
 import { describeSyncState, syncStateSchema } from '@/lib/sync/syncState';
 
 export function SyncBanner(): ReactNode {
-  const { lastSyncAt } = useStoredValue(bandKey(useBand().id, 'sync'), syncStateSchema).value;
+  const { lastSyncAt } = useStoredValue(bandKey(useBand().localId, 'sync'), syncStateSchema).value;
   const pendingCount = useLibrarySlice((library) => library.pending().length);
   return (
     <Banner

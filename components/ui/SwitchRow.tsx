@@ -7,7 +7,10 @@ import { usePalette } from '@/contexts/PaletteContext';
 
 import { MenuRow, type MenuRowProps } from './MenuRow';
 
-interface SwitchRowProps extends Pick<MenuRowProps, 'title' | 'detail' | 'icon' | 'disabled'> {
+interface SwitchRowProps extends Pick<
+  MenuRowProps,
+  'title' | 'titleLines' | 'detail' | 'icon' | 'disabled'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

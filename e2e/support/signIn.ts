@@ -15,6 +15,7 @@ export async function submitLogin(page: Page, { username, password }: TestLogin)
 /** From Home to Sign-in. */
 export async function signOut(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Band account' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+  await page.getByRole('button', { name: 'Sign out this device' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await page.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
 }

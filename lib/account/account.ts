@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
-export const accountSchema = z.looseObject({
+import { recoveryStateSchema } from './recoveryState';
+
+const accountSchema = z.looseObject({
   id: z.string().min(1),
   bandName: z.string().min(1),
   createdAt: z.string(),
@@ -8,7 +10,25 @@ export const accountSchema = z.looseObject({
 
 export type Account = z.infer<typeof accountSchema>;
 
-/** What a device remembers about who is signed in on it. */
-export const deviceAccountSchema = z.looseObject({
-  account: accountSchema.nullable().catch(null),
+const localBandSchema = z.looseObject({
+  /** The storage namespace of the band's data. Stays the same when the account is recreated. */
+  localId: z.string().min(1),
+  /** The id of the account that the local sync state refers to. */
+  accountId: z.string(),
+  recovery: recoveryStateSchema.catch({ kind: 'acknowledged' }),
 });
+
+export type LocalBand = z.infer<typeof localBandSchema>;
+
+/** The persisted authentication state of this device. */
+export const accountRecordSchema = z.looseObject({
+  account: accountSchema.nullable().catch(null),
+  /** True once the server has reported this device's session as revoked or missing. */
+  hasSessionEnded: z.boolean().catch(false),
+  /** Every band with data on this device, keyed by `bandAddress`. */
+  bands: z.record(z.string(), localBandSchema).catch({}),
+  /** The `bandAddress` of a recovery request whose outcome is unknown. */
+  pendingRecoveryAddress: z.string().nullable().catch(null),
+});
+
+export type AccountRecord = z.infer<typeof accountRecordSchema>;

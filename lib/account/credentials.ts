@@ -2,10 +2,11 @@ import * as z from 'zod';
 
 import { canonicalBandName } from './bandName';
 
-const longestBandName = 120;
-export const shortestPassword = 8;
+const maxBandNameLength = 120;
+export const minPasswordLength = 8;
 // The server hashes with bcrypt, which reads no further than this.
-const passwordBytes = 72;
+export const maxPasswordBytes = 72;
+const codeLength = 20;
 
 // Postgres cannot store NUL or half a surrogate pair, and no control character can be shown.
 const unstorable = /[\u0000-\u001f\u007f-\u009f]/g;
@@ -20,23 +21,36 @@ const bandName = z
 // Keyboards differ in how they compose é, and the whole band shares one password.
 const password = z.string().normalize('NFC');
 
-export const signInSchema = z.object({
-  bandName,
-  password: password.min(1, 'Enter your password.'),
-});
+const knownPassword = password.min(1, 'Enter your password.');
+const newPassword = password
+  .refine(
+    (text) => [...text].length >= minPasswordLength,
+    `Use at least ${minPasswordLength} characters.`,
+  )
+  .refine(
+    (text) => new TextEncoder().encode(text).length <= maxPasswordBytes,
+    `Use at most ${maxPasswordBytes} characters, or fewer with accents, other scripts or emoji.`,
+  );
 
+// The server normalizes case, spaces and dashes. This validates only the length.
+const code = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((typed) => typed.replace(/[^0-9a-z]/gi, ''))
+  .length(codeLength, `Enter the ${codeLength} letters and digits of your recovery code.`);
+
+export const signInSchema = z.object({ bandName, password: knownPassword });
 export const newAccountSchema = z.object({
-  bandName: bandName.max(longestBandName, `Use at most ${longestBandName} characters.`),
-  password: password
-    .refine(
-      (text) => [...text].length >= shortestPassword,
-      `Use at least ${shortestPassword} characters.`,
-    )
-    .refine(
-      (text) => new TextEncoder().encode(text).length <= passwordBytes,
-      `Use at most ${passwordBytes} characters, or fewer with accents, other scripts or emoji.`,
-    ),
+  bandName: bandName.max(maxBandNameLength, `Use at most ${maxBandNameLength} characters.`),
+  password: newPassword,
+});
+export const recoverySchema = z.object({ bandName, code, password: newPassword });
+export const confirmationSchema = z.object({ password: knownPassword });
+export const passwordChangeSchema = z.object({
+  currentPassword: knownPassword,
+  password: newPassword,
 });
 
 export type Credentials = z.infer<typeof signInSchema>;
-export type CredentialsSchema = z.ZodType<Credentials, Credentials>;
+export type Recovery = z.infer<typeof recoverySchema>;
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;

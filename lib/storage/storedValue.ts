@@ -17,6 +17,7 @@ export interface StoredSnapshot<Value> {
 export interface StoredValue<Value> {
   snapshot: () => StoredSnapshot<Value>;
   subscribe: (listener: () => void) => () => void;
+  /** Reads the stored value. Call it again to pick up writes from another browser tab. */
   load: () => Promise<void>;
   /** Takes effect at once, and rejects with a `Refusal` if it could not be kept for next time. */
   update: (change: Partial<Value>) => Promise<void>;
@@ -33,8 +34,8 @@ export function createStoredValue<Value extends object>(
 ): StoredValue<Value> {
   const { subscribe, notify } = createListeners();
   let current: StoredSnapshot<Value> = { value: schema.parse({}), isLoaded: false };
-  let changedHere: Partial<Value> = {};
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  let unwritten: Partial<Value> = {};
+  let operationQueue: Promise<void> = Promise.resolve();
 
   async function read(): Promise<Value> {
     try {
@@ -44,20 +45,24 @@ export function createStoredValue<Value extends object>(
     }
   }
 
-  async function load(): Promise<void> {
-    current = { value: { ...(await read()), ...changedHere }, isLoaded: true };
-    notify();
+  // Queued with the writes, so a slow read cannot overwrite a newer value.
+  function load(): Promise<void> {
+    return (operationQueue = operationQueue.then(async () => {
+      current = { value: { ...(await read()), ...unwritten }, isLoaded: true };
+      notify();
+    }));
   }
 
   async function update(change: Partial<Value>): Promise<void> {
-    changedHere = { ...changedHere, ...change };
+    const changes = (unwritten = { ...unwritten, ...change });
     current = { ...current, value: { ...current.value, ...change } };
     notify();
     // Merged into what is stored now, since another browser tab may have changed other fields.
-    const write = lastWrite.then(async () =>
-      storage.setItem(key, JSON.stringify({ ...(await read()), ...change })),
-    );
-    lastWrite = write.catch(() => undefined);
+    const write = operationQueue.then(async () => {
+      await storage.setItem(key, JSON.stringify({ ...(await read()), ...changes }));
+      if (unwritten === changes) unwritten = {};
+    });
+    operationQueue = write.catch(() => undefined);
     await write.catch((error: unknown) => Promise.reject(writeFailure(error)));
   }
 

@@ -1,62 +1,77 @@
-import type { AuthResponse, SupabaseClient } from '@supabase/supabase-js';
+import type { AuthResponse, SupabaseClient, User } from '@supabase/supabase-js';
 
-import { type Account, accountSchema } from '@/lib/account/account';
-import { accountRefusal } from '@/lib/account/accountRefusal';
+import type { Account } from '@/lib/account/account';
+import { sessionKey } from '@/lib/account/accountPlatform';
+import { AccountError, getErrorCode } from '@/lib/account/accountError';
 import { bandAddress } from '@/lib/account/bandAddress';
 import type { Credentials } from '@/lib/account/credentials';
 
-import { authProblem } from './authProblem';
-import { connect } from './connect';
+import type { Caller } from './bandClient';
+import { createMemoryStorage, withClient } from './client';
+import { unwrapResponse } from './serverError';
 import type { ServerSettings } from './serverSettings';
 
-function accountFrom({ data, error }: AuthResponse, typedName: string): Account {
-  if (error) throw accountRefusal(authProblem(error));
-  if (!data.session) throw accountRefusal(data.user ? 'confirmsEmail' : 'unreachable');
-  const { id, user_metadata, created_at } = data.session.user;
-  return {
-    id,
-    // An account made in Supabase's dashboard has no name of its own.
-    bandName: accountSchema.shape.bandName.catch(typedName).parse(user_metadata.band_name),
-    createdAt: created_at,
-  };
+/** A sign-in result that is not persisted yet. `session` is in the SDK's serialized format. */
+export interface SignIn {
+  account: Account;
+  session: string;
 }
 
-export async function createBand(
-  client: SupabaseClient,
+function toAccount({ id, user_metadata, created_at }: User, typedName: string): Account {
+  // For a user created in the Supabase dashboard, `band_name` is missing or maps to another
+  // address.
+  const name: unknown = user_metadata.band_name;
+  const isUsable = typeof name === 'string' && bandAddress(name) === bandAddress(typedName);
+  return { id, bandName: isUsable ? name : typedName, createdAt: created_at };
+}
+
+function startSession(
+  settings: ServerSettings,
+  typedName: string,
+  authenticate: (auth: SupabaseClient['auth']) => Promise<AuthResponse>,
+): Promise<SignIn> {
+  const storage = createMemoryStorage();
+  return withClient(settings, { storage }, async ({ auth }) => {
+    const { user } = unwrapResponse(await authenticate(auth));
+    if (!user) throw new AccountError('unreachable');
+    const session = await storage.getItem(sessionKey);
+    if (session === null) throw new AccountError('emailConfirmationEnabled');
+    return { account: toAccount(user, typedName), session };
+  }).catch((error: unknown) => {
+    throw getErrorCode(error) === 'unreachable' ? new AccountError('signInUnreachable') : error;
+  });
+}
+
+export function createBand(
+  settings: ServerSettings,
   { bandName, password }: Credentials,
-): Promise<Account> {
+): Promise<SignIn> {
   const options = { data: { band_name: bandName } };
-  const answer = await client.auth.signUp({ email: bandAddress(bandName), password, options });
-  return accountFrom(answer, bandName);
+  return startSession(settings, bandName, (auth) =>
+    auth.signUp({ email: bandAddress(bandName), password, options }),
+  );
 }
 
-export async function signInBand(
-  client: SupabaseClient,
+export function signInBand(
+  settings: ServerSettings,
   { bandName, password }: Credentials,
-): Promise<Account> {
-  const answer = await client.auth.signInWithPassword({ email: bandAddress(bandName), password });
-  return accountFrom(answer, bandName);
+): Promise<SignIn> {
+  return startSession(settings, bandName, (auth) =>
+    auth.signInWithPassword({ email: bandAddress(bandName), password }),
+  );
+}
+
+/** A `Caller` for a session that is not persisted yet. */
+export function createSignInCaller(settings: ServerSettings, { account, session }: SignIn): Caller {
+  return { settings, storage: createMemoryStorage(session), bandId: account.id };
 }
 
 /**
- * Ends one device's session on the server. It works on a copy, in a client of its own, because the
- * SDK empties its storage when the answer comes, and by then the next band may have signed in.
+ * Revokes `session` on the server. Uses in-memory storage, because the SDK clears its storage on
+ * response, which could delete a newer session.
  */
-export async function revokeSession(
-  settings: ServerSettings,
-  storedSession: string,
-): Promise<void> {
-  const key = 'footlines/endedSession';
-  const items = new Map([[key, storedSession]]);
-  const { auth } = connect(
-    settings,
-    {
-      getItem: (name) => items.get(name) ?? null,
-      setItem: (name, value) => void items.set(name, value),
-      removeItem: (name) => void items.delete(name),
-    },
-    key,
+export async function revokeSession(settings: ServerSettings, session: string): Promise<void> {
+  await withClient(settings, { storage: createMemoryStorage(session) }, ({ auth }) =>
+    auth.signOut({ scope: 'local' }),
   );
-  await auth.signOut({ scope: 'local' });
-  await auth.dispose();
 }

@@ -1,3 +1,11 @@
-// Everything that needs the SDK, behind one entry so that it loads as one bundle, on first use.
-export { createBand, revokeSession, signInBand } from './bandAuth';
-export { connect } from './connect';
+// The single entry point to code that imports the SDK, so it is split into one lazily loaded chunk.
+export {
+  fetchRecoveryCodeId,
+  deleteBand,
+  issueRecoveryCode,
+  redeemRecoveryCode,
+  setPassword,
+  signOutOtherDevices,
+} from './accountApi';
+export { withBandClient } from './bandClient';
+export { createSignInCaller, createBand, revokeSession, signInBand } from './bandAuth';

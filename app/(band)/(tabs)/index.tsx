@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AccountNotices } from '@/components/account/AccountNotices';
 import { HomeButtons } from '@/components/home/HomeButtons';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { PedalInvitation } from '@/components/home/PedalInvitation';
@@ -17,6 +18,7 @@ export default function HomeRoute(): ReactNode {
       <SetlistToolbar />
       <ResumeRow />
       <SyncBanner />
+      <AccountNotices />
       <UnreadableBanner />
       <UpdateBanner />
       <PedalInvitation />

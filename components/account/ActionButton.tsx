@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { accountMutation } from '@/hooks/useAccountForm';
+import { explain } from '@/lib/refusal';
+
+import { SubmitButton } from './SubmitButton';
+
+/** The submit button of a sheet without input fields. Runs `run` as an account mutation. */
+export function ActionButton({
+  label,
+  run,
+}: {
+  label: string;
+  run: () => Promise<void>;
+}): ReactNode {
+  const { mutate, isPending, error } = useMutation({ ...accountMutation, mutationFn: run });
+  const failure = error ? explain(error) : undefined;
+  return (
+    <SubmitButton
+      label={label}
+      form={{ submit: () => mutate(), isSubmitting: isPending, failure }}
+    />
+  );
+}

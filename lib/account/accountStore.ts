@@ -1,0 +1,134 @@
+import { createStoredValue, type StoredValue } from '@/lib/storage/storedValue';
+import type { BandConnection } from '@/lib/supabase/bandClient';
+import type { SignIn } from '@/lib/supabase/bandAuth';
+
+import { type Account, type AccountRecord, accountRecordSchema } from './account';
+import { type AccountPlatform, accountKey, type ServerApi, sessionKey } from './accountPlatform';
+import { AccountError, getErrorCode } from './accountError';
+import { getLocalBand, setLocalBand, omitLocalBand } from './localBands';
+import { type RecoveryState, redactRecoveryCode } from './recoveryState';
+
+type BandCall<Result> = (connection: BandConnection, api: ServerApi) => Promise<Result>;
+
+/** The device's authentication state. Reading it never requires the network. */
+export class AccountStore {
+  readonly stored: StoredValue<AccountRecord>;
+
+  constructor(readonly platform: AccountPlatform) {
+    this.stored = createStoredValue(platform.storage, accountKey, accountRecordSchema);
+  }
+
+  get record(): AccountRecord {
+    return this.stored.snapshot().value;
+  }
+
+  requireAccount(): Account {
+    const { account } = this.record;
+    if (!account) throw new AccountError('sessionEnded');
+    return account;
+  }
+
+  /**
+   * Runs `call` with a Supabase client authenticated as the signed-in band. Rejects with an
+   * `AccountError`, and sets `hasSessionEnded` if its code is `sessionEnded`. `call` must be
+   * idempotent: it is retried once if the server rejects the access token.
+   */
+  async callServer<Result>(call: BandCall<Result>, signal?: AbortSignal): Promise<Result> {
+    const account = this.requireAccount();
+    const { api, settings } = await this.platform.loadServerApi();
+    const caller = { settings, storage: this.platform.storage, bandId: account.id, signal };
+    try {
+      return await api.withBandClient(caller, (connection) => call(connection, api));
+    } catch (error) {
+      if (getErrorCode(error) === 'sessionEnded') {
+        await this.updateAccountState(account, redactRecoveryCode, { hasSessionEnded: true });
+      }
+      throw error;
+    }
+  }
+
+  /**
+   * Updates the state of `account`, unless it was signed out in the meantime, in any tab. If the
+   * write fails, the change still applies in memory.
+   */
+  async updateAccountState(
+    account: Account,
+    nextRecovery: (state: RecoveryState) => RecoveryState,
+    change?: Pick<AccountRecord, 'hasSessionEnded'>,
+  ): Promise<void> {
+    await this.stored.load();
+    if (this.record.account?.id !== account.id) return;
+    const bands = this.mapRecoveryState(account, nextRecovery);
+    await this.stored.update({ ...change, bands }).catch(() => undefined);
+  }
+
+  /** Persists a sign-in. `transferLibrary` reassigns the open library to the new account. */
+  async activateSignIn(
+    { account, session }: SignIn,
+    { recovery, transferLibrary }: { recovery?: RecoveryState; transferLibrary?: boolean },
+  ): Promise<void> {
+    await this.stored.load();
+    const previous = this.record.account;
+    const bands = previous
+      ? this.mapRecoveryState(previous, redactRecoveryCode)
+      : this.record.bands;
+    const owner = (transferLibrary && previous) || account;
+    const band = getLocalBand(bands, owner);
+
+    if (band.accountId !== account.id) await this.platform.resetSyncState(band.localId);
+    await this.replaceSession(session);
+    await this.stored.update({
+      account,
+      hasSessionEnded: false,
+      pendingRecoveryAddress: null,
+      bands: setLocalBand(omitLocalBand(bands, owner), account, {
+        ...band,
+        recovery: recovery ?? band.recovery,
+      }),
+    });
+  }
+
+  /**
+   * Works offline. Removes the data first, so that an error is displayed before the screen
+   * unmounts.
+   */
+  async signOut({ removeData }: { removeData: boolean }): Promise<void> {
+    const account = this.requireAccount();
+    if (removeData) {
+      await this.platform.removeBandData(getLocalBand(this.record.bands, account).localId);
+    }
+    await this.replaceSession(null);
+    const bands = this.mapRecoveryState(account, redactRecoveryCode);
+    await this.stored.update({
+      account: null,
+      hasSessionEnded: false,
+      bands: removeData ? omitLocalBand(bands, account) : bands,
+    });
+  }
+
+  /** Stores `session` (null deletes it) and revokes the previous one in the background. */
+  async replaceSession(session: string | null): Promise<void> {
+    const { storage } = this.platform;
+    const old = await storage.getItem(sessionKey);
+    await (session === null
+      ? storage.removeItem(sessionKey)
+      : storage.setItem(sessionKey, session));
+    if (old !== null) this.revokeInBackground(old);
+  }
+
+  revokeInBackground(session: string): void {
+    this.platform
+      .loadServerApi()
+      .then(({ api, settings }) => api.revokeSession(settings, session))
+      // If revocation fails, the session stays on the server but no device holds its tokens.
+      .catch(() => undefined);
+  }
+
+  private mapRecoveryState(
+    account: Account,
+    update: (state: RecoveryState) => RecoveryState,
+  ): AccountRecord['bands'] {
+    const band = getLocalBand(this.record.bands, account);
+    return setLocalBand(this.record.bands, account, { ...band, recovery: update(band.recovery) });
+  }
+}
