@@ -1,5 +1,6 @@
 import createContextHook from '@nkzw/create-context-hook';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { openLibrary, type Library } from '@/lib/library/library';
 import { openRecordStore } from '@/services/recordStore';
@@ -15,6 +16,7 @@ export const [LibraryProvider, useLibraryOpening] = createContextHook(() => {
     gcTime: 0,
     retry: 1,
   });
+  useEffect(() => data?.watchOtherTabs(), [data]);
   return { library: data, hasFailed: isError, retry: refetch };
 });
 

@@ -24,3 +24,13 @@ test('a row that the device cannot read does not take the others with it', async
     ['song/2', 'fine'],
   ]);
 });
+
+test('remove deletes only the given keys', async () => {
+  const store = openRecordStore('ferries');
+  await store.write([
+    ['song/1', 'purged'],
+    ['song/2', 'kept'],
+  ]);
+  await store.remove(['song/1']);
+  expect(await store.readAll()).toEqual([['song/2', 'kept']]);
+});

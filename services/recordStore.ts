@@ -25,6 +25,7 @@ export function openRecordStore(bandId: string): RecordStore {
       return pairs.map(([key, text]): StoredRow => [key.slice(prefix.length), text ?? '']);
     },
     write: (rows) => AsyncStorage.multiSet(rows.map(([key, text]) => [prefix + key, text])),
+    remove: (keys) => AsyncStorage.multiRemove(keys.map((key) => prefix + key)),
   };
 }
 

@@ -1,26 +1,20 @@
-import { clear, createStore, entries, setMany, type UseStore } from 'idb-keyval';
+import { clear, createStore } from 'idb-keyval';
 
+import { createJournaledRecordStore } from '@/lib/library/journaledRecordStore';
 import type { RecordStore } from '@/lib/library/recordStore';
 
-import { requestPersistentStorage } from './persistentStorage';
+import { openIndexedDbStorage } from './indexedDbStorage';
 
-const openObjectStore = (bandId: string): UseStore =>
-  createStore(`footlines-records-${bandId}`, 'records');
+const STORE_NAME = 'records';
+
+const getDatabaseName = (bandId: string): string => `footlines-records-${bandId}`;
 
 /** IndexedDB, because AsyncStorage is localStorage here and fills up at a few hundred songs. */
 export function openRecordStore(bandId: string): RecordStore {
-  const store = openObjectStore(bandId);
-  return {
-    readAll: () => entries<string, string>(store),
-    write: (rows) =>
-      setMany(
-        rows.map(([key, text]) => [key, text]),
-        store,
-      ).then(requestPersistentStorage),
-  };
+  return createJournaledRecordStore(openIndexedDbStorage(getDatabaseName(bandId), STORE_NAME));
 }
 
 /** Clears the object store: `deleteDatabase` would block on connections open in other tabs. */
 export function removeRecords(bandId: string): Promise<void> {
-  return clear(openObjectStore(bandId));
+  return clear(createStore(getDatabaseName(bandId), STORE_NAME));
 }

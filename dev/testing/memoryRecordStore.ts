@@ -5,5 +5,6 @@ export function memoryRecordStore(rows = new Map<string, string>()): RecordStore
   return {
     readAll: async () => [...rows],
     write: async (written) => written.forEach(([key, text]) => rows.set(key, text)),
+    remove: async (keys) => keys.forEach((key) => rows.delete(key)),
   };
 }

@@ -33,5 +33,11 @@ export function entryForChange(change: Change, previous: Entry | undefined, nowM
   const bodyProblem = change.kind === 'lyrics' && lyricsBodyProblem(change.record.body);
   if (bodyProblem) throw new Refusal(bodyProblem);
 
-  return { kind: change.kind, record, hash: recordHash(record), syncedHash: previous?.syncedHash };
+  return {
+    kind: change.kind,
+    record,
+    hash: recordHash(record),
+    syncedHash: previous?.syncedHash,
+    deletedAtMs: record.deleted ? nowMs : undefined,
+  };
 }

@@ -1,12 +1,17 @@
 import { entryFromText, entryToRow } from './entry';
 import type { RecordStore } from './recordStore';
 
-/** Marks every record in `store` as pending. A `Library` open on `store` must be reopened. */
-export async function clearSyncedHashes(store: RecordStore): Promise<void> {
+async function rewriteSyncedRows(store: RecordStore): Promise<void> {
   const rows = (await store.readAll()).flatMap(([, text]) => {
     const entry = entryFromText(text);
     const isSynced = typeof entry !== 'string' && entry.syncedHash !== undefined;
     return isSynced ? [entryToRow({ ...entry, syncedHash: undefined })] : [];
   });
   if (rows.length > 0) await store.write(rows);
+}
+
+/** Marks every record in `store` as pending. A `Library` open on `store` must be reopened. */
+export function clearSyncedHashes(store: RecordStore): Promise<void> {
+  const task = (): Promise<void> => rewriteSyncedRows(store);
+  return store.tabs ? store.tabs.runExclusive(task) : task();
 }

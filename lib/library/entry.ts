@@ -11,6 +11,8 @@ export interface Entry<Kind extends RecordKind = RecordKind> {
   record: RecordOf<Kind>;
   hash: string;
   syncedHash?: string;
+  /** When this device first stored the tombstone, by its own clock. */
+  deletedAtMs?: number;
 }
 
 export type UnreadableReason = 'damaged' | 'newerFormat';
@@ -21,10 +23,15 @@ const envelope = z.object({
   record: z.unknown(),
   hash: z.string(),
   syncedHash: z.string().optional(),
+  deletedAtMs: z.number().optional(),
 });
 
+export function getRowKey({ kind, record }: { kind: RecordKind; record: { id: string } }): string {
+  return `${kind}/${record.id}`;
+}
+
 export function entryToRow(entry: Entry): StoredRow {
-  return [`${entry.kind}/${entry.record.id}`, JSON.stringify({ format: storageFormat, ...entry })];
+  return [getRowKey(entry), JSON.stringify({ format: storageFormat, ...entry })];
 }
 
 export function entryFromText(text: string): Entry | UnreadableReason {

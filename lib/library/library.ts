@@ -7,8 +7,8 @@ import { Refusal } from '@/lib/refusal';
 import { writeFailure } from '@/lib/storage/writeFailure';
 
 import { entryForChange, type Change } from './change';
-import { entryFromText, entryToRow, type Entry, type UnreadableReason } from './entry';
-import type { RecordStore, StoredRow } from './recordStore';
+import { entryFromText, entryToRow, getRowKey, type Entry, type UnreadableReason } from './entry';
+import type { ExternalChanges, RecordStore, StoredRow } from './recordStore';
 import { Shelf } from './shelf';
 
 export interface PendingChange {
@@ -17,11 +17,19 @@ export interface PendingChange {
   op: 'upsert' | 'delete';
 }
 
+/** Writes entries as they are, without validating or stamping them. */
+export interface EntryWriter {
+  write(entries: readonly Entry[]): Promise<void>;
+  /** Removes entries from the device, leaving no tombstone. */
+  remove(entries: readonly Entry[]): Promise<void>;
+}
+
+function throwWriteFailure(cause: unknown): never {
+  throw writeFailure(cause);
+}
+
 /** One band's records: read from memory, and written through to the device before they show. */
 export class Library {
-  /** Why each unreadable row was passed over. Those rows stay on the device, untouched. */
-  readonly unreadable: UnreadableReason[] = [];
-
   private readonly listeners = createListeners();
   private readonly shelves: { [Kind in RecordKind]: Shelf<Kind> } = {
     song: new Shelf('song'),
@@ -30,9 +38,27 @@ export class Library {
     autoturn: new Shelf('autoturn'),
     audio: new Shelf('audio'),
   };
+  private readonly entriesByKey = new Map<string, Entry>();
+  private readonly unreadableByKey = new Map<string, UnreadableReason>();
   private readonly unsynced = new Map<string, PendingChange>();
   private pendingList: readonly PendingChange[] | undefined;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  private readonly writer: EntryWriter = {
+    write: async (entries) => {
+      if (entries.length === 0) return;
+      await this.store.write(entries.map(entryToRow)).catch(throwWriteFailure);
+      this.cacheEntries(entries);
+      this.listeners.notify();
+    },
+    remove: async (entries) => {
+      if (entries.length === 0) return;
+      const keys = entries.map(getRowKey);
+      await this.store.remove(keys).catch(throwWriteFailure);
+      this.evictKeys(keys);
+      this.listeners.notify();
+    },
+  };
 
   readonly subscribe = this.listeners.subscribe;
 
@@ -41,13 +67,12 @@ export class Library {
     private readonly now: () => number,
     rows: readonly StoredRow[],
   ) {
-    const entries: Entry[] = [];
-    for (const [, text] of rows) {
-      const entry = entryFromText(text);
-      if (typeof entry === 'string') this.unreadable.push(entry);
-      else entries.push(entry);
-    }
-    this.remember(entries);
+    this.cacheRows(rows);
+  }
+
+  /** Why each unreadable row was skipped. Those rows stay on the device, untouched. */
+  get unreadable(): UnreadableReason[] {
+    return [...this.unreadableByKey.values()];
   }
 
   /** The live record with this id; a tombstone counts as absent. */
@@ -69,9 +94,19 @@ export class Library {
     return record?.deleted ? record : undefined;
   }
 
-  /** The tombstones of a kind, unordered. The same array until that kind changes. */
-  listTombstones<Kind extends RecordKind>(kind: Kind): readonly RecordOf<Kind>[] {
-    return this.shelf(kind).listTombstones();
+  /** The live records of a kind, A to Z. */
+  list<Kind extends RecordKind>(kind: Kind): readonly RecordOf<Kind>[] {
+    return this.shelf(kind).live();
+  }
+
+  /** The entries of a kind's tombstones, unordered. The same array until they change. */
+  listDeletedEntries<Kind extends RecordKind>(kind: Kind): readonly Entry<Kind>[] {
+    return this.shelf(kind).listDeletedEntries();
+  }
+
+  /** The tombstones of a kind, unordered. */
+  listTombstones<Kind extends RecordKind>(kind: Kind): RecordOf<Kind>[] {
+    return this.listDeletedEntries(kind).map((entry) => entry.record);
   }
 
   /** The ids of the live records with this name, ignoring case and outer whitespace. */
@@ -79,46 +114,67 @@ export class Library {
     return this.shelf(kind).findIdsByName(name);
   }
 
-  /** The live records of a kind, A to Z. */
-  list<Kind extends RecordKind>(kind: Kind): readonly RecordOf<Kind>[] {
-    return this.shelf(kind).live();
-  }
-
   /** What has changed on this device since it was last synced. */
   pending(): readonly PendingChange[] {
     return (this.pendingList ??= [...this.unsynced.values()]);
   }
 
-  /** Saves all of the changes or none. A record saved with `deleted` becomes a tombstone. */
+  /**
+   * Saves all of the changes or none, replacing whatever is stored: use `update` for changes that
+   * derive from stored records. A record saved with `deleted` becomes a tombstone.
+   */
   save(changes: readonly Change[]): Promise<void> {
     return this.update(() => changes);
   }
 
-  /**
-   * Like `save`, for changes that depend on stored records: no other write comes between the call
-   * to `getChanges` and the write of its result.
-   */
+  /** An atomic read-modify-write: saves what `getChanges` derives from the up-to-date library. */
   update(getChanges: () => readonly Change[]): Promise<void> {
-    const write = this.lastWrite.then(() => this.commit(getChanges()));
-    this.lastWrite = write.catch(() => undefined);
-    return write;
+    return this.runExclusive((writer) => writer.write(this.createEntries(getChanges())));
   }
 
-  private async commit(changes: readonly Change[]): Promise<void> {
-    const entries = changes.flatMap((change) => {
-      const previous = this.shelf(change.kind).entry(change.record.id);
+  /**
+   * Runs `task` once the library holds what other tabs wrote, and blocks writes from every tab
+   * until it settles. Awaiting `save`, `update` or `runExclusive` inside `task` deadlocks.
+   */
+  runExclusive<Result>(task: (writer: EntryWriter) => Promise<Result>): Promise<Result> {
+    const { tabs } = this.store;
+    const result = this.lastTask.then(() => {
+      if (!tabs) return task(this.writer);
+      return tabs.runExclusive(async () => {
+        this.applyExternalChanges(await tabs.readExternalChanges().catch(throwWriteFailure));
+        return task(this.writer);
+      });
+    });
+    this.lastTask = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Loads other tabs' writes as they happen. Returns the function that stops it. */
+  watchOtherTabs(): (() => void) | undefined {
+    // A failed refresh is retried by the next write, which reports the error.
+    const refresh = (): void =>
+      void this.runExclusive(async () => undefined).catch(() => undefined);
+    refresh();
+    return this.store.tabs?.subscribeToWrites(refresh);
+  }
+
+  private applyExternalChanges({ rows, removedKeys }: ExternalChanges): void {
+    if (rows.length === 0 && removedKeys?.length === 0) return;
+    this.evictKeys(removedKeys ?? [...this.entriesByKey.keys(), ...this.unreadableByKey.keys()]);
+    this.cacheRows(rows);
+    this.listeners.notify();
+  }
+
+  /** Of several changes to one record the last applies, and one that alters nothing is dropped. */
+  private createEntries(changes: readonly Change[]): Entry[] {
+    const changesByKey = new Map(changes.map((change) => [getRowKey(change), change]));
+    const entries = [...changesByKey.values()].flatMap((change) => {
+      const previous = this.getEntry(change.kind, change.record.id);
       const entry = entryForChange(change, previous, this.now());
       return entry.hash === previous?.hash ? [] : [entry];
     });
-    if (entries.length === 0) return;
     this.refuseTooManySongs(entries);
-    try {
-      await this.store.write(entries.map(entryToRow));
-    } catch (error) {
-      throw writeFailure(error);
-    }
-    this.remember(entries);
-    this.listeners.notify();
+    return entries;
   }
 
   private refuseTooManySongs(entries: readonly Entry[]): void {
@@ -130,15 +186,43 @@ export class Library {
     }
   }
 
-  private remember(entries: readonly Entry[]): void {
+  private cacheRows(rows: readonly StoredRow[]): void {
+    const entries: Entry[] = [];
+    for (const [key, text] of rows) {
+      const entry = entryFromText(text);
+      if (typeof entry === 'string') {
+        this.evictKeys([key]);
+        this.unreadableByKey.set(key, entry);
+      } else {
+        entries.push(entry);
+      }
+    }
+    this.cacheEntries(entries);
+  }
+
+  private cacheEntries(entries: readonly Entry[]): void {
     for (const kind of recordKinds) {
       this.shelf(kind).put(entries.filter((entry) => entry.kind === kind));
     }
-    for (const { kind, record, hash, syncedHash } of entries) {
-      const key = `${kind}/${record.id}`;
+    for (const entry of entries) {
+      const { kind, record, hash, syncedHash } = entry;
+      const key = getRowKey(entry);
       const op = record.deleted ? 'delete' : 'upsert';
+      this.entriesByKey.set(key, entry);
+      this.unreadableByKey.delete(key);
       if (hash === syncedHash) this.unsynced.delete(key);
       else this.unsynced.set(key, { entityType: kind, id: record.id, op });
+    }
+    this.pendingList = undefined;
+  }
+
+  private evictKeys(keys: readonly string[]): void {
+    for (const key of keys) {
+      const entry = this.entriesByKey.get(key);
+      if (entry) this.shelf(entry.kind).remove(entry.record.id);
+      this.entriesByKey.delete(key);
+      this.unreadableByKey.delete(key);
+      this.unsynced.delete(key);
     }
     this.pendingList = undefined;
   }

@@ -11,7 +11,7 @@ const mostPlacedOneByOne = 50;
 export class Shelf<Kind extends RecordKind> {
   private readonly entries = new Map<string, Entry<Kind>>();
   private sorted: readonly RecordOf<Kind>[] | undefined;
-  private tombstones: readonly RecordOf<Kind>[] | undefined;
+  private deletedEntries: readonly Entry<Kind>[] | undefined;
   // Built on first use, so that start-up does not pay for it.
   private nameIndex: NameIndex<Kind> | undefined;
 
@@ -30,11 +30,9 @@ export class Shelf<Kind extends RecordKind> {
     return this.sorted;
   }
 
-  listTombstones(): readonly RecordOf<Kind>[] {
-    this.tombstones ??= [...this.entries.values()]
-      .map((entry) => entry.record)
-      .filter((record) => record.deleted);
-    return this.tombstones;
+  listDeletedEntries(): readonly Entry<Kind>[] {
+    this.deletedEntries ??= [...this.entries.values()].filter((entry) => entry.record.deleted);
+    return this.deletedEntries;
   }
 
   findIdsByName(name: string): readonly string[] {
@@ -47,13 +45,23 @@ export class Shelf<Kind extends RecordKind> {
     for (const entry of entries) {
       const replaced = this.entries.get(entry.record.id)?.record;
       this.entries.set(entry.record.id, entry);
-      this.tombstones = undefined;
+      if (replaced?.deleted || entry.record.deleted) this.deletedEntries = undefined;
       if (replaced) this.nameIndex?.remove(replaced);
       if (!entry.record.deleted) this.nameIndex?.add(entry.record);
       if (!this.sorted) continue;
       const others = this.sorted.filter((record) => record !== replaced);
       if (!entry.record.deleted) others.splice(this.placeOf(entry.record, others), 0, entry.record);
       this.sorted = others;
+    }
+  }
+
+  remove(id: string): void {
+    const isLive = !this.entries.get(id)?.record.deleted;
+    this.entries.delete(id);
+    this.deletedEntries = undefined;
+    if (isLive) {
+      this.sorted = undefined;
+      this.nameIndex = undefined;
     }
   }
 

@@ -1,0 +1,40 @@
+import { createStore, entries, getMany, promisifyRequest } from 'idb-keyval';
+
+import type { SharedStorage, StorageWrite } from '@/lib/library/journaledRecordStore';
+
+function applyWrites(objectStore: IDBObjectStore, writes: readonly StorageWrite[]): Promise<void> {
+  for (const [key, text] of writes) {
+    if (text === undefined) objectStore.delete(key);
+    else objectStore.put(text, key);
+  }
+  return promisifyRequest(objectStore.transaction);
+}
+
+/** An IndexedDB object store. `databaseName` also names its Web Lock and its BroadcastChannel. */
+export function openIndexedDbStorage(databaseName: string, storeName: string): SharedStorage {
+  const store = createStore(databaseName, storeName);
+
+  return {
+    readAll: () => entries<string, string>(store),
+    read: (keys) => getMany<string | undefined>([...keys], store),
+    runExclusive: async (task) => navigator.locks.request(databaseName, task),
+
+    async write(writes) {
+      await store('readwrite', (objectStore) => applyWrites(objectStore, writes));
+      const channel = new BroadcastChannel(databaseName);
+      channel.postMessage('write');
+      channel.close();
+    },
+
+    subscribeToWrites(listener) {
+      const channel = new BroadcastChannel(databaseName);
+      channel.addEventListener('message', listener);
+      // A suspended tab receives no messages.
+      document.addEventListener('visibilitychange', listener);
+      return (): void => {
+        channel.close();
+        document.removeEventListener('visibilitychange', listener);
+      };
+    },
+  };
+}
