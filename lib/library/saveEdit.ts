@@ -6,6 +6,7 @@ import type { Library } from './library';
 import { mergeFields } from './merge';
 import { validateName, type NamedKind } from './nameRule';
 import { nameOf } from './names';
+import { planRestore } from './restore';
 
 export interface Edit<Kind extends NamedKind> {
   kind: Kind;
@@ -40,7 +41,9 @@ function planEdit<Kind extends NamedKind>(
   const nameError = validateName(library, kind, { id: edited.id, name: nameOf(kind, merged) });
   if (nameError) throw new Refusal(nameError.message);
 
-  const changes = [createChange(kind, { ...merged, deleted: false })];
+  const changes = current?.deleted
+    ? planRestore(library, kind, merged)
+    : [createChange(kind, merged)];
   if (!current || conflictingFields.length === 0) return { changes };
 
   const copy = createConflictCopy(kind, { ...current, deleted: false });

@@ -25,6 +25,8 @@ const stamped = z.looseObject({
   id,
   updatedAt: z.iso.datetime({ offset: true }),
   deleted: z.boolean().default(false),
+  /** On a "<name> (conflict)" copy: the record whose other version it holds. */
+  conflictOf: id.optional(),
 });
 
 export const songSchema = stamped.extend({
@@ -33,6 +35,9 @@ export const songSchema = stamped.extend({
   audioFileId: id.optional(),
   lyricsId: id.optional(),
   autoTurnId: id.optional(),
+  /** The links that a deletion removed, kept so that a restore can make them again. */
+  deletedLyricsId: id.optional(),
+  deletedAutoTurnId: id.optional(),
   note: oneLine('note', limits.noteLength).optional(),
   /** The track's share of full volume; full when absent. */
   trackLevel: z.number().min(0).max(1).optional(),
@@ -50,11 +55,15 @@ export const setlistSchema = stamped.extend({
   songIds: z
     .array(id)
     .max(limits.setlistEntries, `A setlist holds at most ${limits.setlistEntries} songs.`),
+  /** The songs that a deletion removed. `index` counts them together with `songIds`, ascending. */
+  deletedSongs: z.array(z.object({ songId: id, index: z.int().nonnegative() })).optional(),
 });
 
 export const autoTurnSchema = stamped.extend({
   name: requiredLine('name', limits.titleLength),
   songId: id,
+  /** On a tombstone: restoring the song restores this too. */
+  deletedWithSong: z.boolean().optional(),
   cuesMs: z
     .array(z.number().nonnegative())
     .max(limits.lyricsPages - 1)

@@ -1,0 +1,52 @@
+import { createChange, type Change, type Draft } from './change';
+import type { Library } from './library';
+import { addLinkUpdates } from './linkUpdates';
+import { createUniqueName, type NamedKind } from './nameRule';
+import { nameOf, replaceName } from './names';
+
+/** Makes `record` live, with a suffix on its name if another record has taken that name. */
+function createRestoreChange<Kind extends NamedKind>(
+  library: Library,
+  kind: Kind,
+  record: Draft<Kind>,
+): Change {
+  const artist = kind === 'song' ? library.getTombstone('song', record.id)?.artist : undefined;
+  const name = createUniqueName(library, kind, { name: nameOf(kind, record), artist });
+  const restored = {
+    ...replaceName(kind, record, name),
+    deleted: false,
+    deletedWithSong: undefined,
+  };
+  return createChange(kind, restored);
+}
+
+function planCascadeRestore(library: Library, song: Draft<'song'>): Change[] {
+  const changes = library
+    .listTombstones('autoturn')
+    .filter(({ id, songId }) => songId === song.id || id === song.autoTurnId)
+    .filter((autoTurn) => autoTurn.deletedWithSong)
+    .map((autoTurn) => createRestoreChange(library, 'autoturn', { ...autoTurn, songId: song.id }));
+
+  const audio = library.getTombstone('audio', song.audioFileId);
+  if (audio) changes.push(createChange('audio', { ...audio, deleted: false }));
+  return changes;
+}
+
+/** Every change that restoring the deleted `record` causes. A song brings its cues and track. */
+export function planRestore<Kind extends NamedKind>(
+  library: Library,
+  kind: Kind,
+  record: Draft<Kind>,
+): Change[] {
+  const change = createRestoreChange(library, kind, record);
+  const cascade = change.kind === 'song' ? planCascadeRestore(library, change.record) : [];
+  return addLinkUpdates(library, [change, ...cascade]);
+}
+
+/** Does nothing if the record is not a tombstone, as when another tab has restored it. */
+export function restoreRecord(library: Library, kind: NamedKind, id: string): Promise<void> {
+  return library.update(() => {
+    const tombstone = library.getTombstone(kind, id);
+    return tombstone ? planRestore(library, kind, tombstone) : [];
+  });
+}
