@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Folder from 'lucide-react-native/icons/folder';
 import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
 import ListMusic from 'lucide-react-native/icons/list-music';
@@ -17,6 +18,7 @@ export const tabDestinations: readonly Destination[] = [
   { label: 'Home', icon: House, href: '/', owns: /^\/$/ },
   { label: 'Songs', icon: Music, href: '/songs', owns: /^\/(song|lyrics|auto-turn)/ },
   { label: 'Setlists', icon: ListMusic, href: '/setlists', owns: /^\/(edit-)?setlist/ },
+  { label: 'Files', icon: Folder, href: '/files', owns: /^\/(files|recently-deleted)/ },
 ];
 
 /** The rail has room for screens that a phone reaches from Home. */

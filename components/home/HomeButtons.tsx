@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Folder from 'lucide-react-native/icons/folder';
 import Footprints from 'lucide-react-native/icons/footprints';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -42,6 +43,7 @@ export function HomeButtons(): ReactNode {
           detail="Plan a gig"
           href="/edit-setlists"
         />
+        <HomeTile icon={Folder} title="File Manager" detail="Songs, lyrics, cues" href="/files" />
         <HomeTile icon={Footprints} title="Pedal Setup" detail={describePedal(map)} href="/pedal" />
       </View>
     </>

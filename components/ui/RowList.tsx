@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +22,8 @@ export interface RowListHandle {
 interface RowListProps<Row> {
   rows: readonly Row[];
   renderRow: (row: Row) => ReactNode;
+  /** Shown above the rows or the empty state, and scrolls with them. */
+  header?: ReactElement;
   /** Shown in place of the list while it has no rows. */
   empty: ReactNode;
   /** The rows' width and gutters. The list itself scrolls from edge to edge. */
@@ -31,6 +40,7 @@ interface RowListProps<Row> {
 export function RowList<Row extends { id: string }>({
   rows,
   renderRow,
+  header,
   empty,
   columnStyle,
   query,
@@ -53,6 +63,7 @@ export function RowList<Row extends { id: string }>({
     <View ref={frame} testID={testID} style={styles.fill}>
       {rows.length === 0 ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.grow, foot]}>
+          {header}
           {empty}
         </ScrollView>
       ) : (
@@ -60,6 +71,7 @@ export function RowList<Row extends { id: string }>({
           <FlashList
             ref={list}
             data={rows}
+            ListHeaderComponent={header}
             initialScrollIndex={firstRowIndex}
             keyExtractor={(row) => row.id}
             renderItem={({ item }) => (

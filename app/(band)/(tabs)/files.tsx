@@ -1,0 +1,50 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { fileKinds, openEditor } from '@/components/files/fileKinds';
+import { FileList } from '@/components/files/FileList';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SearchPill } from '@/components/ui/SearchPill';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import type { NamedKind } from '@/lib/library/nameRule';
+
+const kinds = Object.keys(fileKinds) as NamedKind[];
+const segments = kinds.map((kind) => ({ value: kind, label: fileKinds[kind].tabLabel }));
+
+export default function FileManagerScreen(): ReactNode {
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const kind = kinds.find((candidate) => candidate === tab) ?? 'song';
+  const { createLabel, searchPlaceholder } = fileKinds[kind];
+  const [query, setQuery] = useState('');
+
+  return (
+    <Screen
+      title="File Manager"
+      tab
+      scroll={false}
+      action={
+        <IconButton
+          icon={Plus}
+          tone="accent"
+          label={createLabel}
+          onPress={() => openEditor({ kind, id: 'new' })}
+        />
+      }
+      pinned={
+        <>
+          <SegmentedTabs
+            label="File type"
+            segments={segments}
+            value={kind}
+            onChange={(value) => router.setParams({ tab: value })}
+          />
+          <SearchPill value={query} onChangeText={setQuery} placeholder={searchPlaceholder} />
+        </>
+      }
+    >
+      <FileList kind={kind} query={query} />
+    </Screen>
+  );
+}

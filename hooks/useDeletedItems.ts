@@ -1,0 +1,22 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+
+import { listDeletedItems, type DeletedItem } from '@/lib/files/deletedItems';
+
+import { useLibrarySlice } from './useRecords';
+
+/** What Recently deleted can restore, newest first. */
+export function useDeletedItems(): readonly DeletedItem[] {
+  const song = useLibrarySlice((library) => library.listDeletedEntries('song'));
+  const lyrics = useLibrarySlice((library) => library.listDeletedEntries('lyrics'));
+  const setlist = useLibrarySlice((library) => library.listDeletedEntries('setlist'));
+  const autoturn = useLibrarySlice((library) => library.listDeletedEntries('autoturn'));
+
+  const [nowMs, setNowMs] = useState(Date.now);
+  useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
+
+  return useMemo(
+    () => listDeletedItems({ song, lyrics, setlist, autoturn }, nowMs),
+    [song, lyrics, setlist, autoturn, nowMs],
+  );
+}
