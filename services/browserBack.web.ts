@@ -1,26 +1,45 @@
-let onPopState: ((event: PopStateEvent) => void) | undefined;
+import type { BackGuard } from './browserBack';
+
+interface HistoryEntry {
+  state: unknown;
+  href: string;
+  pathname: string;
+}
+
+/** One per guarded screen, the topmost last. */
+let handlers: ((event: PopStateEvent) => void)[] = [];
 
 // Added as the app loads, to run ahead of the router's listener, which drops screens without asking.
-window.addEventListener('popstate', (event) => onPopState?.(event), { capture: true });
+window.addEventListener('popstate', (event) => handlers.at(-1)?.(event), { capture: true });
 
-/** Keeps the browser at `pathname`, and calls `onBack` in place of leaving. Returns the way to stop. */
-export function catchBrowserBack(pathname: string, onBack: () => void): () => void {
-  const currentEntry = (): [unknown, string, string] => [history.state, '', location.href];
-  let entry = currentEntry();
+function getCurrentEntry(): HistoryEntry {
+  return { state: history.state, href: location.href, pathname: location.pathname };
+}
 
-  function stay(event: PopStateEvent): void {
-    // The history arrives a moment after the screen, when one on top of it has closed.
-    if (location.pathname === pathname) {
-      entry = currentEntry();
-      return;
+/** Stops the browser's history from moving past the guarded screen. Returns the cleanup function. */
+export function catchBrowserBack(guard: BackGuard): () => void {
+  let guardedEntry = getCurrentEntry();
+
+  function handlePopState(event: PopStateEvent): void {
+    const entry = getCurrentEntry();
+    // When a covering screen closes, the history arrives a moment after the guarded screen.
+    if (guardedEntry.pathname !== guard.pathname && entry.pathname === guard.pathname) {
+      guardedEntry = entry;
     }
+    // Compared by state, because two stacked editors can share an address such as `/song/new`.
+    const isGuardedEntry = JSON.stringify(entry.state) === JSON.stringify(guardedEntry.state);
+    const coveringPathnames = guard.getCoveringPathnames();
+    if (isGuardedEntry || coveringPathnames.has(entry.pathname)) return;
+
+    history.pushState(guardedEntry.state, '', guardedEntry.href);
+    // A jump from a covering screen ends here: the router follows the entry that was just pushed.
+    if (coveringPathnames.size > 0) return;
     event.stopImmediatePropagation();
-    history.pushState(...entry);
-    onBack();
+    guard.onBack();
   }
 
-  onPopState = stay;
+  handlers = [...handlers, handlePopState];
   return () => {
-    if (onPopState === stay) onPopState = undefined;
+    handlers = handlers.filter((handler) => handler !== handlePopState);
   };
 }
