@@ -3,6 +3,7 @@ import type { AudioFile } from '@shared/records';
 import { useMemo } from 'react';
 
 import type { NewTrack } from '@/lib/audio/newTrack';
+import { observeTrackStore } from '@/lib/audio/observableTrackStore';
 import type { TrackPlayer } from '@/lib/audio/trackPlayer';
 import { openPlayerAt } from '@/services/trackPlayer';
 import { openTrackStore } from '@/services/trackStore';
@@ -13,7 +14,7 @@ export const [TrackProvider, useTracks] = createContextHook(() => {
   const bandId = useBand().localId;
 
   return useMemo(() => {
-    const trackStore = openTrackStore(bandId);
+    const trackStore = observeTrackStore(openTrackStore(bandId));
     /** Tracks that an open Song editor has attached but not saved. They play like stored ones. */
     const unsavedTracks = new Set<NewTrack>();
 

@@ -1,8 +1,8 @@
 import { setlistSchema } from '@shared/records';
-import { useCallback, useEffect, useReducer, type Dispatch } from 'react';
+import { useCallback, useEffect, useMemo, useReducer, useRef, type Dispatch } from 'react';
 
 import { useLibrary } from '@/contexts/LibraryContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useOpenToast } from '@/contexts/ToastContext';
 import {
   arrange,
   startOrder,
@@ -16,6 +16,7 @@ import { usePedal } from './usePedal';
 
 export interface Arranger {
   order: RunningOrder;
+  songIds: string[];
   dispatch: Dispatch<OrderAction>;
   add: (songIds: readonly string[]) => void;
   remove: (slot: Slot, index: number) => void;
@@ -25,29 +26,36 @@ export interface Arranger {
 /** A setlist's songs under the hand and the pedal. */
 export function useRunningOrder(firstSongIds: readonly string[]): Arranger {
   const library = useLibrary();
-  const showToast = useToast();
+  const { setToast } = useOpenToast();
   const [order, dispatch] = useReducer(arrange, firstSongIds, startOrder);
+  const songIds = useMemo(() => order.slots.map((slot) => slot.songId), [order.slots]);
 
-  // An Undo must not outlive the list that it would change.
-  useEffect(() => () => showToast(undefined), [showToast]);
+  // An Undo must not outlive the list that it would change. Any other toast stays.
+  const undoToast = useRef<object>(undefined);
+  useEffect(
+    () => () => setToast((toast) => (toast === undoToast.current ? undefined : toast)),
+    [setToast],
+  );
 
-  function add(songIds: readonly string[]): void {
-    const all = [...order.slots.map((slot) => slot.songId), ...songIds];
+  function add(addedIds: readonly string[]): void {
+    const all = [...songIds, ...addedIds];
     const problem = setlistSchema.shape.songIds.safeParse(all).error?.issues[0];
-    if (problem) showToast({ message: problem.message });
-    else dispatch({ type: 'add', songIds });
+    if (problem) setToast({ message: problem.message });
+    else dispatch({ type: 'add', songIds: addedIds });
   }
 
   const remove = useCallback(
     (slot: Slot, index: number): void => {
       dispatch({ type: 'remove', key: slot.key });
       const title = library.get('song', slot.songId)?.title;
-      showToast({
+      const toast = {
         message: title ? `Removed “${title}”` : 'Removed a missing song',
-        action: { label: 'Undo', onPress: () => dispatch({ type: 'restore', slot, index }) },
-      });
+        action: { label: 'Undo', onPress: (): void => dispatch({ type: 'restore', slot, index }) },
+      };
+      undoToast.current = toast;
+      setToast(toast);
     },
-    [library, showToast],
+    [library, setToast],
   );
 
   function step(by: 1 | -1): void {
@@ -61,5 +69,5 @@ export function useRunningOrder(firstSongIds: readonly string[]): Arranger {
     { takesRock: true, onHold: (action) => action !== 'playStop' && dispatch({ type: 'hold' }) },
   );
 
-  return { order, dispatch, add, remove, step };
+  return { order, songIds, dispatch, add, remove, step };
 }

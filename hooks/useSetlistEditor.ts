@@ -1,53 +1,69 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { setlistSchema, type Setlist } from '@shared/records';
+import type { Setlist } from '@shared/records';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import * as z from 'zod';
 
 import { useLibrary } from '@/contexts/LibraryContext';
+import { useToast } from '@/contexts/ToastContext';
+import { validateName } from '@/lib/library/nameRule';
+import { saveEdit } from '@/lib/library/saveEdit';
+import {
+  createSetlistFormSchema,
+  type SetlistDetails,
+  type SetlistFormValues,
+} from '@/lib/setlist/setlistForm';
 import { newId } from '@/services/newId';
 
+import { useDuplicateSetlist } from './useDuplicateSetlist';
 import { useRunningOrder, type Arranger } from './useRunningOrder';
 
-const detailsSchema = z.object({
-  name: setlistSchema.shape.name,
-  gigDate: z
-    .string()
-    .transform((text) => text || undefined)
-    .pipe(setlistSchema.shape.gigDate),
-});
-
-export type SetlistDetailsControl = Control<
-  z.input<typeof detailsSchema>,
-  unknown,
-  z.output<typeof detailsSchema>
->;
-
 interface SetlistEditing {
-  control: SetlistDetailsControl;
+  control: Control<SetlistFormValues, unknown, SetlistDetails>;
   arranger: Arranger;
   hasUnsavedChanges: boolean;
+  /** An unused name to offer while the typed one is a duplicate. */
+  suggestedName: string | undefined;
+  setName: (name: string) => void;
   save: () => Promise<boolean>;
+  /** Saves the songs on screen as a new setlist; undefined until this one has been saved. */
+  duplicate: (() => void) | undefined;
 }
 
-export function useSetlistEditor(setlist: Setlist | undefined): SetlistEditing {
+/** `base` is the setlist as the editor loaded it; undefined for a new one. */
+export function useSetlistEditor(base: Setlist | undefined): SetlistEditing {
   const library = useLibrary();
-  const [opened] = useState(() => setlist ?? { id: newId(), songIds: [] });
-  const { control, trigger, getValues, formState } = useForm({
-    resolver: zodResolver(detailsSchema),
+  const showToast = useToast();
+  const duplicateSetlist = useDuplicateSetlist();
+  const [id] = useState(() => base?.id ?? newId());
+  const [schema] = useState(() => createSetlistFormSchema(library, id));
+  const { control, trigger, getValues, setValue, formState } = useForm({
+    resolver: zodResolver(schema),
     mode: 'onChange',
-    defaultValues: { name: setlist?.name ?? '', gigDate: setlist?.gigDate ?? '' },
+    defaultValues: { name: base?.name ?? '', gigDate: base?.gigDate ?? '' },
   });
-  const arranger = useRunningOrder(opened.songIds);
-  const songIds = arranger.order.slots.map((slot) => slot.songId);
+  const baseSongIds = base?.songIds ?? [];
+  const arranger = useRunningOrder(baseSongIds);
+  const { songIds } = arranger;
 
   async function save(): Promise<boolean> {
     if (!(await trigger(undefined, { shouldFocus: true }))) return false;
-    const record = { ...setlist, ...detailsSchema.parse(getValues()), id: opened.id, songIds };
-    await library.save([{ kind: 'setlist', record }]);
+    const edited = { ...schema.parse(getValues()), id, songIds };
+    const { conflictNotice } = await saveEdit(library, { kind: 'setlist', base, edited });
+    if (conflictNotice) showToast({ message: conflictNotice });
     return true;
   }
 
-  const hasUnsavedChanges = formState.isDirty || songIds.join() !== opened.songIds.join();
-  return { control, arranger, hasUnsavedChanges, save };
+  return {
+    control,
+    arranger,
+    hasUnsavedChanges: formState.isDirty || songIds.join() !== baseSongIds.join(),
+    suggestedName:
+      formState.errors.name &&
+      validateName(library, 'setlist', { id, name: getValues('name') })?.suggestion,
+    setName: (name) => setValue('name', name, { shouldDirty: true, shouldValidate: true }),
+    save,
+    duplicate:
+      base &&
+      ((): void => duplicateSetlist({ name: getValues('name').trim() || base.name, songIds })),
+  };
 }

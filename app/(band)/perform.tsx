@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { Performance } from '@/components/stage/Performance';
+import { DocumentTitle } from '@/components/ui/DocumentTitle';
 import { DarkSurface } from '@/contexts/PaletteContext';
 import { PedalArea } from '@/contexts/PedalAreaContext';
 
@@ -15,6 +16,7 @@ export default function PerformRoute(): ReactNode {
 
   return (
     <DarkSurface>
+      <DocumentTitle title="Performance" />
       <StatusBar style="light" />
       <PedalArea>
         <Performance

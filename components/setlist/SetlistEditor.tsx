@@ -1,9 +1,11 @@
 import type { Setlist } from '@shared/records';
+import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { CornerZone } from '@/components/pedal/CornerZone';
+import { Button } from '@/components/ui/Button';
 import { EditorScreen } from '@/components/ui/EditorScreen';
 import { FormField } from '@/components/ui/FormField';
 import { useColumnStyle } from '@/components/ui/Screen';
@@ -12,6 +14,7 @@ import { PedalArea } from '@/contexts/PedalAreaContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useSetlistEditor } from '@/hooks/useSetlistEditor';
 
+import { EditorGigCheck } from './EditorGigCheck';
 import { GigDateField } from './GigDateField';
 import { LibraryPane } from './LibraryPane';
 import { SelectedSongBar } from './SelectedSongBar';
@@ -19,14 +22,25 @@ import { SlotList } from './SlotList';
 import { SongsHeading } from './SongsHeading';
 
 export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): ReactNode {
-  const { control, arranger, hasUnsavedChanges, save } = useSetlistEditor(setlist);
+  const { control, arranger, hasUnsavedChanges, suggestedName, setName, save, duplicate } =
+    useSetlistEditor(setlist);
   const column = useColumnStyle(true);
   const isWide = useBreakpoint() === 'wide';
+  const duplicateButton = duplicate && (
+    <Button
+      kind="outline"
+      size="compact"
+      icon={Copy}
+      label="Duplicate setlist"
+      onPress={duplicate}
+    />
+  );
 
   return (
     <PedalArea>
       <EditorScreen
         title={setlist ? 'Edit Setlist' : 'New Setlist'}
+        documentTitle={setlist && `${setlist.name} · Edit Setlist`}
         wide
         scroll={false}
         hasUnsavedChanges={hasUnsavedChanges}
@@ -42,13 +56,21 @@ export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): Re
           <TwoPanes
             fill
             first={
-              <SlotList arranger={arranger}>
+              <SlotList arranger={arranger} footer={duplicateButton}>
                 <FormField
                   control={control}
                   name="name"
                   label="Name"
                   placeholder="Venue and night"
                 />
+                {!!suggestedName && (
+                  <Button
+                    kind="tinted"
+                    size="compact"
+                    label={`Use “${suggestedName}”`}
+                    onPress={() => setName(suggestedName)}
+                  />
+                )}
                 <Controller
                   control={control}
                   name="gigDate"
@@ -61,6 +83,7 @@ export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): Re
                   )}
                 />
                 <SongsHeading arranger={arranger} />
+                <EditorGigCheck arranger={arranger} />
               </SlotList>
             }
             second={isWide && <LibraryPane onAdd={(songId) => arranger.add([songId])} />}

@@ -3,6 +3,7 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 
 import { MenuRow, type MenuRowProps } from '@/components/ui/MenuRow';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useLibrarySlice } from '@/hooks/useRecords';
 import { formatGigDate } from '@/lib/format';
 import { summariseSet } from '@/lib/setlist/summary';
@@ -15,8 +16,7 @@ interface SetlistRowProps extends Partial<MenuRowProps> {
 export function SetlistRow({ setlist, ...row }: SetlistRowProps): ReactNode {
   const { name, songIds, gigDate } = setlist;
   const summary = useLibrarySlice((library) => summariseSet(library, songIds));
-  // On a narrow screen the date moves to the next line whole.
-  const date = gigDate && formatGigDate(gigDate).replaceAll(' ', '\u00A0');
-  const detail = date ? `${summary} · ${date}` : summary;
+  const separator = useBreakpoint() === 'phone' ? '\n' : ' · ';
+  const detail = gigDate ? `${summary}${separator}${formatGigDate(gigDate)}` : summary;
   return <MenuRow icon={ListMusic} title={name} detail={detail} {...row} />;
 }

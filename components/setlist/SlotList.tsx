@@ -15,11 +15,13 @@ import { SlotRow } from './SlotRow';
 
 const selectedSongBarRoom = 110;
 
-/** The setlist's songs, scrolling under its children. */
-export function SlotList({
-  arranger,
-  children,
-}: PropsWithChildren<{ arranger: Arranger }>): ReactNode {
+interface SlotListProps extends PropsWithChildren {
+  arranger: Arranger;
+  footer?: ReactNode;
+}
+
+/** The setlist's songs, in one scroll view with `children` above and `footer` below. */
+export function SlotList({ arranger, footer, children }: SlotListProps): ReactNode {
   const { order, dispatch, remove } = arranger;
   const clearance = Math.max(useCornerClearance(), selectedSongBarRoom);
   const { scrollRef, onViewportLayout, onRowsLayout } = useSlotScrolling(
@@ -71,6 +73,7 @@ export function SlotList({
           />
         </View>
       )}
+      {footer}
     </Animated.ScrollView>
   );
 }

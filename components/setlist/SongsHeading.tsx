@@ -13,8 +13,7 @@ import { AddSongsSheet } from './AddSongsSheet';
 
 export function SongsHeading({ arranger }: { arranger: Arranger }): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
-  const songIds = arranger.order.slots.map((slot) => slot.songId);
-  const summary = useLibrarySlice((library) => summariseSet(library, songIds));
+  const summary = useLibrarySlice((library) => summariseSet(library, arranger.songIds));
 
   return (
     <View style={styles.heading}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { PedalList } from '@/components/pedal/PedalList';
 import { editSetlist } from '@/components/setlist/editSetlist';
+import { GigCheckButton } from '@/components/setlist/GigCheckButton';
 import { NoSetlists } from '@/components/setlist/NoSetlists';
 import { SetlistRow } from '@/components/setlist/SetlistRow';
 import { AppText } from '@/components/ui/AppText';
@@ -32,7 +33,13 @@ export default function SetlistPickerScreen(): ReactNode {
             <SetlistRow
               setlist={setlist}
               {...state}
-              actions={<EditButton name={setlist.name} onPress={() => editSetlist(setlist.id)} />}
+              actions={
+                <>
+                  {/* Keyed, because the list recycles its rows. */}
+                  <GigCheckButton key={setlist.id} setlist={setlist} />
+                  <EditButton name={setlist.name} onPress={() => editSetlist(setlist.id)} />
+                </>
+              }
             />
           )}
           empty={<NoSetlists />}
