@@ -9,7 +9,10 @@ import { createAccount } from '@/lib/account/authentication';
 export default function CreateAccountRoute(): ReactNode {
   const { accountStore } = useAccount();
   return (
-    <SignedOutScreen heading="A free account, in your band’s name.">
+    <SignedOutScreen
+      documentTitle="Create band account"
+      heading="A free account, in your band’s name."
+    >
       <CredentialsForm
         isNewAccount
         onSubmit={(credentials) => createAccount(accountStore, credentials)}

@@ -6,7 +6,10 @@ import { SignedOutScreen } from '@/components/account/SignedOutScreen';
 
 export default function RecoverRoute(): ReactNode {
   return (
-    <SignedOutScreen heading="Set a new password with your recovery code.">
+    <SignedOutScreen
+      documentTitle="Recover account"
+      heading="Set a new password with your recovery code."
+    >
       <RecoveryForm onBack={() => router.dismissTo('/sign-in')} />
     </SignedOutScreen>
   );

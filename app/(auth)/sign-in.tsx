@@ -9,7 +9,7 @@ import { signIn } from '@/lib/account/authentication';
 export default function SignInRoute(): ReactNode {
   const { accountStore } = useAccount();
   return (
-    <SignedOutScreen heading="Your lines, at your feet.">
+    <SignedOutScreen documentTitle="Sign in" heading="Your lines, at your feet.">
       <CredentialsForm
         onSubmit={(credentials) => signIn(accountStore, credentials)}
         onRecover={() => router.navigate('/recover')}

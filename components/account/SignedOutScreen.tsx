@@ -1,22 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { paperPalette } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 
-import { WelcomeScreen } from './WelcomeScreen';
+import { WelcomeScreen, type WelcomeScreenProps } from './WelcomeScreen';
 
-export function SignedOutScreen({
-  heading,
-  children,
-}: PropsWithChildren<{ heading: string }>): ReactNode {
+export function SignedOutScreen({ children, ...screen }: WelcomeScreenProps): ReactNode {
   // An unfocused screen stays mounted, and a password manager could autofill its hidden fields.
   const isFocused = useIsFocused();
   return (
-    <WelcomeScreen heading={heading}>
+    <WelcomeScreen {...screen}>
       {isFocused && children}
       <View style={styles.promise}>
         <ShieldCheck color={paperPalette.second} size={16} />

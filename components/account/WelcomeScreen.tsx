@@ -6,14 +6,15 @@ import { Screen } from '@/components/ui/Screen';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { spacing } from '@/constants/layout';
 
-interface WelcomeScreenProps extends PropsWithChildren {
+export interface WelcomeScreenProps extends PropsWithChildren {
   heading: string;
+  documentTitle?: string;
 }
 
 /** The wordmark over one narrow column: the frame of every screen that comes before Home. */
-export function WelcomeScreen({ heading, children }: WelcomeScreenProps): ReactNode {
+export function WelcomeScreen({ heading, documentTitle, children }: WelcomeScreenProps): ReactNode {
   return (
-    <Screen>
+    <Screen documentTitle={documentTitle}>
       <View style={styles.column}>
         <View style={styles.masthead}>
           <Wordmark />
