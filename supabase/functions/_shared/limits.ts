@@ -11,4 +11,7 @@ export const limits = {
   lyricsBodyBytes: 4_000_000,
   setlistEntries: 500,
   librarySongs: 10_000,
+  packageBytes: 2 * 1024 ** 3,
+  packageEntries: 60_000,
+  packagePartBytes: 100_000_000,
 } as const;
