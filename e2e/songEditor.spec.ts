@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { LOSSLESS_TRACK_PATH } from '@/dev/fixtures/tracks';
 
 import { expect, fillDisk, seedLibrary, test, trackPath } from './support';
+import { dragFiles } from './support/dropFiles';
 import { typePages } from './support/lyricsEditor';
 import { attachTrack } from './support/songEditor';
 import { button } from './support/stage';
@@ -84,6 +85,7 @@ test('a bad file is refused with its reason, and the song keeps its track', asyn
   await openSong(page, { track: 'tone-25s.m4a' });
   for (const [file, reason] of [
     [LOSSLESS_TRACK_PATH, '“lossless.m4a” is Apple Lossless'],
+    [fileOf('silence.mp3', Buffer.alloc(0)), 'is empty'],
     [fileOf('mix.wav', mp3), 'is not an mp3 or m4a file'],
     [fileOf('<b>page.mp3', Buffer.from('<html>')), '“<b>page.mp3” does not hold mp3'],
     [fileOf('cut.mp3', mp3.subarray(0, 30)), 'may be damaged'],
@@ -156,7 +158,7 @@ test('parts are unlinked, swapped and linked again', async ({ page }) => {
   await button(page, 'Unlink lyrics').click();
   await button(page, 'Choose existing').click();
   await page.getByRole('button', { name: /Red Kite/ }).click();
-  await expect(page.getByText('Too many cues')).toBeVisible();
+  await expect(page.getByText('more cues than page turns')).toBeVisible();
   await button(page, 'Unlink auto-turn').click();
   await button(page, 'Remove track').click();
 
@@ -165,4 +167,35 @@ test('parts are unlinked, swapped and linked again', async ({ page }) => {
   await expect(page.getByText('No track yet')).toBeVisible();
   await page.getByRole('button', { name: /Link earlier cues/ }).click();
   await expect(page.getByText('00:02.0 · 00:04.0')).toBeVisible();
+});
+
+test('a dropped track is attached and shows its name, size and length', async ({ page }) => {
+  await openSong(page);
+  const drop = await dragFiles(field(page, 'Title'), [fileOf('50% #1 夜の船.MP3', mp3)]);
+  await expect(page.getByText('Drop the backing track')).toBeVisible();
+  await drop();
+  await expect(button(page, 'Play preview')).toBeEnabled();
+
+  await saveAndReopen(page);
+  await expect(page.getByText('50% #1 夜の船.MP3')).toBeVisible();
+  await expect(page.getByText(/^\d+ KB · 0:25$/)).toBeVisible();
+});
+
+test('a drop of several files is rejected', async ({ page }) => {
+  await page.goto('/song/new');
+  const drop = await dragFiles(field(page, 'Title'), [fileOf('a.mp3', mp3), fileOf('b.mp3', mp3)]);
+  await drop();
+  await expect(page.getByRole('alert')).toContainText('A song has one track');
+});
+
+test('a duplicate title is offered with the artist', async ({ page }) => {
+  await seedLibrary(page, { songs: [{ title: 'Crazy' }] });
+  await page.goto('/song/new');
+  await field(page, 'Title').fill('Crazy');
+  await field(page, 'Artist').fill('The Night Ferries');
+  await button(page, 'Save').click();
+  await expect(page.getByText('You already have a song called “Crazy”.')).toBeVisible();
+  await button(page, 'Use “Crazy (The Night Ferries)”').click();
+  await button(page, 'Save').click();
+  await expect(page).not.toHaveURL(/song\//);
 });

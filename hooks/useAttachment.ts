@@ -4,10 +4,13 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useTracks } from '@/contexts/TrackContext';
+import type { ChosenFile, NewTrack } from '@/lib/audio/newTrack';
 import { explain } from '@/lib/refusal';
 import { attachmentOf, type Attachment } from '@/lib/song/saveSong';
-import { chooseTrack } from '@/services/chooseTrack';
+import { checkDroppedTrack, chooseTrack } from '@/services/chooseTrack';
 import { newId } from '@/services/newId';
+
+type TrackLoader = () => Promise<NewTrack | null>;
 
 export interface Attaching {
   attachment: Attachment | undefined;
@@ -15,6 +18,7 @@ export interface Attaching {
   /** Why the last file was refused. */
   problem: string | undefined;
   choose: () => void;
+  attachDroppedFiles: (files: readonly ChosenFile[]) => void;
   /** Waits for a file that is still being checked. Null if that file is refused. */
   settled: () => Promise<{ attachment: Attachment | undefined } | null>;
   /** Lets go of the chosen file, once it is saved or no longer wanted. */
@@ -53,8 +57,8 @@ export function useAttachment(onAttach: (audio: AudioFile) => void): Attaching {
   useEffect(() => attachment?.track.release, [attachment]);
 
   const { mutateAsync, reset, isPending, error } = useMutation({
-    async mutationFn() {
-      const track = await chooseTrack();
+    async mutationFn(loadTrack: TrackLoader) {
+      const track = await loadTrack();
       if (!track || !isOpen.current) return track?.release();
       const chosen = attachmentOf(library, track, newId());
       hold(chosen);
@@ -62,16 +66,19 @@ export function useAttachment(onAttach: (audio: AudioFile) => void): Attaching {
     },
   });
 
+  function attachTrack(loadTrack: TrackLoader): void {
+    check.current ??= mutateAsync(loadTrack)
+      .then(() => true)
+      .catch(() => false)
+      .finally(() => (check.current = undefined));
+  }
+
   return {
     attachment,
     isChoosing: isPending,
     problem: error ? explain(error) : undefined,
-    choose() {
-      check.current ??= mutateAsync()
-        .then(() => true)
-        .catch(() => false)
-        .finally(() => (check.current = undefined));
-    },
+    choose: () => attachTrack(chooseTrack),
+    attachDroppedFiles: (files) => attachTrack(() => checkDroppedTrack(files)),
     async settled() {
       const isAccepted = (await check.current) ?? true;
       return isAccepted ? { attachment: latest.current } : null;

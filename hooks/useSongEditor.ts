@@ -6,14 +6,24 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useLibrary } from '@/contexts/LibraryContext';
+import { useToast } from '@/contexts/ToastContext';
 import { useTracks } from '@/contexts/TrackContext';
+import { validateName, type NameError } from '@/lib/library/nameRule';
 import { explain } from '@/lib/refusal';
 import { saveSong } from '@/lib/song/saveSong';
-import { editsBetween, formOf, songFormSchema, type SongForm } from '@/lib/song/songForm';
+import {
+  advanceBase,
+  editsBetween,
+  formOf,
+  hasEdits,
+  songFormSchema,
+  type SongForm,
+} from '@/lib/song/songForm';
 import { titleOfFile } from '@/lib/song/titleOfFile';
 import { newId } from '@/services/newId';
 
 import { useAttachment, type Attaching } from './useAttachment';
+import { useEditedRecord } from './useEditedRecord';
 import { useRecord } from './useRecords';
 
 export interface SongEditing {
@@ -26,6 +36,7 @@ export interface SongEditing {
   hasUnsavedChanges: boolean;
   /** Why the last save failed. */
   problem: string | undefined;
+  getTitleSuggestion: (rejectedTitle: string) => string | undefined;
   /** An empty id unlinks. */
   link: (field: 'audioFileId' | 'lyricsId' | 'autoTurnId', id: string) => void;
   setLevel: (trackLevel: number) => void;
@@ -39,16 +50,29 @@ export function useSongEditor(id: string): SongEditing {
   const library = useLibrary();
   const { trackStore } = useTracks();
   const [songId] = useState(() => (id === 'new' ? newId() : id));
-  const saved = formOf(useRecord('song', songId));
+  const showToast = useToast();
+  const song = useEditedRecord('song', songId);
+  const saved = formOf(song);
+  const validateTitle = ({ title, artist }: SongForm): NameError | undefined =>
+    validateName(library, 'song', { id: songId, name: title, artist });
 
   // Untouched fields follow the stored song, which is how a link made by another editor shows.
   const { control, trigger, getValues, setValue, reset } = useForm<SongForm>({
-    resolver: zodResolver(songFormSchema),
+    resolver: zodResolver(
+      songFormSchema.superRefine((values, context) => {
+        const error = validateTitle(values);
+        if (error) context.addIssue({ code: 'custom', path: ['title'], message: error.message });
+      }),
+    ),
     mode: 'onChange',
     values: saved,
     resetOptions: { keepDirtyValues: true },
   });
   const form = { ...saved, ...useWatch({ control }) };
+  const [baseForm, setBaseForm] = useState(saved);
+  const advancedBase = advanceBase(baseForm, saved, form);
+  if (hasEdits(baseForm, advancedBase)) setBaseForm(advancedBase);
+
   const link: SongEditing['link'] = (field, to) => setValue(field, to, { shouldDirty: true });
   const attaching = useAttachment((audio) => {
     link('audioFileId', audio.id);
@@ -63,7 +87,14 @@ export function useSongEditor(id: string): SongEditing {
       const track = await attaching.settled();
       if (!track || !(await trigger(undefined, { shouldFocus: true }))) return false;
       const edits = editsBetween(saved, getValues());
-      await saveSong(library, trackStore, { id: songId, edits, ...track });
+      const base = song && { ...song, ...editsBetween(saved, baseForm) };
+      const { conflictNotice } = await saveSong(library, trackStore, {
+        id: songId,
+        base,
+        edits,
+        ...track,
+      });
+      if (conflictNotice) showToast({ message: conflictNotice });
       reset(formOf(library.get('song', songId)), { keepDirtyValues: false });
       attaching.clear();
       return true;
@@ -89,8 +120,9 @@ export function useSongEditor(id: string): SongEditing {
     form,
     audio: attachment?.audio ?? storedAudio,
     attaching,
-    hasUnsavedChanges: !!attachment || Object.keys(editsBetween(saved, form)).length > 0,
+    hasUnsavedChanges: !!attachment || hasEdits(saved, form),
     problem: error ? explain(error) : undefined,
+    getTitleSuggestion: (title) => validateTitle({ ...form, title })?.suggestion,
     link,
     setLevel: (trackLevel) => setValue('trackLevel', trackLevel, { shouldDirty: true }),
     save,

@@ -1,7 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
-import { checkTrack, type NewTrack, type TrackProbes } from '@/lib/audio/newTrack';
+import { checkTrack, type ChosenFile, type NewTrack, type TrackProbes } from '@/lib/audio/newTrack';
 import { Refusal } from '@/lib/refusal';
 
 import { chooseTrackFile } from './trackPicker';
@@ -25,4 +25,15 @@ export async function chooseTrack(): Promise<NewTrack | null> {
     throw new Refusal(message, { cause });
   });
   return file && checkTrack(file, deviceProbes);
+}
+
+/** Checks a drop of `files`, which must be exactly one valid track. */
+export async function checkDroppedTrack(files: readonly ChosenFile[]): Promise<NewTrack> {
+  const [file] = files;
+  if (!file || files.length > 1) {
+    throw new Refusal(
+      `A song has one track, and that was ${files.length} files. Drop one mp3 or m4a file.`,
+    );
+  }
+  return checkTrack(file, deviceProbes);
 }

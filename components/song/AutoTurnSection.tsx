@@ -10,10 +10,9 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import type { SongEditing } from '@/hooks/useSongEditor';
-import { cueProblems } from '@/lib/cues/cueRules';
 import { formatCueTime } from '@/lib/cues/cueTime';
+import { getPageCount, getTimingProblem } from '@/lib/cues/timingProblem';
 import { countOf } from '@/lib/format';
-import { pagesOf } from '@/lib/lyrics/pages';
 import { autoTurnNeeds } from '@/lib/song/autoTurnNeeds';
 
 import { PartAction } from './PartAction';
@@ -24,7 +23,7 @@ export function AutoTurnSection(editing: SongEditing): ReactNode {
   const autoTurn = useRecord('autoturn', form.autoTurnId);
   const recorded = useRecords('autoturn').filter((each) => each.songId === songId);
   const lyrics = useRecord('lyrics', form.lyricsId);
-  const pageCount = lyrics ? pagesOf(lyrics.body).length : 0;
+  const pageCount = lyrics ? getPageCount(lyrics) : 0;
   const needs = autoTurnNeeds(!!audio, pageCount);
 
   if (!autoTurn) {
@@ -36,7 +35,12 @@ export function AutoTurnSection(editing: SongEditing): ReactNode {
           title="No cues yet"
           detail={needs ?? 'Mark each turn once, and the pages will follow the track.'}
           actions={
-            <PartAction icon={CircleDot} label="Record cues" disabled={!!needs} onPress={() => saveAndOpen(`/auto-turn/new?song=${songId}`)} />
+            <PartAction
+              icon={CircleDot}
+              label="Record cues"
+              disabled={!!needs}
+              onPress={() => saveAndOpen(`/auto-turn/new?song=${songId}`)}
+            />
           }
         />
         {recorded.map(({ id, name, cuesMs }) => (
@@ -52,8 +56,9 @@ export function AutoTurnSection(editing: SongEditing): ReactNode {
     );
   }
 
-  const [problem] = cueProblems(autoTurn.cuesMs, { pageCount, durationMs: audio?.durationMs });
-  const warning = needs ?? problem?.message;
+  const timingProblem =
+    lyrics && getTimingProblem(autoTurn, { pageCount, durationMs: audio?.durationMs });
+  const warning = timingProblem ?? needs;
 
   return (
     <Section title="Auto-turn">
@@ -63,13 +68,27 @@ export function AutoTurnSection(editing: SongEditing): ReactNode {
         detail={autoTurn.cuesMs.map(formatCueTime).join(' · ') || 'No page turns by itself.'}
         actions={
           <>
-            <PartAction icon={Pencil} label="Edit cues" onPress={() => saveAndOpen(`/auto-turn/${autoTurn.id}`)} />
-            <PartAction kind="outline" icon={Unlink} label="Unlink" aria-label="Unlink auto-turn" onPress={() => link('autoTurnId', '')} />
+            <PartAction
+              icon={Pencil}
+              label="Edit cues"
+              onPress={() => saveAndOpen(`/auto-turn/${autoTurn.id}`)}
+            />
+            <PartAction
+              kind="outline"
+              icon={Unlink}
+              label="Unlink"
+              aria-label="Unlink auto-turn"
+              onPress={() => link('autoTurnId', '')}
+            />
           </>
         }
       >
         {warning !== undefined && (
-          <Banner status="warning" message={needs ? 'These cues cannot run yet' : 'Check timing'} detail={warning} />
+          <Banner
+            status="warning"
+            message={timingProblem ? 'Check timing' : 'These cues cannot run yet'}
+            detail={warning}
+          />
         )}
       </PartCard>
     </Section>

@@ -9,9 +9,8 @@ import { RowList } from '@/components/ui/RowList';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/layout';
-import { useLibrary } from '@/contexts/LibraryContext';
 import { useRecords } from '@/hooks/useRecords';
-import { searchSongs } from '@/lib/search/songSearch';
+import { useRecordSearch } from '@/hooks/useRecordSearch';
 import { summariseLyrics } from '@/lib/song/summariseLyrics';
 
 interface LyricsChoiceSheetProps {
@@ -31,18 +30,16 @@ const noMatch = {
 };
 
 export function LyricsChoiceSheet({ onChoose, onClose }: LyricsChoiceSheetProps): ReactNode {
-  const library = useLibrary();
   const all = useRecords('lyrics');
   const [query, setQuery] = useState('');
-  // Each is searched as if it were a song with that title and those words.
-  const found = new Set<object>(searchSongs(all, query, ({ id }) => library.get('lyrics', id)));
+  const matches = useRecordSearch('lyrics', query);
 
   return (
     <Sheet tall title="Choose lyrics" onClose={onClose}>
       <SearchPill value={query} onChangeText={setQuery} placeholder="Title or a line" />
       <View style={styles.list}>
         <RowList
-          rows={all.filter((lyrics) => found.has(lyrics))}
+          rows={matches}
           query={query}
           columnStyle={styles.column}
           empty={<EmptyState {...(all.length > 0 ? noMatch : noLyrics)} />}

@@ -2,9 +2,11 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import type { SongEditing } from '@/hooks/useSongEditor';
 import { formatSize } from '@/lib/audio/formatSize';
 import { formatLength } from '@/lib/format';
@@ -15,8 +17,11 @@ import { PartCard } from './PartCard';
 import { TrackLevel } from './TrackLevel';
 import { TrackPreview } from './TrackPreview';
 
+export const TRACK_FILE_HINT = `An mp3 or m4a file of up to ${formatSize(limits.trackBytes)}.`;
+
 export function TrackSection({ form, audio, attaching, link, setLevel }: SongEditing): ReactNode {
   const { attachment, problem } = attaching;
+  const isDesktopBrowser = useBreakpoint() === 'wide' && Platform.OS === 'web';
   const choosing = { icon: Paperclip, busy: attaching.isChoosing, onPress: attaching.choose };
   // Drawn just above the button that was pressed, where it is sure to be in view.
   const refusal = problem !== undefined && <Banner status="error" message={problem} />;
@@ -58,7 +63,7 @@ export function TrackSection({ form, audio, attaching, link, setLevel }: SongEdi
           vacant
           icon={AudioLines}
           title="No track yet"
-          detail={`An mp3 or m4a file of up to ${formatSize(limits.trackBytes)}.`}
+          detail={isDesktopBrowser ? `${TRACK_FILE_HINT} You can drop it here.` : TRACK_FILE_HINT}
           actions={<PartAction {...choosing} label="Attach audio file" />}
         >
           {refusal}

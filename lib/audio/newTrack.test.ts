@@ -44,9 +44,13 @@ test('an m4a that is called .mp3 takes its true extension', async () => {
   expect([format, facts.fileName]).toEqual(['m4a', 'take.mp3.m4a']);
 });
 
-test('Apple Lossless is taken where it plays', async () => {
-  expect((await checkTrack(chosen('a.m4a', lossless), plays)).format).toBe('m4a');
-});
+test.each(['.mp3', 'a.b.M4A', '50% #1 ?&.Mp3', '../夜の船 🎸.mp3'])(
+  'accepts the file name %s',
+  async (name) => {
+    const bytes = /m4a$/i.test(name) ? aac : mp3;
+    expect((await checkTrack(chosen(name, bytes), plays)).facts.fileName).toBe(name);
+  },
+);
 
 test('50 MB is taken, and one byte more is refused without being read', async () => {
   await checkTrack(chosen('a.mp3', mp3, { sizeBytes: limits.trackBytes }), plays);
@@ -62,6 +66,8 @@ test.each([
   ['does not hold mp3 or m4a audio', chosen('a.mp3', Buffer.from('<html>')), plays],
   ['does not play on this device', chosen('a.m4a', aac.subarray(0, 200)), doesNotPlay],
   ['is Apple Lossless', chosen('a.m4a', lossless), doesNotPlay],
+  ['is Apple Lossless', chosen('a.m4a', lossless), plays],
+  ['is Apple Lossless', chosen('misnamed.mp3', lossless), plays],
 ])('a file that %s is refused by name, and its copy is freed', async (reason, file, probes) => {
   expect(await checkTrack(file, probes).catch(explain)).toContain(`“${file.name}” ${reason}`);
   expect(file.release).toHaveBeenCalledTimes(1);

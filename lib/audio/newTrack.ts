@@ -30,13 +30,7 @@ export interface NewTrack {
 }
 
 const EXTENSION = /\.(mp3|m4a)$/i;
-
-function whyUnplayable(bytes: Uint8Array): string {
-  const cause = isAppleLossless(bytes)
-    ? 'is Apple Lossless, which does not play on this device.'
-    : 'does not play on this device, and may be damaged.';
-  return `${cause} Export it again as an mp3, or as an m4a with AAC.`;
-}
+const EXPORT_ADVICE = 'Export it again as an mp3, or as an m4a with AAC.';
 
 /** Rejects with a `Refusal` that gives the reason, having released the file. */
 export async function checkTrack(file: ChosenFile, probes: TrackProbes): Promise<NewTrack> {
@@ -57,7 +51,13 @@ export async function checkTrack(file: ChosenFile, probes: TrackProbes): Promise
     const format =
       formatOfBytes(bytes) ??
       refuse('does not hold mp3 or m4a audio, despite its name. Export it as one of those.');
-    const durationMs = (await probes.lengthMs(uri)) ?? refuse(whyUnplayable(bytes));
+    // Rejected even where it plays, because the track syncs to every device of the band.
+    if (format === 'm4a' && isAppleLossless(bytes)) {
+      refuse(`is Apple Lossless, which many phones and browsers cannot play. ${EXPORT_ADVICE}`);
+    }
+    const durationMs =
+      (await probes.lengthMs(uri)) ??
+      refuse(`does not play on this device, and may be damaged. ${EXPORT_ADVICE}`);
 
     const isMisnamed = !name.toLowerCase().endsWith(format);
     const fileName = isMisnamed ? name.replace(EXTENSION, `.${format}`) : name;

@@ -6,11 +6,7 @@ import { pagesOf } from '@/lib/lyrics/pages';
 
 import { cueProblems, type CueBounds } from './cueRules';
 
-interface TimedCues {
-  cuesMs: readonly number[];
-  /** The page count of the lyrics that the cues were timed against, if known. */
-  pageCount?: number;
-}
+type TimedCues = Pick<AutoTurnConfig, 'cuesMs' | 'pageCount'>;
 
 /**
  * The "check timing" rule: a user-facing reason why saved cues no longer match the lyrics or the
@@ -32,7 +28,7 @@ export function getTimingProblem(cues: TimedCues, bounds: CueBounds): string | u
 // Records are immutable, so a list of songs parses each lyrics body only once.
 const pageCountCache = new WeakMap<Lyrics, number>();
 
-function getPageCount(lyrics: Lyrics): number {
+export function getPageCount(lyrics: Lyrics): number {
   const pageCount = pageCountCache.get(lyrics) ?? pagesOf(lyrics.body).length;
   pageCountCache.set(lyrics, pageCount);
   return pageCount;

@@ -29,7 +29,8 @@ beforeEach(async () => {
 
 function saveWithTrack(songId, fileName) {
   const attachment = attachmentOf(library, newTrack(fileName), randomUUID());
-  const edits = { title: 'Low Tide', audioFileId: attachment.audio.id };
+  const title = songId === id ? 'Low Tide' : 'Red Kite';
+  const edits = { title, audioFileId: attachment.audio.id };
   return saveSong(library, trackStore, { id: songId, edits, attachment });
 }
 

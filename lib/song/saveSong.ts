@@ -2,8 +2,9 @@ import type { AudioFile } from '@shared/records';
 
 import type { NewTrack } from '@/lib/audio/newTrack';
 import type { TrackStore } from '@/lib/audio/trackStore';
-import type { Change } from '@/lib/library/change';
+import type { Draft } from '@/lib/library/change';
 import type { Library } from '@/lib/library/library';
+import { saveEdit, type EditResult } from '@/lib/library/saveEdit';
 import { writeFailure } from '@/lib/storage/writeFailure';
 
 import type { SongEdits } from './songForm';
@@ -21,26 +22,32 @@ export function attachmentOf(library: Library, track: NewTrack, unusedId: string
   return { track, audio: known ?? { ...track.facts, ...stamp } };
 }
 
+interface SongEdit {
+  id: string;
+  /** The version that `edits` were made to; undefined for a new song. */
+  base?: Draft<'song'>;
+  edits: SongEdits;
+  attachment?: Attachment;
+}
+
 /**
- * Lays the edits over the song as it is stored now, so that what other editors changed stays.
- * The file goes in before the records that name it, and comes out again if they are refused.
+ * Merges `edits` into the stored song. The track file is written before the records that reference
+ * it, and is removed again if they are rejected.
  */
 export async function saveSong(
   library: Library,
   trackStore: TrackStore,
-  { id, edits, attachment }: { id: string; edits: SongEdits; attachment?: Attachment },
-): Promise<void> {
-  const editedSong = (): Change => ({
-    kind: 'song',
-    record: { id, title: '', ...library.get('song', id), ...edits },
-  });
-  if (!attachment) return library.save([editedSong()]);
+  { id, base, edits, attachment }: SongEdit,
+): Promise<EditResult> {
+  const edit = { kind: 'song', base, edited: { id, ...edits } } as const;
+  if (!attachment) return saveEdit(library, edit);
 
   const { audio, track } = attachment;
   const isNewFile = await keepOnce(trackStore, track);
   try {
-    const record = library.get('audio', audio.id) ?? audio;
-    await library.save([{ kind: 'audio', record }, editedSong()]);
+    return await saveEdit(library, edit, () => [
+      { kind: 'audio', record: library.get('audio', audio.id) ?? audio },
+    ]);
   } catch (error) {
     if (isNewFile) await trackStore.remove(audio.hash).catch(() => undefined);
     throw error;

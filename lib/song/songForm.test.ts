@@ -1,4 +1,4 @@
-import { editsBetween, formOf, songFormSchema } from './songForm';
+import { advanceBase, editsBetween, formOf, songFormSchema } from './songForm';
 
 const saved = formOf({ title: 'Low Tide', note: 'Capo 2', trackLevel: 0.8 });
 const problemWith = (edits) =>
@@ -25,4 +25,10 @@ test('a title is required, and a note is one short line', () => {
   expect(problemWith({ title: '  ' })).toBe('Enter a title.');
   expect(problemWith({ note: 'a'.repeat(121) })).toBe('Keep the note to 120 characters.');
   expect(songFormSchema.parse({ ...saved, note: 'In G\nCapo 2' }).note).toBe('In G Capo 2');
+});
+
+test('the merge base follows the stored song only in unedited fields', () => {
+  const stored = { ...saved, artist: 'Other tab', note: 'Other tab' };
+  const edited = { ...stored, note: 'This tab' };
+  expect(advanceBase(saved, stored, edited)).toEqual({ ...saved, artist: 'Other tab' });
 });

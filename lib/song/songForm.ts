@@ -44,3 +44,19 @@ export function editsBetween(saved: SongForm, edited: SongForm): SongEdits {
       .map((field) => [field, edited[field] === blank[field] ? undefined : edited[field]]),
   );
 }
+
+/**
+ * The base of the three-way merge: an unedited field follows `saved`, and an edited one keeps the
+ * value that it had in `base` when the user changed it.
+ */
+export function advanceBase(base: SongForm, saved: SongForm, edited: SongForm): SongForm {
+  const values = fields.map((field) => [
+    field,
+    (edited[field] === saved[field] ? saved : base)[field],
+  ]);
+  return Object.fromEntries(values) as SongForm;
+}
+
+export function hasEdits(saved: SongForm, edited: SongForm): boolean {
+  return fields.some((field) => edited[field] !== saved[field]);
+}

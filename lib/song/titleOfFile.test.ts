@@ -7,3 +7,7 @@ test.each([
 ])('"%s" suggests "%s"', (fileName, title) => {
   expect(titleOfFile(fileName)).toBe(title);
 });
+
+test('truncates a long file name to the title limit', () => {
+  expect(titleOfFile(`${'a'.repeat(200)}.mp3`)).toHaveLength(120);
+});

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { SongEditor } from '@/components/song/SongEditor';
 import { MissingRecord } from '@/components/ui/MissingRecord';
-import { useRecord } from '@/hooks/useRecords';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 
 export default function SongRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const song = useRecord('song', id);
+  const song = useEditedRecord('song', id);
   if (!song && id !== 'new') return <MissingRecord name="Song" />;
   return <SongEditor id={id} />;
 }

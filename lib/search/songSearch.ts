@@ -1,1 +1,0 @@
-export { searchRecords as searchSongs } from './recordSearch';
