@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { usePedalDevice } from '@/contexts/PedalContext';
 import { useToast } from '@/contexts/ToastContext';
-import { cueChanges } from '@/lib/cues/cueChanges';
 import {
   differsFrom,
   draftOfCues,
@@ -18,6 +17,8 @@ import { cueCommandOf, markingHint, retakeStartMs, type CueCommand } from '@/lib
 import { cueProblems, type CueProblem } from '@/lib/cues/cueRules';
 import { followCues } from '@/lib/cues/followCues';
 import { pageIndexAt } from '@/lib/cues/pageAt';
+import { saveCues } from '@/lib/cues/saveCues';
+import { findTimingProblem } from '@/lib/cues/timingProblem';
 import { pagesOf, type LyricPage } from '@/lib/lyrics/pages';
 import { newId } from '@/services/newId';
 import type { AutoTurnConfig, Lyrics, Song } from '@shared/records';
@@ -38,6 +39,8 @@ export interface CueEditor {
   problems: readonly CueProblem[];
   /** After a refused save, the first problem that is still to mend. */
   refusedFor: CueProblem | undefined;
+  /** Why the saved cues are marked "check timing". */
+  timingProblem: string | undefined;
   hasUnsavedChanges: boolean;
   edit: (edit: CueEdit) => void;
   stamp: () => void;
@@ -61,15 +64,18 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
   const showToast = useToast();
   const lyrics = useRecord('lyrics', song.lyricsId);
   const pages = useMemo(() => pagesOf(lyrics?.body ?? ''), [lyrics]);
-  const transport = useTransport(useRecord('audio', song.audioFileId), song.trackLevel);
+  const audio = useRecord('audio', song.audioFileId);
+  const transport = useTransport(audio, song.trackLevel);
   const { player, isPlaying, landing, playOrPause } = transport;
   const mode = { isTwoSwitch: usePedalDevice().map.isTwoSwitch, isPlaying };
-  const savedMs = saved?.cuesMs ?? [];
-  const [draft, edit] = useReducer(editCueDraft, savedMs, draftOfCues);
+  const [base] = useState(saved);
+  const baseCuesMs = base?.cuesMs ?? [];
+  const [draft, edit] = useReducer(editCueDraft, baseCuesMs, draftOfCues);
   const cuesMs = useMemo(() => timesOf(draft.rows), [draft.rows]);
   const pageIndex = Math.min(useCuedPage(transport, cuesMs), pages.length - 1);
 
-  const bounds = { pageCount: pages.length, durationMs: transport.durationMs };
+  // Players disagree slightly about a track's length, so the stored one decides on every device.
+  const bounds = { pageCount: pages.length, durationMs: audio?.durationMs ?? transport.durationMs };
   const problems = cueProblems(
     draft.rows.map(({ ms }) => ms),
     bounds,
@@ -89,7 +95,9 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
     Keyboard.dismiss();
     setWasRefused(problems.length > 0);
     if (problems.length > 0) return false;
-    await library.save(cueChanges(song, saved, cuesMs, newId));
+    const cues = { id: base?.id ?? newId(), cuesMs, pageCount: pages.length };
+    const { conflictNotice } = await saveCues(library, { ...cues, song, base });
+    if (conflictNotice) showToast({ message: conflictNotice });
     return true;
   }
 
@@ -113,7 +121,8 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
     cuesMs,
     problems,
     refusedFor: wasRefused ? problems[0] : undefined,
-    hasUnsavedChanges: differsFrom(draft.rows, savedMs),
+    timingProblem: saved && findTimingProblem(library, saved),
+    hasUnsavedChanges: differsFrom(draft.rows, baseCuesMs),
     edit,
     stamp,
     save,

@@ -24,10 +24,11 @@ interface AutoTurnEditorProps {
 
 export function AutoTurnEditor({ song, saved }: AutoTurnEditorProps): ReactNode {
   const editor = useAutoTurnEditor(song, saved);
-  const { transport, refusedFor } = editor;
+  const { transport, refusedFor, timingProblem } = editor;
+  const isKeyboardOpen = useIsKeyboardOpen();
   const hasTrack = transport.status === 'ready' || transport.status === 'opening';
   // Above a keyboard the cue being typed gets all the room.
-  const isMarking = !useIsKeyboardOpen() && hasTrack;
+  const isMarking = !isKeyboardOpen && hasTrack;
 
   // Cues left over from longer lyrics still open, so that they can be removed.
   if (editor.pages.length === 1 && editor.draft.rows.length === 0 && !editor.draft.before) {
@@ -42,16 +43,26 @@ export function AutoTurnEditor({ song, saved }: AutoTurnEditorProps): ReactNode 
     <PedalArea>
       <EditorScreen
         title="Auto-turn"
+        documentTitle={`${song.title} · Auto-turn`}
         wide
         scroll={false}
         hasUnsavedChanges={editor.hasUnsavedChanges}
         onSave={editor.save}
         pinned={
-          refusedFor && (
+          refusedFor ? (
             <Banner
               status="error"
               message={`Not saved. Check the cue for page ${refusedFor.row + 2}.`}
             />
+          ) : (
+            !isKeyboardOpen &&
+            timingProblem && (
+              <Banner
+                status="warning"
+                message="Check timing"
+                detail={`${timingProblem} Save once the turns are right.`}
+              />
+            )
           )
         }
         overlay={isMarking && <CornerZone label="Mark the page turn" onTap={editor.stamp} />}

@@ -95,3 +95,9 @@ test('undoing any edits leads back to the saved cues', () => {
     { seed: 5, numRuns: 500 },
   );
 });
+
+test('a stamp keeps an earlier cue that follows a row without a time', () => {
+  const draft = editCueDraft(draftOfCues([5_000, 10_000]), { type: 'type', row: 0, text: '' });
+  const { rows } = editCueDraft(draft, { type: 'stamp', positionMs: 15_000 });
+  expect(rows.map(({ ms }) => ms)).toEqual([undefined, 10_000, 15_000]);
+});

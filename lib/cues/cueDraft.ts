@@ -1,5 +1,4 @@
 import { formatCueTime, parseCueTime } from './cueTime';
-import { pageIndexAt } from './pageAt';
 
 /** `text` shows tenths; `ms` keeps the exact time, and is undefined while the text is not a time. */
 export interface DraftCue {
@@ -49,6 +48,11 @@ export function differsFrom(rows: Rows, cuesMs: readonly number[]): boolean {
   return rows.length !== cuesMs.length || rows.some(({ ms }, row) => ms !== cuesMs[row]);
 }
 
+/** The row that a stamp writes: the one after the last cue reached, counting rows without a time. */
+function getStampRowIndex(rows: Rows, stampMs: number): number {
+  return rows.findLastIndex(({ ms }) => ms !== undefined && ms <= stampMs) + 1;
+}
+
 /** Why a press at this position marks nothing; undefined when it does. */
 export function stampProblem(
   rows: Rows,
@@ -58,7 +62,7 @@ export function stampProblem(
   const cuesMs = timesOf(rows);
   const stampMs = Math.floor(positionMs);
   if (stampMs === 0) return 'Play the track, then press where each page should turn.';
-  if (pageIndexAt(cuesMs, stampMs) >= pageCount - 1) {
+  if (getStampRowIndex(rows, stampMs) >= pageCount - 1) {
     return 'This is the last page, so there is no turn left to mark.';
   }
   return cuesMs.includes(stampMs)
@@ -79,7 +83,7 @@ function editRows(rows: Rows, edit: RowsEdit): Rows {
     case 'stamp': {
       // The turn out of the page in view: a new cue, or the coming one brought forward.
       const stampMs = Math.floor(edit.positionMs);
-      const row = pageIndexAt(timesOf(rows), stampMs);
+      const row = getStampRowIndex(rows, stampMs);
       return [...rows.slice(0, row), cueAt(stampMs), ...rows.slice(row + 1)];
     }
     case 'type': {
