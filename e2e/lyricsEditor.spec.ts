@@ -1,3 +1,5 @@
+import { CLIPBOARD_LINES, CLIPBOARDS } from '@/dev/fixtures/clipboards';
+
 import { expect, fillDisk, seedLibrary, test } from './support';
 import { lyricsText, pressTool, typePages } from './support/lyricsEditor';
 import { button } from './support/stage';
@@ -8,9 +10,16 @@ const breakLabels = (page) =>
     .getByRole('separator')
     .evaluateAll((breaks) => breaks.map(({ ariaLabel }) => ariaLabel));
 
-async function openLyrics(page, pages = ['']) {
-  const ids = await seedLibrary(page, { songs: [{ title: 'Low Tide', pages }] });
+const getPreview = (page) => page.getByRole('region', { name: 'On stage' });
+
+async function visitLyrics(page, song) {
+  const ids = await seedLibrary(page, { songs: [{ title: 'Low Tide', ...song }] });
   await page.goto(`/lyrics/${ids.lyrics['Low Tide']}`);
+  return ids;
+}
+
+async function openLyrics(page, pages = ['']) {
+  await visitLyrics(page, { pages });
   await lyricsText(page).click();
 }
 
@@ -89,14 +98,125 @@ test('stray breaks get no number, and the preview follows the caret', async ({ p
   await expect(preview).toContainText(/1\/2.*First verse/);
 });
 
-test('a phone pages through the preview in a sheet', async ({ page }) => {
-  await openLyrics(page, ['First verse', 'Second verse']);
-  await lyricsText(page).getByText('First verse').click();
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 1440, height: 900 },
+]) {
+  test(`the pedal and the corner zone page the preview at width ${viewport.width}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await visitLyrics(page, { pages: ['First verse', 'Second verse', 'Third verse'] });
+    await expect(lyricsText(page)).toContainText('Third verse');
+    await page.keyboard.press('PageDown');
+    await expect(getPreview(page)).toContainText(/2\/3.*Second verse/);
+    await page.mouse.click(viewport.width - 30, viewport.height - 60);
+    await expect(getPreview(page)).toContainText(/3\/3.*Third verse/);
+    await page.keyboard.press('ArrowLeft');
+    await expect(getPreview(page)).toContainText(/2\/3.*Second verse/);
+  });
+}
+
+test('arrow keys move the caret while typing, and turn pages again after Preview', async ({
+  page,
+}) => {
+  await openLyrics(page, ['Row', 'Home']);
+  await lyricsText(page).getByText('Row').click();
+  await page.keyboard.press('Home');
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.type('o');
   await button(page, 'Preview').click();
-  await expect(page.getByRole('dialog')).toContainText(/1\/2.*First verse/);
-  await button(page, 'Next page').click();
-  await expect(page.getByRole('dialog')).toContainText(/2\/2.*Second verse/);
-  await expect(button(page, 'Next page')).toBeDisabled();
+  await expect(getPreview(page)).toContainText(/1\/2Pedal or corner.*Roow/);
+  await page.keyboard.press('ArrowRight');
+  await expect(getPreview(page)).toContainText(/2\/2.*Home/);
+  await button(page, 'Edit').click();
+  await expect(button(page, 'Undo')).toBeEnabled();
+});
+
+test('Split at verses is one undo step', async ({ page }) => {
+  await openLyrics(page);
+  await page.keyboard.type('One\nTwo\n\nThree\n[Chorus]\nFour');
+  await pressTool(page, 'Split at verses');
+  await expect.poll(() => breakLabels(page)).toEqual(['Page 2', 'Page 3']);
+  await pressTool(page, 'Undo');
+  expect(await breakLabels(page)).toEqual([]);
+  expect(await lines(page)).toEqual(['One', 'Two', '', 'Three', '[Chorus]', 'Four']);
+});
+
+test('Duplicate page copies the page at the caret with its marks, as one undo step', async ({
+  page,
+}) => {
+  await openLyrics(page, ['Row', 'Home']);
+  await lyricsText(page).getByText('Row').click();
+  await page.keyboard.press('ControlOrMeta+b');
+  await page.keyboard.type(' on');
+  await pressTool(page, 'Duplicate page');
+  await page.keyboard.type('Oh ');
+  expect(await lines(page)).toEqual(['Row on', 'Oh Row on', 'Home']);
+  await expect(lyricsText(page).locator('strong')).toHaveCount(2);
+
+  await page.keyboard.press('ControlOrMeta+z');
+  await page.keyboard.press('ControlOrMeta+z');
+  expect(await lines(page)).toEqual(['Row on', 'Home']);
+});
+
+test('an added page marks the cues "Check timing" until they are saved again', async ({ page }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  const ids = await visitLyrics(page, {
+    pages: ['Row', 'Home'],
+    track: 'tone-8s.mp3',
+    cuesMs: [2000],
+  });
+  await expect(getPreview(page)).toContainText('2 pages and 1 cue match');
+  await lyricsText(page).getByText('Row').click();
+  await pressTool(page, 'Duplicate page');
+  await expect(getPreview(page)).toContainText('Check timing');
+  await save(page);
+  await expect(page.getByText('Saved, but check timing')).toBeVisible();
+
+  const warning = page.getByRole('status').filter({ hasText: 'timed for 2 pages' });
+  await page.goto(`/song/${ids.songs['Low Tide']}`);
+  await expect(warning).toContainText('Check timing');
+  await button(page, 'Edit cues').click();
+  await expect(warning).toContainText('Save once the turns are right');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit cues')).toBeVisible();
+  await expect(warning).toHaveCount(0);
+});
+
+test('pasting from a word processor or a web page keeps only the lines', async ({ page }) => {
+  await openLyrics(page);
+  for (const [source, { html, text }] of Object.entries(CLIPBOARDS)) {
+    for (const formats of [{ 'text/html': html, 'text/plain': text }, { 'text/html': html }]) {
+      await test.step(`${source}: ${Object.keys(formats)}`, async () => {
+        await page.keyboard.press('ControlOrMeta+a');
+        await paste(page, formats);
+        expect.soft((await lines(page)).map((line) => line.trimEnd())).toEqual(CLIPBOARD_LINES);
+        await expect(lyricsText(page).locator('a, strong, em, u')).toHaveCount(0);
+      });
+    }
+  }
+});
+
+test('text dropped from another app keeps only the lines', async ({ page }) => {
+  await openLyrics(page);
+  await lyricsText(page).evaluate((element, html) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.setData('text/html', html);
+    element.dispatchEvent(
+      new DragEvent('drop', { dataTransfer, clientX: 30, clientY: 20, cancelable: true }),
+    );
+  }, CLIPBOARDS['a web page'].html);
+  expect(await lines(page)).toEqual(CLIPBOARD_LINES);
+});
+
+test('a duplicate title is rejected, and the suggested one saves', async ({ page }) => {
+  await seedLibrary(page, { songs: [{ title: 'Low Tide', pages: ['Row'] }] });
+  await page.goto('/lyrics/new');
+  await page.getByLabel('Title').fill('low tide ');
+  await expect(page.getByText('You already have lyrics called')).toBeVisible();
+  await button(page, 'Use “low tide (2)”').click();
+  await save(page);
 });
 
 test('a page break splits a line, keeps selected words and goes with Backspace', async ({

@@ -8,6 +8,7 @@ import type { CaretState, MessageFromEditor, MessageToEditor } from '@/lib/lyric
 import { lineEditing } from './lineEditing';
 import { lyricColorMark } from './lyricColorMark';
 import { insertPageBreak, pageBreakNode } from './pageBreakNode';
+import { duplicateCaretPage, splitDocumentAtVerses, turnPage } from './pageCommands';
 import { caretPageIndex } from './pageNumbers';
 
 // Unset until the lyrics arrive, so that the empty page is never reported in their place.
@@ -38,6 +39,15 @@ function obey(editor: Editor, message: MessageToEditor): boolean {
       return true;
     case 'lyrics-page-break':
       return editor.chain().focus().command(insertPageBreak).run();
+    case 'lyrics-split-at-verses':
+      splitDocumentAtVerses(editor);
+      return editor.commands.focus();
+    case 'lyrics-duplicate-page':
+      duplicateCaretPage(editor);
+      return editor.commands.focus();
+    case 'lyrics-turn-page':
+      turnPage(editor, message.payload.offset);
+      return true;
     case 'lyrics-color':
       return message.payload.name
         ? editor.chain().focus().setMark(lyricColorMark.name, message.payload).run()

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useLibrary } from '@/contexts/LibraryContext';
 import type { Draft } from '@/lib/library/change';
+import { createUniqueName } from '@/lib/library/nameRule';
 import { bodyFromPlainText } from '@/lib/lyrics/plainText';
 import { newId } from '@/services/newId';
 
@@ -15,7 +16,10 @@ export function useLyricsDraft(id: string, songId?: string): Draft<'lyrics'> | u
     if (id !== 'new') return library.get('lyrics', id);
     const song = library.get('song', songId);
     if (songId !== undefined && !song) return undefined;
-    return { id: newId(), title: song?.title ?? '', body: bodyFromPlainText('') };
+    const title = song
+      ? createUniqueName(library, 'lyrics', { name: song.title, artist: song.artist })
+      : '';
+    return { id: newId(), title, body: bodyFromPlainText('') };
   });
   return draft;
 }

@@ -1,27 +1,31 @@
 import { useBridgeState, useKeyboard } from '@10play/tentap-editor';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { lyricsSchema } from '@shared/records';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CornerZone } from '@/components/pedal/CornerZone';
+import { Button } from '@/components/ui/Button';
 import { EditorScreen } from '@/components/ui/EditorScreen';
-import { FormField } from '@/components/ui/FormField';
+import { NameField } from '@/components/ui/NameField';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { TwoPanes } from '@/components/ui/TwoPanes';
 import { spacing } from '@/constants/layout';
 import { useLibrary } from '@/contexts/LibraryContext';
+import { PedalArea } from '@/contexts/PedalAreaContext';
+import { useToast } from '@/contexts/ToastContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useLyricsEditor } from '@/hooks/useLyricsEditor';
+import { useLyricsPreview } from '@/hooks/useLyricsPreview';
+import { useLyricsTitleForm } from '@/hooks/useLyricsTitleForm';
 import type { Draft } from '@/lib/library/change';
 import { saveLyrics } from '@/lib/lyrics/saveLyrics';
 
+import { CueStatus } from './CueStatus';
+import { EditorCover } from './EditorCover';
 import { LyricsPaper } from './LyricsPaper';
 import { LyricsToolbar } from './LyricsToolbar';
-import { PreviewPane, PreviewSheet } from './StagePreview';
-
-const resolver = zodResolver(lyricsSchema.pick({ title: true }));
+import { StagePreview } from './StagePreview';
 
 // Above a keyboard the words come first: the title gives way, and then the toolbar.
 const roomFor = { title: 240, toolbar: 140 };
@@ -37,8 +41,8 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
   // A song's new lyrics already have its title, so typing starts with the words.
   const { editor, body, readBody } = useLyricsEditor(draft.body, songId !== undefined);
   const state = useBridgeState(editor);
-  const form = useForm({ resolver, mode: 'onChange', defaultValues: { title: draft.title } });
-  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const { form, validateTitle } = useLyricsTitleForm(draft);
+  const showToast = useToast();
 
   const isWide = useBreakpoint() === 'wide';
   const column = useColumnStyle(true);
@@ -50,69 +54,107 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
   const isTitleHidden = (isKeyboardUp || room < roomFor.title) && !isTitleInUse;
   const paddingBottom = Math.max(isKeyboardUp ? 0 : bottom, spacing.gutter);
 
-  const preview = { body: body ?? draft.body, caretPageIndex: state.caret?.pageIndex ?? 0 };
+  const isTyping = !!state.isFocused || isTitleFocused;
+  const editedBody = body ?? draft.body;
+  const caretPageIndex = state.caret?.pageIndex ?? 0;
+  const preview = useLyricsPreview({ editor, body: editedBody, caretPageIndex, isTyping });
+  const isEditorCovered = preview.isOpen && !isWide;
 
   async function save(): Promise<boolean> {
+    preview.closePreview();
     if (!(await form.trigger('title', { shouldFocus: true }))) return false;
-    const lyrics = { id: draft.id, body: await readBody(), title: form.getValues('title') };
-    await saveLyrics(library, lyrics, songId);
+    const edit = { base: draft, title: form.getValues('title'), body: await readBody(), songId };
+    const { conflictNotice, timingProblem } = await saveLyrics(library, edit);
+    const message =
+      conflictNotice ?? (timingProblem && `Saved, but check timing. ${timingProblem}`);
+    if (message) showToast({ message });
     return true;
   }
 
-  function openPreview(): void {
-    editor.blur();
-    Keyboard.dismiss();
-    setIsPreviewOpen(true);
-  }
+  const stagePreview = (
+    <StagePreview
+      pages={preview.pages}
+      pageIndex={preview.pageIndex}
+      isPedalEnabled={!isTyping}
+      onTurnPage={preview.turnPage}
+      action={
+        isEditorCovered && (
+          <Button
+            kind="tinted"
+            size="pill"
+            icon={Pencil}
+            label="Edit"
+            onPress={preview.closePreview}
+          />
+        )
+      }
+    >
+      <CueStatus lyricsId={draft.id} songId={songId} pageCount={preview.pages.length} />
+    </StagePreview>
+  );
 
   return (
-    <EditorScreen
-      wide
-      scroll={false}
-      title={draft.title ? `${draft.title} · Lyrics` : 'New lyrics'}
-      hasUnsavedChanges={form.formState.isDirty || preview.body !== draft.body}
-      onSave={save}
-    >
-      <View
-        style={[column, styles.fill, { paddingBottom }]}
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+    <PedalArea isActive={!isTyping}>
+      <EditorScreen
+        wide
+        scroll={false}
+        title={draft.title ? `${draft.title} · Lyrics` : 'New lyrics'}
+        hasUnsavedChanges={form.formState.isDirty || editedBody !== draft.body}
+        onSave={save}
+        overlay={
+          !isTyping &&
+          preview.pages.length > 1 && (
+            <CornerZone label="Turn the preview’s page" onTap={() => preview.turnPage(1)} />
+          )
+        }
       >
-        <TwoPanes
-          fill
-          first={
-            <>
-              <View style={isTitleHidden && styles.hidden}>
-                <FormField
-                  control={form.control}
-                  name="title"
-                  label="Title"
-                  autoCapitalize="words"
-                  enterKeyHint="next"
-                  onFocus={() => setIsTitleFocused(true)}
-                  onBlur={() => setIsTitleFocused(false)}
-                  onSubmitEditing={() => editor.focus()}
-                />
-              </View>
-              <LyricsPaper editor={editor} isOpen={body !== undefined} isFocused={state.isFocused}>
-                {room >= roomFor.toolbar && (
-                  <LyricsToolbar
-                    editor={editor}
-                    state={state}
-                    onPreview={isWide ? undefined : openPreview}
+        <View
+          style={[column, styles.fill, { paddingBottom }]}
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        >
+          <TwoPanes
+            fill
+            first={
+              <EditorCover cover={isEditorCovered && stagePreview}>
+                <View style={[styles.title, isTitleHidden && styles.hidden]}>
+                  <NameField
+                    control={form.control}
+                    name="title"
+                    label="Title"
+                    getSuggestion={(title) => validateTitle(title)?.suggestion}
+                    autoCapitalize="words"
+                    enterKeyHint="next"
+                    onFocus={() => setIsTitleFocused(true)}
+                    onBlur={() => setIsTitleFocused(false)}
+                    onSubmitEditing={() => editor.focus()}
                   />
-                )}
-              </LyricsPaper>
-            </>
-          }
-          second={isWide && <PreviewPane {...preview} />}
-        />
-      </View>
-      {isPreviewOpen && <PreviewSheet {...preview} onClose={() => setIsPreviewOpen(false)} />}
-    </EditorScreen>
+                </View>
+                <LyricsPaper
+                  editor={editor}
+                  isOpen={body !== undefined}
+                  isFocused={state.isFocused}
+                >
+                  {room >= roomFor.toolbar && (
+                    <LyricsToolbar
+                      editor={editor}
+                      state={state}
+                      body={editedBody}
+                      onPreview={isWide ? undefined : preview.openPreview}
+                    />
+                  )}
+                </LyricsPaper>
+              </EditorCover>
+            }
+            second={isWide && stagePreview}
+          />
+        </View>
+      </EditorScreen>
+    </PedalArea>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { gap: spacing.row },
   hidden: { display: 'none' },
 });

@@ -2,7 +2,9 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import { PedalProvider } from '@/contexts/PedalContext';
 import { memoryRecordStore } from '@/dev/testing/memoryRecordStore';
+import { keyView, press } from '@/dev/testing/nativeKeys';
 import { sampleLibrary } from '@/dev/testing/sampleLibrary';
 import { openLibrary } from '@/lib/library/library';
 import { bodyFromPlainText } from '@/lib/lyrics/plainText';
@@ -11,6 +13,7 @@ import { LyricsScreen } from './LyricsScreen';
 
 const mockPosted = [];
 const mockLeave = jest.fn();
+const mockShowToast = jest.fn();
 let mockLibrary;
 
 jest.mock('@/contexts/LibraryContext', () => ({ useLibrary: () => mockLibrary }));
@@ -18,7 +21,9 @@ jest.mock('@/hooks/useLeaveGuard', () => ({ useLeaveGuard: () => mockLeave }));
 jest.mock('@/services/newId', () => ({
   newId: () => jest.requireActual('node:crypto').randomUUID(),
 }));
-jest.mock('expo-router', () => ({ router: {} }));
+jest.mock('expo-router', () => ({ router: {}, useIsFocused: () => true }));
+jest.mock('expo', () => jest.requireActual('@/dev/testing/nativeKeys').expoWithKeyView);
+jest.mock('@/contexts/ToastContext', () => ({ useToast: () => mockShowToast }));
 jest.mock('react-native-webview', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
@@ -52,13 +57,17 @@ function pageStarts() {
   pageSays('lyrics-body', lastPosted('lyrics-open').payload);
 }
 
-function open(props) {
+async function open(props) {
   const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
   render(
     <QueryClientProvider client={client}>
-      <LyricsScreen {...props} />
+      <PedalProvider>
+        <LyricsScreen {...props} />
+      </PedalProvider>
     </QueryClientProvider>,
   );
+  // Waits for the stored pedal map to load.
+  await act(async () => {});
 }
 
 async function saveWhilePageHolds(text) {
@@ -74,6 +83,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   mockPosted.length = 0;
   mockLeave.mockClear();
+  DeviceEventEmitter.emit('keyboardDidHide');
   store = memoryRecordStore();
   mockLibrary = await openLibrary(store);
   await mockLibrary.save(sampleLibrary({ songs: [{ title: 'Low Tide', pages: [words] }] }).changes);
@@ -83,8 +93,8 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-it('hands the lyrics over by message, never inside a script', () => {
-  open({ id: lyrics.id });
+it('hands the lyrics over by message, never inside a script', async () => {
+  await open({ id: lyrics.id });
   expect(screen.getByLabelText('Opening the lyrics')).toBeOnTheScreen();
   pageStarts();
   expect(lastPosted('lyrics-open').payload.body).toBe(bodyFromPlainText(words));
@@ -94,8 +104,8 @@ it('hands the lyrics over by message, never inside a script', () => {
 
 it.each(['load', 'contentProcessDidTerminate', 'renderProcessGone'])(
   'gives unsaved words back to a page that starts again after %s',
-  (event) => {
-    open({ id: lyrics.id });
+  async (event) => {
+    await open({ id: lyrics.id });
     pageStarts();
     pageReports('Not saved yet');
     fireEvent(webView(), event, {});
@@ -106,13 +116,13 @@ it.each(['load', 'contentProcessDidTerminate', 'renderProcessGone'])(
 
 it('saves what the page holds now, and links the song in the same write', async () => {
   const write = jest.spyOn(store, 'write');
-  open({ id: 'new', songId: song.id });
+  await open({ id: 'new', songId: song.id });
   pageStarts();
   pageReports('Lamps along the pi');
   await saveWhilePageHolds('Lamps along the pier');
 
   expect(mockLibrary.get('lyrics', mockLibrary.get('song', song.id).lyricsId)).toMatchObject({
-    title: 'Low Tide',
+    title: 'Low Tide (2)',
     body: bodyFromPlainText('Lamps along the pier'),
   });
   expect(write).toHaveBeenCalledTimes(1);
@@ -121,7 +131,7 @@ it('saves what the page holds now, and links the song in the same write', async 
 
 it('stays open and says why when the disk is full', async () => {
   jest.spyOn(store, 'write').mockRejectedValue(new Error('database or disk is full'));
-  open({ id: lyrics.id });
+  await open({ id: lyrics.id });
   pageStarts();
   await saveWhilePageHolds('Lamps along the pier');
 
@@ -129,8 +139,8 @@ it('stays open and says why when the disk is full', async () => {
   expect(mockLeave).not.toHaveBeenCalled();
 });
 
-it('sends toolbar presses to the page and shows the state that comes back', () => {
-  open({ id: lyrics.id });
+it('sends toolbar presses to the page and shows the state that comes back', async () => {
+  await open({ id: lyrics.id });
   pageStarts();
   mockPosted.length = 0;
   for (const name of ['Bold', 'Page break', 'Colour', 'Blue']) {
@@ -145,8 +155,8 @@ it('sends toolbar presses to the page and shows the state that comes back', () =
   expect(screen.getByRole('switch', { name: 'Bold' })).toBeChecked();
 });
 
-it('gives the room above the keyboard to the words, unless the title is being typed', () => {
-  open({ id: lyrics.id });
+it('gives the room above the keyboard to the words, unless the title is being typed', async () => {
+  await open({ id: lyrics.id });
   fireEvent(screen.getByLabelText('Title'), 'focus');
   for (const event of ['keyboardWillShow', 'keyboardDidShow']) {
     act(() => DeviceEventEmitter.emit(event, { endCoordinates: { height: 300, screenY: 300 } }));
@@ -155,7 +165,45 @@ it('gives the room above the keyboard to the words, unless the title is being ty
   expect(screen.queryByLabelText('Title')).toBeNull();
 });
 
-it('opens no editor for a song that is gone', () => {
-  open({ id: 'new', songId: 'gone' });
+it('opens no editor for a song that is gone', async () => {
+  await open({ id: 'new', songId: 'gone' });
   expect(screen.getByText('Song not found')).toBeOnTheScreen();
+});
+
+it('opens the preview and turns its page on a pedal press', async () => {
+  await open({ id: lyrics.id });
+  pageStarts();
+  pageReports('One\n---\nTwo');
+  press('pageDown');
+  expect(lastPosted('lyrics-turn-page').payload).toEqual({ offset: 1 });
+  pageSays('stateUpdate', { caret: { pageIndex: 1 } });
+  expect(screen.getByTestId('page-indicator')).toHaveTextContent('2/2');
+});
+
+it('ignores the pedal and removes the corner zone while the lyrics have focus', async () => {
+  await open({ id: lyrics.id });
+  pageStarts();
+  pageReports('One\n---\nTwo');
+  expect(screen.getByLabelText('Turn the preview’s page')).toBeOnTheScreen();
+  pageSays('stateUpdate', { isFocused: true });
+  press('pageDown');
+  expect(lastPosted('lyrics-turn-page')).toBeUndefined();
+  expect(screen.queryByLabelText('Turn the preview’s page')).toBeNull();
+});
+
+it('reclaims key focus from the WebView when typing ends', async () => {
+  await open({ id: lyrics.id });
+  pageStarts();
+  pageSays('stateUpdate', { isFocused: true });
+  keyView.hasFocus = false;
+  pageSays('stateUpdate', { isFocused: false });
+  press('pageUp');
+  expect(lastPosted('lyrics-turn-page').payload).toEqual({ offset: -1 });
+});
+
+it('explains Split at verses when there is nothing to split', async () => {
+  await open({ id: lyrics.id });
+  pageStarts();
+  fireEvent.press(screen.getByLabelText('Split at verses'));
+  expect(mockShowToast).toHaveBeenCalledWith({ message: expect.stringMatching('No verses') });
 });

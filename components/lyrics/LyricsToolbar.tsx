@@ -1,22 +1,27 @@
 import type { BridgeState, EditorBridge } from '@10play/tentap-editor';
-import type { LyricColor } from '@shared/lyricsDocument';
+import { documentOf, type LyricColor } from '@shared/lyricsDocument';
+import { pageRanges } from '@shared/pageRanges';
 import type { LucideIcon } from 'lucide-react-native';
 import Bold from 'lucide-react-native/icons/bold';
+import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import Italic from 'lucide-react-native/icons/italic';
 import Palette from 'lucide-react-native/icons/palette';
 import Redo from 'lucide-react-native/icons/redo-2';
+import Scissors from 'lucide-react-native/icons/scissors';
 import SeparatorHorizontal from 'lucide-react-native/icons/separator-horizontal';
 import Underline from 'lucide-react-native/icons/underline';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, paperPalette, tint } from '@/constants/colors';
+import { useToast } from '@/contexts/ToastContext';
+import { splitAtVerses } from '@/lib/lyrics/splitAtVerses';
 
 import { ColorChoices } from './ColorChoices';
+import { ToolbarAction } from './ToolbarAction';
 
 interface ToggleProps {
   icon: LucideIcon;
@@ -41,14 +46,25 @@ function StyleToggle({ isOn = false, ...button }: ToggleProps): ReactNode {
 interface LyricsToolbarProps {
   editor: EditorBridge;
   state: BridgeState;
+  body: string;
   /** Left out where the preview is already on show. */
   onPreview?: () => void;
 }
 
-export function LyricsToolbar({ editor, state, onPreview }: LyricsToolbarProps): ReactNode {
+export function LyricsToolbar({ editor, state, body, onPreview }: LyricsToolbarProps): ReactNode {
   const { isBoldActive, isItalicActive, isUnderlineActive, canUndo, canRedo, caret } = state;
   const { toggleBold, toggleItalic, toggleUnderline, undo, redo, tell } = editor;
   const [areColorsOpen, setAreColorsOpen] = useState(false);
+  const showToast = useToast();
+
+  function splitVerses(): void {
+    const blocks = documentOf(body)?.content ?? [];
+    if (pageRanges(splitAtVerses(blocks)).length > pageRanges(blocks).length) {
+      tell({ type: 'lyrics-split-at-verses' });
+    } else {
+      showToast({ message: 'No verses left to split. An empty line marks where one ends.' });
+    }
+  }
 
   function chooseColor(name?: LyricColor): void {
     tell({ type: 'lyrics-color', payload: { name } });
@@ -79,25 +95,19 @@ export function LyricsToolbar({ editor, state, onPreview }: LyricsToolbarProps):
           <IconButton kind="bare" icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />
           <IconButton kind="bare" icon={Redo} label="Redo" disabled={!canRedo} onPress={redo} />
         </View>
-        <View style={styles.group}>
-          <Button
-            kind="plain"
-            size="compact"
+        <View style={[styles.group, styles.actions]}>
+          <ToolbarAction
             icon={SeparatorHorizontal}
             label="Page break"
-            style={styles.action}
             onPress={() => tell({ type: 'lyrics-page-break' })}
           />
-          {onPreview && (
-            <Button
-              kind="plain"
-              size="compact"
-              icon={Eye}
-              label="Preview"
-              style={styles.action}
-              onPress={onPreview}
-            />
-          )}
+          <ToolbarAction icon={Scissors} label="Split at verses" onPress={splitVerses} />
+          <ToolbarAction
+            icon={Copy}
+            label="Duplicate page"
+            onPress={() => tell({ type: 'lyrics-duplicate-page' })}
+          />
+          {onPreview && <ToolbarAction icon={Eye} label="Preview" onPress={onPreview} />}
         </View>
       </View>
       {areColorsOpen && <ColorChoices chosen={caret?.color} onChoose={chooseColor} />}
@@ -110,5 +120,5 @@ const styles = StyleSheet.create({
   groups: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   on: { backgroundColor: tint(colors.crimson, 0.1) },
-  action: { paddingHorizontal: 13 },
+  actions: { flexGrow: 1 },
 });

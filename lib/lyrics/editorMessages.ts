@@ -7,6 +7,9 @@ export type MessageToEditor =
   | { type: 'lyrics-open'; payload: { channel: string; body: string } }
   | { type: 'lyrics-read'; payload: { request: number } }
   | { type: 'lyrics-page-break' }
+  | { type: 'lyrics-split-at-verses' }
+  | { type: 'lyrics-duplicate-page' }
+  | { type: 'lyrics-turn-page'; payload: { offset: 1 | -1 } }
   | { type: 'lyrics-color'; payload: { name?: LyricColor } };
 
 export type MessageFromEditor =
