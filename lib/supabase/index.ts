@@ -7,5 +7,13 @@ export {
   setPassword,
   signOutOtherDevices,
 } from './accountApi';
+export { listStoredTracks, removeStoredTracks } from './storedTracks';
+export { fetchAudioRecords, fetchSongRecords } from './trackRecords';
+export {
+  assertTrackFits,
+  fetchTrackUsage,
+  readTrackObject,
+  writeTrackObject,
+} from './trackTransfer';
 export { withBandClient } from './bandClient';
 export { createSignInCaller, createBand, revokeSession, signInBand } from './bandAuth';

@@ -81,6 +81,8 @@ export const audioFileSchema = stamped.extend({
   sizeBytes: z.int().positive().max(limits.trackBytes),
   durationMs: z.number().positive().optional(),
   hash: z.hash('sha256').toLowerCase(),
+  /** Set when the user asks to upload the track again. A new value makes other devices retry it. */
+  uploadRequestedAt: z.iso.datetime({ offset: true }).optional(),
 });
 
 export const recordSchemas = {
