@@ -3,7 +3,7 @@ import { recordSchemas, type RecordKind, type RecordOf } from '@shared/records';
 
 import { Refusal } from '@/lib/refusal';
 
-import type { Entry } from './entry';
+import { findVersion, type Entry } from './entry';
 import { recordHash } from './recordHash';
 
 /** A record as an editor hands it over: the library stamps the time. */
@@ -33,11 +33,26 @@ export function entryForChange(change: Change, previous: Entry | undefined, nowM
   const bodyProblem = change.kind === 'lyrics' && lyricsBodyProblem(change.record.body);
   if (bodyProblem) throw new Refusal(bodyProblem);
 
+  return createEntry(change.kind, record, previous, nowMs);
+}
+
+/** The entry for a valid `record` that replaces `previous`, with the sync state carried over. */
+export function createEntry(
+  kind: RecordKind,
+  record: Entry['record'],
+  previous: Entry | undefined,
+  nowMs: number,
+): Entry {
+  const hash = recordHash(record);
+  const retainVersion = (versionHash: string | undefined): Entry['record'] | undefined =>
+    previous && versionHash !== hash ? findVersion(previous, versionHash) : undefined;
   return {
-    kind: change.kind,
+    ...previous,
+    kind,
     record,
-    hash: recordHash(record),
-    syncedHash: previous?.syncedHash,
+    hash,
+    syncedRecord: retainVersion(previous?.syncedHash),
+    sentRecord: retainVersion(previous?.sentHash),
     deletedAtMs: record.deleted ? nowMs : undefined,
   };
 }

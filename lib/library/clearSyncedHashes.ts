@@ -1,11 +1,10 @@
-import { entryFromText, entryToRow } from './entry';
+import { entryFromText, entryToRow, omitSyncState } from './entry';
 import type { RecordStore } from './recordStore';
 
 async function rewriteSyncedRows(store: RecordStore): Promise<void> {
   const rows = (await store.readAll()).flatMap(([, text]) => {
     const entry = entryFromText(text);
-    const isSynced = typeof entry !== 'string' && entry.syncedHash !== undefined;
-    return isSynced ? [entryToRow({ ...entry, syncedHash: undefined })] : [];
+    return typeof entry === 'string' ? [] : [entryToRow(omitSyncState(entry))];
   });
   if (rows.length > 0) await store.write(rows);
 }

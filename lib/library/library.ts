@@ -7,7 +7,14 @@ import { Refusal } from '@/lib/refusal';
 import { writeFailure } from '@/lib/storage/writeFailure';
 
 import { entryForChange, type Change } from './change';
-import { entryFromText, entryToRow, getRowKey, type Entry, type UnreadableReason } from './entry';
+import {
+  entryFromText,
+  entryToRow,
+  getRowKey,
+  isPending,
+  type Entry,
+  type UnreadableReason,
+} from './entry';
 import type { ExternalChanges, RecordStore, StoredRow } from './recordStore';
 import { Shelf } from './shelf';
 
@@ -73,6 +80,15 @@ export class Library {
   /** Why each unreadable row was skipped. Those rows stay on the device, untouched. */
   get unreadable(): UnreadableReason[] {
     return [...this.unreadableByKey.values()];
+  }
+
+  /** Every live record and tombstone, by row key. */
+  get entries(): ReadonlyMap<string, Entry> {
+    return this.entriesByKey;
+  }
+
+  getUnreadableReason(rowKey: string): UnreadableReason | undefined {
+    return this.unreadableByKey.get(rowKey);
   }
 
   /** The live record with this id; a tombstone counts as absent. */
@@ -205,13 +221,13 @@ export class Library {
       this.shelf(kind).put(entries.filter((entry) => entry.kind === kind));
     }
     for (const entry of entries) {
-      const { kind, record, hash, syncedHash } = entry;
+      const { kind, record } = entry;
       const key = getRowKey(entry);
       const op = record.deleted ? 'delete' : 'upsert';
       this.entriesByKey.set(key, entry);
       this.unreadableByKey.delete(key);
-      if (hash === syncedHash) this.unsynced.delete(key);
-      else this.unsynced.set(key, { entityType: kind, id: record.id, op });
+      if (isPending(entry)) this.unsynced.set(key, { entityType: kind, id: record.id, op });
+      else this.unsynced.delete(key);
     }
     this.pendingList = undefined;
   }

@@ -2,7 +2,7 @@ import { recordKinds } from '@shared/records';
 
 import type { TrackStore } from '@/lib/audio/trackStore';
 
-import type { Entry } from './entry';
+import { isPending, type Entry } from './entry';
 import type { Library } from './library';
 import { isExpired } from './retention';
 
@@ -54,7 +54,7 @@ export function purgeExpiredTombstones(
     }
     await writer.remove(
       expiredEntries
-        .filter((entry) => entry.hash === entry.syncedHash)
+        .filter((entry) => !isPending(entry))
         .filter((entry) => entry.kind !== 'audio' || unusedAudio.has(entry)),
     );
   });

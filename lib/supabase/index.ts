@@ -17,3 +17,4 @@ export {
 } from './trackTransfer';
 export { withBandClient } from './bandClient';
 export { createSignInCaller, createBand, revokeSession, signInBand } from './bandAuth';
+export { readChanges, readRecords, saveRecords } from './records';

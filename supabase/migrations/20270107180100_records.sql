@@ -27,6 +27,9 @@ create table public.manifest (
   revision bigint not null,
   received_at timestamptz not null,
   charged_bytes int not null,
+  -- The `{ revision, hash }` of the last 10 replaced versions, newest first. It tells a device that
+  -- missed the response to an upload whether that upload was saved.
+  history jsonb not null default '[]',
   -- A package written by hand may give a song and its lyrics one id.
   primary key (band_id, id, kind),
   unique (band_id, revision)

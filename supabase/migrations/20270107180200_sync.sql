@@ -1,4 +1,4 @@
--- The two calls of a sync: `save_records` and `read_changes`.
+-- The calls of a sync: `save_records`, `read_changes` and `read_records`.
 
 -- The revisions that each save gave out. A device that holds any other has seen changes that this
 -- database has not, which means that it was restored from a backup.
@@ -6,7 +6,7 @@ create table private.revision_runs (
   band_id uuid not null references private.bands on delete cascade,
   first_revision bigint not null,
   last_revision bigint not null,
-  primary key (band_id, last_revision)
+  primary key (band_id, first_revision)
 );
 
 -- The record in one change, or null when it is malformed. Only what the manifest repeats is
@@ -41,7 +41,10 @@ begin
     deleted = excluded.deleted,
     revision = excluded.revision,
     received_at = excluded.received_at,
-    charged_bytes = excluded.charged_bytes;
+    charged_bytes = excluded.charged_bytes,
+    history = (
+      jsonb_build_object('revision', manifest.revision, 'hash', manifest.hash) || manifest.history
+    ) - 10;
 
   execute format('
     insert into public.%I (band_id, id, record, hash, revision) values ($1, $2, $3, $4, $5)
@@ -106,6 +109,7 @@ begin
     entry.revision := next_revision;
     entry.received_at := now();
     entry.charged_bytes := greatest(octet_length(change ->> 'content'), smallest_charge);
+    entry.history := '[]';
 
     select * into held from public.manifest
     where band_id = band.id and id = entry.id and kind = entry.kind;
@@ -133,7 +137,8 @@ begin
       live_counts := live_counts || jsonb_build_object(entry.kind, live_count);
     end if;
     outcomes := outcomes || jsonb_build_object(
-      'kind', change -> 'kind', 'id', change -> 'id', 'outcome', outcome, 'hash', held.hash);
+      'kind', change -> 'kind', 'id', change -> 'id', 'outcome', outcome,
+      'hash', held.hash, 'revision', held.revision);
   end loop;
 
   if next_revision > first_revision then
@@ -149,15 +154,18 @@ end $$;
 
 -- One page of the manifest entries after revision `since`, oldest first. It is stable, so all of
 -- it reads one snapshot, and it returns one value, so the API's row limit cannot cut it short.
-create function public.read_changes(since bigint default 0, page_size int default 1000)
-returns jsonb language plpgsql stable security definer set search_path = '' as $$
+-- `known_revision` is the highest revision that the device has seen, which can be above `since`.
+create function public.read_changes(
+  since bigint default 0, page_size int default 1000, known_revision bigint default 0
+) returns jsonb language plpgsql stable security definer set search_path = '' as $$
 declare
   caller constant uuid := private.require_band();
   band private.bands;
   entries jsonb;
   page_end bigint;
   more boolean;
-  run_start bigint;
+  device_revision constant bigint := greatest(since, known_revision);
+  common_revision bigint;
 begin
   if (since >= 0 and page_size between 1 and 5000) is not true then
     raise exception 'Ask for 1 to 5,000 entries, after a revision of 0 or more.'
@@ -169,7 +177,8 @@ begin
     jsonb_agg(
       jsonb_build_object(
         'kind', kind, 'id', id, 'path', path, 'hash', hash, 'updatedAt', updated_at,
-        'deleted', deleted, 'revision', revision, 'receivedAt', received_at)
+        'deleted', deleted, 'revision', revision, 'receivedAt', received_at,
+        'sizeBytes', charged_bytes)
       order by revision),
     max(revision)
   into entries, page_end
@@ -179,17 +188,50 @@ begin
   ) as page;
   more := exists (select from public.manifest where band_id = caller and revision > page_end);
 
-  select first_revision into run_start from private.revision_runs
-  where band_id = caller and last_revision >= since order by last_revision limit 1;
+  -- The highest revision up to `device_revision` that this database issued.
+  select least(coalesce(min(last_revision), 0), device_revision) into common_revision
+  from (
+    select last_revision from private.revision_runs
+    where band_id = caller and first_revision <= device_revision
+    order by first_revision desc limit 1
+  ) as run;
 
   return jsonb_build_object(
     'entries', coalesce(entries, '[]'),
     'more', more,
     'revision', case when more then page_end else band.revision end,
     'purgeRevision', band.purge_revision,
-    'restored', since > 0 and (run_start <= since) is not true);
+    'restoredRevision', nullif(common_revision, device_revision),
+    'liveCount', (select count(*) from public.manifest where band_id = caller and not deleted));
+end $$;
+
+-- The records at `revisions`. A revision that was replaced or purged is omitted, so the device gets
+-- exactly the versions that `read_changes` listed.
+create function public.read_records(revisions bigint[], include_history boolean default false)
+returns json language plpgsql stable security definer set search_path = '' as $$
+declare
+  caller constant uuid := private.require_band();
+begin
+  if (cardinality(revisions) <= 2000) is not true then
+    raise exception 'revisions must be an array of at most 2,000 items.' using errcode = 'PT400';
+  end if;
+
+  return (
+    select coalesce(json_agg(json_build_object(
+      'revision', revision,
+      'record', record,
+      'history', (
+        select history from public.manifest
+        where include_history and band_id = caller and revision = records.revision))), '[]')
+    from (
+      table public.songs union all table public.lyrics union all table public.setlists
+      union all table public.autoturn union all table public.audio
+    ) as records
+    where band_id = caller and revision = any (revisions));
 end $$;
 
 revoke all on function private.record_in, private.write_record from public;
-revoke all on function public.save_records, public.read_changes from public, anon, service_role;
-grant execute on function public.save_records, public.read_changes to authenticated;
+revoke all on function public.save_records, public.read_changes, public.read_records
+  from public, anon, service_role;
+grant execute on function public.save_records, public.read_changes, public.read_records
+  to authenticated;

@@ -36,7 +36,7 @@ select is(
   save_records(jsonb_build_array(tests.change('tide', '{"v": 3}', :'first'))),
   jsonb_build_object('previousRevision', :revision, 'revision', :revision, 'results',
     jsonb_build_array(jsonb_build_object('kind', 'song', 'id', tests.id('tide'), 'outcome', 'lost',
-      'hash', tests.sha(tests.content('tide', '{"v": 2}'))))),
+      'hash', tests.sha(tests.content('tide', '{"v": 2}')), 'revision', :revision))),
   'an edit of an old version loses, learns the hash that won and moves no revision');
 select is((select record -> 'v' from songs), '2', 'no loser changed the record');
 

@@ -1,0 +1,93 @@
+import { getRowKey, isPending, markSynced, type Entry } from '@/lib/library/entry';
+import type { Library } from '@/lib/library/library';
+import { serializeContent } from '@/lib/library/recordHash';
+
+import { getTransferRank, splitIntoBatches } from './batches';
+import type { RecordServer, RecordUpload, RejectionOutcome, SaveResponse } from './recordServer';
+import { createResult, type SyncResult } from './syncResult';
+
+const maxBatchCount = 200;
+
+const rejectionMessages: Record<RejectionOutcome, string> = {
+  storageFull: 'The band’s storage is full. Ask whoever runs Footlines for your band for more.',
+  tooLarge: 'This is too large for the server. Shorten it and sync again.',
+  tooMany: 'The band’s account holds as many of these as it can. Delete some and sync again.',
+  invalid: 'The server could not read this. Edit it, save it and sync again.',
+};
+
+export interface UploadedBatch extends Omit<SaveResponse, 'results'> {
+  results: SyncResult[];
+  /** The number of records that another device changed first. They stay pending. */
+  outdatedCount: number;
+}
+
+/** A conflict copy goes first, so the server holds it before the version it copies is replaced. */
+function getUploadRank({ kind, record }: Entry): number {
+  return record.conflictOf && !record.deleted ? -1 : getTransferRank(kind, record.deleted);
+}
+
+function toUpload({ kind, record, syncedHash }: Entry): RecordUpload {
+  const { id, updatedAt } = record;
+  return { kind, id, updatedAt, content: serializeContent(record), baseHash: syncedHash ?? null };
+}
+
+/** Stores `sentHash` before the request. Skips an entry that has changed since it was listed. */
+function markSent(library: Library, batch: readonly Entry[]): Promise<Entry[]> {
+  return library.runExclusive(async (writer) => {
+    const sentEntries = batch.flatMap((listed) => {
+      const current = library.entries.get(getRowKey(listed));
+      if (current?.hash !== listed.hash || !isPending(current)) return [];
+      return { ...current, sentHash: current.hash, sentRecord: undefined };
+    });
+    await writer.write(sentEntries);
+    return sentEntries;
+  });
+}
+
+function applyResponse(
+  library: Library,
+  sentEntries: readonly Entry[],
+  response: SaveResponse,
+): Promise<UploadedBatch> {
+  return library.runExclusive(async (writer) => {
+    const batch: UploadedBatch = { ...response, results: [], outdatedCount: 0 };
+    const updatedEntries: Entry[] = [];
+    for (const [index, sent] of sentEntries.entries()) {
+      const result = response.results[index];
+      const current = library.entries.get(getRowKey(sent));
+      if (!result || current?.sentHash !== sent.hash) continue;
+
+      if ('revision' in result) {
+        updatedEntries.push(markSynced(current, { hash: sent.hash, revision: result.revision }));
+        batch.results.push(
+          createResult(sent, sent.record.deleted ? 'deletedRemotely' : 'uploaded'),
+        );
+        continue;
+      }
+      updatedEntries.push({ ...current, sentHash: undefined, sentRecord: undefined });
+      if (result.outcome === 'lost') batch.outdatedCount += 1;
+      else batch.results.push(createResult(sent, 'rejected', rejectionMessages[result.outcome]));
+    }
+    await writer.write(updatedEntries);
+    return batch;
+  });
+}
+
+/** Uploads pending `entries` by compare-and-swap. An entry edited in the meantime stays pending. */
+export async function uploadRecords(
+  library: Library,
+  server: RecordServer,
+  entries: readonly Entry[],
+  onBatch: (batch: UploadedBatch) => void,
+): Promise<void> {
+  const ordered = [...entries].sort(
+    (first, second) => getUploadRank(first) - getUploadRank(second),
+  );
+  const getSize = (entry: Entry): number => JSON.stringify(entry.record).length;
+  for (const batch of splitIntoBatches(ordered, maxBatchCount, getSize)) {
+    const sentEntries = await markSent(library, batch);
+    if (sentEntries.length === 0) continue;
+    const response = await server.saveRecords(sentEntries.map(toUpload));
+    onBatch(await applyResponse(library, sentEntries, response));
+  }
+}
