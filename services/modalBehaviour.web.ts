@@ -25,6 +25,8 @@ export function actAsModal(overlay: View, dismiss: () => boolean): () => void {
     window.removeEventListener('keydown', onKeyDown, true);
     openOverlays.splice(openOverlays.indexOf(element), 1);
     keepFocusInFront(layers);
-    if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    // An overlay that replaces this one may already have focused its own field.
+    const isFocusLost = document.activeElement === document.body;
+    if (isFocusLost && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
   };
 }
