@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -30,16 +30,18 @@ export function FileRow({ item, query, actions, onSelect }: FileRowProps): React
     const autoTurn = item.kind === 'autoturn' && library.get(item.kind, item.id);
     return !!autoTurn && findTimingProblem(library, autoTurn) !== undefined;
   });
+  const summary = hasTimingProblem ? `${contents} · Check timing` : contents;
   const isPhone = useBreakpoint() === 'phone';
   const buttons = isPhone ? [{ label: 'Actions for', icon: Ellipsis, onPress: onSelect }] : actions;
 
   return (
     <MenuRow
       testID="file-row"
-      icon={fileKinds[item.kind].icon}
+      icon={hasTimingProblem ? TriangleAlert : fileKinds[item.kind].icon}
+      iconTone={hasTimingProblem ? 'warning' : 'accent'}
       title={item.name}
-      detail={usage ? `${contents}\n${usage}` : contents}
-      trailing={hasTimingProblem && <Badge tone="warning" label="Check timing" />}
+      detail={usage ? `${summary}\n${usage}` : summary}
+      detailTone={hasTimingProblem ? 'warning' : 'second'}
       onPress={() => onSelect(item)}
       actions={buttons.map(({ label, icon, onPress }) => (
         <IconButton

@@ -8,7 +8,7 @@ import { summariseSet } from '@/lib/setlist/summary';
 
 import { findLinkedNames, type FileItem } from './links';
 
-const MAX_NAME_COUNT = 2;
+const MAX_NAME_COUNT = 1;
 
 function joinParts(parts: readonly (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -18,7 +18,7 @@ function describeSong(library: Library, song: Song): string {
   const attachments = joinParts([
     library.get('audio', song.audioFileId) && 'Track',
     library.get('lyrics', song.lyricsId) && 'Lyrics',
-    library.get('autoturn', song.autoTurnId) && 'Auto-turn',
+    library.get('autoturn', song.autoTurnId) && 'Cues',
   ]);
   return joinParts([song.artist, attachments || 'No track or lyrics']);
 }

@@ -15,7 +15,7 @@ const outline = {
 };
 
 test.each([
-  ['song', 'songs', 'A', 'The Tides · Track · Lyrics · Auto-turn', 'In “Fri”, “Sat” and 1 more'],
+  ['song', 'songs', 'A', 'The Tides · Track · Lyrics · Cues', 'In “Fri” and 2 more'],
   ['song', 'songs', 'B', 'No track or lyrics', 'Not in a setlist'],
   ['lyrics', 'lyrics', 'A', '2 pages', 'Used by “A”'],
   ['autoturn', 'autoTurns', 'A', '1 cue', 'Used by “A”'],
