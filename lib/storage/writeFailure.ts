@@ -1,7 +1,8 @@
 import { Refusal } from '@/lib/refusal';
 
 // The words of IndexedDB, Android's SQLite and iOS for a full disk.
-const fullDisk = /quota|full|space|ENOSPC/i;
+const fullDisk =
+  /QuotaExceeded|SQLITE_FULL|disk is full|no space left|enough space|out of space|ENOSPC/i;
 
 export function isDiskFull(error: unknown): boolean {
   return fullDisk.test(String(error));
