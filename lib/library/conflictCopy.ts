@@ -20,3 +20,15 @@ export function createConflictCopy<Kind extends RecordKind>(
   const id = formatAsUuid(recordHash(losingVersion));
   return { ...replaceName(kind, losingVersion, name), id, conflictOf: losingVersion.id };
 }
+
+/** The name of `copy` without " (conflict)". `original` supplies any part that was truncated. */
+export function getOriginalName<Kind extends RecordKind>(
+  kind: Kind,
+  copy: RecordOf<Kind>,
+  original: RecordOf<Kind> | undefined,
+): string {
+  const copyName = nameOf(kind, copy);
+  const originalName = original ? nameOf(kind, original) : '';
+  const isSameName = appendNameSuffix(kind, originalName, 'conflict') === copyName;
+  return isSameName ? originalName : copyName.replace(/ \(conflict\)$/, '');
+}

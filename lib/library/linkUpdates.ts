@@ -9,7 +9,7 @@ import type { Library } from './library';
 type RecordState = 'live' | 'deleted' | 'absent';
 type GetState = (kind: RecordKind, id: string | undefined) => RecordState;
 
-const songLinks = [
+export const songLinks = [
   { kind: 'lyrics', field: 'lyricsId', deletedField: 'deletedLyricsId' },
   { kind: 'autoturn', field: 'autoTurnId', deletedField: 'deletedAutoTurnId' },
 ] as const;

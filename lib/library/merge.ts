@@ -6,7 +6,7 @@ export interface MergeResult<Fields> {
   conflictingFields: string[];
 }
 
-function isEqual(first: unknown, second: unknown): boolean {
+export function isEqual(first: unknown, second: unknown): boolean {
   return stringify(first) === stringify(second);
 }
 

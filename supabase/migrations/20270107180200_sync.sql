@@ -154,9 +154,9 @@ end $$;
 
 -- One page of the manifest entries after revision `since`, oldest first. It is stable, so all of
 -- it reads one snapshot, and it returns one value, so the API's row limit cannot cut it short.
--- `known_revision` is the highest revision that the device has seen, which can be above `since`.
+-- `known_revision` is the highest revision that the device had seen before the first page.
 create function public.read_changes(
-  since bigint default 0, page_size int default 1000, known_revision bigint default 0
+  since bigint default 0, page_size int default 1000, known_revision bigint default null
 ) returns jsonb language plpgsql stable security definer set search_path = '' as $$
 declare
   caller constant uuid := private.require_band();
@@ -164,7 +164,7 @@ declare
   entries jsonb;
   page_end bigint;
   more boolean;
-  device_revision constant bigint := greatest(since, known_revision);
+  device_revision constant bigint := coalesce(known_revision, since);
   common_revision bigint;
 begin
   if (since >= 0 and page_size between 1 and 5000) is not true then
