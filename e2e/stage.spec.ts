@@ -157,3 +157,31 @@ test('stage settings take effect at once, and are kept', async ({ page }) => {
   await button(page, 'Stage settings').click();
   await expect(page.getByText('1.75×')).toBeVisible();
 });
+
+test('every frame of a reload has the stage’s dark background', async ({ page }) => {
+  await openSong(page);
+  await page.addInitScript(() => {
+    window.backgroundColors = new Set();
+    requestAnimationFrame(function recordBackground() {
+      const color = document
+        .elementsFromPoint(2, innerHeight - 2)
+        .map((element) => getComputedStyle(element).backgroundColor)
+        .find((backgroundColor) => backgroundColor !== 'rgba(0, 0, 0, 0)');
+      window.backgroundColors.add(color);
+      requestAnimationFrame(recordBackground);
+    });
+  });
+  await page.reload();
+  await expect(page.getByTestId('stage-lyrics')).toContainText('Quarter');
+  expect(await page.evaluate(() => [...window.backgroundColors])).toEqual(['rgb(10, 10, 10)']);
+});
+
+test('the URL stays on Performance throughout a reload', async ({ page }) => {
+  await openSong(page);
+  const expectedUrl = page.url();
+  const urls = new Set();
+  page.on('framenavigated', (frame) => urls.add(frame.url()));
+  await page.reload();
+  await expect(page.getByTestId('stage-lyrics')).toContainText('Quarter');
+  expect([...urls]).toEqual([expectedUrl]);
+});

@@ -29,6 +29,14 @@
     </style>
   </head>
   <body>
+    <script>
+      // Runs before the first paint, so a reload of Performance is dark while the bundle loads.
+      if (location.pathname === '/perform') {
+        const stageColor = '#0a0a0a';
+        document.documentElement.style.background = stageColor;
+        document.querySelector('meta[name="theme-color"]')?.setAttribute('content', stageColor);
+      }
+    </script>
     <noscript>Footlines needs JavaScript. Turn it on for this site, then reload.</noscript>
     <div id="root"></div>
   </body>

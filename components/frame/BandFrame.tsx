@@ -5,46 +5,51 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OverlayHost } from '@/components/ui/OverlayHost';
-import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/constants/colors';
 import { useLibraryOpening } from '@/contexts/LibraryContext';
 import { usePrefs } from '@/contexts/PrefsContext';
 
+import { LoadingScreen } from './LoadingScreen';
 import { Rail } from './Rail';
 import { paperScreenOptions, stageScreenOptions } from './screenOptions';
 
+function LibraryLoading(): ReactNode {
+  const { hasFailed, retry } = useLibraryOpening();
+  return (
+    <LoadingScreen>
+      {hasFailed ? (
+        <EmptyState
+          icon={HardDrive}
+          title="Your songs could not be opened"
+          hint="This device did not let Footlines read its storage. In a browser, allow site data for this site."
+          action={{ label: 'Try again', onPress: () => void retry() }}
+        />
+      ) : (
+        <ActivityIndicator
+          aria-label="Opening your songs"
+          color={colors.crimson}
+          style={styles.fill}
+        />
+      )}
+    </LoadingScreen>
+  );
+}
+
 /** The signed-in app, shown once the band's library has been read from the device. */
 export function BandFrame(): ReactNode {
-  const { library, hasFailed, retry } = useLibraryOpening();
-  const arePrefsLoaded = usePrefs().isLoaded;
+  const { library } = useLibraryOpening();
+  const isLoaded = usePrefs().isLoaded && library !== undefined;
 
-  if (!library || !arePrefsLoaded) {
-    return (
-      <Screen>
-        {hasFailed ? (
-          <EmptyState
-            icon={HardDrive}
-            title="Your songs could not be opened"
-            hint="This device did not let Footlines read its storage. In a browser, allow site data for this site."
-            action={{ label: 'Try again', onPress: () => void retry() }}
-          />
-        ) : (
-          <ActivityIndicator
-            aria-label="Opening your songs"
-            color={colors.crimson}
-            style={styles.fill}
-          />
-        )}
-      </Screen>
-    );
-  }
-
+  // The navigator mounts before its screens can: without it, expo-router rewrites the URL.
   return (
     <OverlayHost>
       <View style={styles.sideBySide}>
-        <Rail />
+        {isLoaded && <Rail />}
         <View style={styles.fill}>
-          <Stack screenOptions={paperScreenOptions}>
+          <Stack
+            screenOptions={paperScreenOptions}
+            layout={({ children }) => (isLoaded ? <>{children}</> : <LibraryLoading />)}
+          >
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="perform" options={stageScreenOptions} />
           </Stack>
