@@ -2,6 +2,7 @@ import createContextHook from '@nkzw/create-context-hook';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createListeners } from '@/lib/listeners';
 import { createPedal } from '@/lib/pedal/pedal';
 import { pedalMapSchema } from '@/lib/pedal/pedalMap';
 import { overlayStack } from '@/services/overlayStack';
@@ -11,6 +12,7 @@ import { useStoredValue } from './useStoredValue';
 
 const [PedalDeviceProvider, usePedalDevice] = createContextHook(() => {
   const [pedal] = useState(createPedal);
+  const [focusEvents] = useState(() => createListeners());
   const keys = usePedalKeys(pedal);
   const {
     value: map,
@@ -21,18 +23,18 @@ const [PedalDeviceProvider, usePedalDevice] = createContextHook(() => {
   useEffect(() => overlayStack.subscribe(keys.reclaim), [keys]);
 
   return useMemo(
-    () => ({ pedal, keys, map, isLoaded, storeMap }),
-    [pedal, keys, map, isLoaded, storeMap],
+    () => ({ pedal, keys, focusEvents, map, isLoaded, storeMap }),
+    [pedal, keys, focusEvents, map, isLoaded, storeMap],
   );
 });
 
 export { usePedalDevice };
 
-/** Every field's blur bubbles up to here, so no field has to know about the pedal. */
-function BlurWatcher({ children }: PropsWithChildren): ReactElement {
-  const { keys } = usePedalDevice();
+/** Every field's focus and blur events bubble up to here, so no field has to know about the pedal. */
+function FocusWatcher({ children }: PropsWithChildren): ReactElement {
+  const { keys, focusEvents } = usePedalDevice();
   return (
-    <View style={styles.fill} onBlur={keys.noteBlur}>
+    <View style={styles.fill} onFocus={() => focusEvents.notify()} onBlur={keys.noteBlur}>
       {children}
     </View>
   );
@@ -42,7 +44,7 @@ function BlurWatcher({ children }: PropsWithChildren): ReactElement {
 export function PedalProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <PedalDeviceProvider>
-      <BlurWatcher>{children}</BlurWatcher>
+      <FocusWatcher>{children}</FocusWatcher>
     </PedalDeviceProvider>
   );
 }

@@ -4,7 +4,9 @@ import { useWindowDimensions } from 'react-native';
 
 import { RowList, type RowListHandle } from '@/components/ui/RowList';
 import { useColumnStyle } from '@/components/ui/Screen';
+import { useIsUncovered } from '@/hooks/useOverlays';
 import { usePedalHighlight } from '@/hooks/usePedalHighlight';
+import { useSearchTimeout } from '@/hooks/useSearchTimeout';
 
 import { OpeningHint } from './OpeningHint';
 
@@ -29,11 +31,13 @@ export function PedalList<Row extends { id: string }>({
   const list = useRef<RowListHandle>(null);
   const centreRow = (index: number): void => list.current?.centreRow(index);
   const { index, open } = usePedalHighlight({ rows, query, onOpen, onStep: centreRow });
+  const isFocused = useIsFocused();
+  const isUncovered = useIsUncovered();
+  useSearchTimeout(query, isFocused && isUncovered);
 
   // Turning the device changes which rows are in view, also while a song covers the list.
   const { width } = useWindowDimensions();
   const centreHighlight = useEffectEvent(() => centreRow(index));
-  const isFocused = useIsFocused();
   const centredWidth = useRef(width);
   useEffect(() => {
     if (!isFocused || centredWidth.current === width) return;

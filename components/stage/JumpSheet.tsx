@@ -10,6 +10,7 @@ import { RowList } from '@/components/ui/RowList';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/layout';
 import { useStage, useStageSlice } from '@/contexts/StageContext';
+import { useSearchTimeout } from '@/hooks/useSearchTimeout';
 import { useSongSearch } from '@/hooks/useSongSearch';
 import type { StageAction } from '@/lib/stage/stageState';
 
@@ -42,6 +43,7 @@ export function JumpSheet({ onClose }: { onClose: () => void }): ReactNode {
     () => songs.map((song, index) => ({ id: `${index}`, song, index })),
     [songs],
   );
+  useSearchTimeout(query);
 
   function close(): void {
     // A search field that kept the focus would keep the pedal's keys.

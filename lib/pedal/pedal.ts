@@ -51,6 +51,8 @@ export interface Pedal {
   keyUp(key: string): void;
   /** A release may go unheard from now on, so only a repeat can prove that the key is held. */
   doubtRelease(): void;
+  /** Whether any listener has received a mapped key since the app started. */
+  hasReceivedPress(): boolean;
 }
 
 /** Whether the key was the pedal's, and so must not also scroll the page or press a button. */
@@ -139,5 +141,6 @@ export function createPedal(): Pedal {
     },
     keyUp: holds.release,
     doubtRelease: holds.doubtRelease,
+    hasReceivedPress: () => lastTold !== undefined,
   };
 }
