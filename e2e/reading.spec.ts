@@ -138,8 +138,9 @@ test('styles, labels, chords and direction are drawn, and a turn needs one frame
     useInnerText: true,
   });
 
-  await lyrics.evaluate((area) => {
-    const record = () => requestAnimationFrame(() => (window.firstFrame ??= area.outerHTML));
+  await page.evaluate(() => {
+    const getLyricsHtml = () => document.querySelector('[data-testid="stage-lyrics"]').outerHTML;
+    const record = () => requestAnimationFrame(() => (window.firstFrame ??= getLyricsHtml()));
     new MutationObserver(record).observe(document.querySelector('[data-testid="page-indicator"]'), {
       subtree: true,
       childList: true,

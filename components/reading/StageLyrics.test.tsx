@@ -6,6 +6,8 @@ import { testFont } from '@/dev/testing/awkwardLyrics';
 import { pagesOf } from '@/lib/lyrics/pages';
 import { bodyFromPlainText } from '@/lib/lyrics/plainText';
 
+jest.useFakeTimers();
+
 const HIDDEN_TOO = { includeHiddenElements: true };
 const LONG_PAGE = Array.from({ length: 40 }, (_, n) => `Line ${n + 1}`).join('\n');
 
@@ -69,6 +71,17 @@ test('a turn or a step measures nothing, and the step is clamped', () => {
   expect(screen.queryByText('more')).toBeNull();
   expect(measured).toEqual([]);
   expect(onStepCounts).toHaveBeenCalledTimes(1);
+});
+
+test('the following page is mounted hidden, and a turn reveals the same element', () => {
+  const { show } = open(song('Row', 'Home'));
+  act(() => jest.runOnlyPendingTimers());
+  const prerendered = screen.getByText('Home', HIDDEN_TOO);
+  expect(prerendered).not.toBeVisible();
+
+  show({ pageIndex: 1 });
+  expect(prerendered).toBeVisible();
+  expect(screen.queryByText('Row')).toBeNull();
 });
 
 test('the next song measures only new letters: one for all Chinese, and Arabic by the word', () => {

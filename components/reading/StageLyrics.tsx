@@ -8,7 +8,7 @@ import { fitSong } from '@/lib/reading/fitSong';
 import { frameOf, marginsOf } from '@/lib/reading/proportions';
 import { readPage } from '@/lib/reading/readPage';
 
-import { LyricRows } from './LyricRows';
+import { LyricLayers } from './LyricLayers';
 import { MoreMark } from './MoreMark';
 
 interface StageLyricsProps {
@@ -38,6 +38,7 @@ export function StageLyrics(props: StageLyricsProps): ReactNode {
     () => box && widthOf && fitSong(read, frameOf(box, fontScale, systemScale), widthOf),
     [read, box, fontScale, systemScale, widthOf],
   );
+  const allSteps = useMemo(() => fitted?.flatMap(({ steps }) => steps) ?? [], [fitted]);
 
   const report = useEffectEvent(onStepCounts);
   useLayoutEffect(() => {
@@ -49,15 +50,11 @@ export function StageLyrics(props: StageLyricsProps): ReactNode {
   const margins = box && marginsOf(box);
   return (
     <View {...boxProps} style={styles.area}>
-      <View
-        testID="stage-lyrics"
-        style={[
-          StyleSheet.absoluteFill,
-          { paddingHorizontal: margins?.side, paddingTop: margins?.top },
-        ]}
-      >
-        <LyricRows rows={steps[shown] ?? []} />
-      </View>
+      <LyricLayers
+        steps={allSteps}
+        visibleIndex={allSteps.findIndex((rows) => rows === steps[shown])}
+        padding={{ paddingHorizontal: margins?.side, paddingTop: margins?.top }}
+      />
       {shown < steps.length - 1 && <MoreMark />}
       {ruler}
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useStageSlice } from '@/contexts/StageContext';
+import { useClockSlice } from '@/contexts/StageContext';
 import { useStageLayout } from '@/hooks/useStageLayout';
 import { previewLabel, previewLine } from '@/lib/stage/captions';
 
@@ -15,7 +15,7 @@ function Countdown(): ReactNode {
       numberOfLines={1}
       style={[styles.countdown, { fontSize }]}
     >
-      {useStageSlice(previewLabel)}
+      {useClockSlice(previewLabel)}
     </AppText>
   );
 }
@@ -31,7 +31,7 @@ function ComingLine(): ReactNode {
       allowFontScaling={false}
       style={{ fontSize, lineHeight, height: lineHeight * previewLines }}
     >
-      {useStageSlice(previewLine)}
+      {useClockSlice(previewLine)}
     </AppText>
   );
 }

@@ -68,10 +68,10 @@ beforeEach(async () => {
 test('the title plays, the clock leaves the lyrics alone, and a cue draws them once', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Play Low Tide' }));
   StageLyrics.mockClear();
-  await wait(9000);
+  await wait(9100);
   expect(screen.getByText('Turns in 0:01')).toBeOnTheScreen();
   expect(StageLyrics).not.toHaveBeenCalled();
-  await wait(1000);
+  await wait(900);
   expect(indicator()).toHaveTextContent('2/3');
   expect(StageLyrics).toHaveBeenCalledTimes(1);
 });
