@@ -1,5 +1,5 @@
 import { expect, hold, pressApart, seedLibrary, test } from './support';
-import { press } from './support/stage';
+import { button, press } from './support/stage';
 
 const pages = ['One', 'Two', 'Three', 'Four', 'Five', 'Six'];
 
@@ -64,4 +64,40 @@ test('an editor’s field keeps the keys that move its caret, and gives up a foo
   await press(page, 'PageDown');
   await expect(page.getByRole('toolbar', { name: 'Ballast' })).toBeVisible();
   await expect(name).toHaveValue('Friday, later');
+});
+
+test.describe('with a sheet or dialog open over a playing song', () => {
+  const overlayButtons = ['Stage settings', 'Jump list', 'Exit'];
+  const getOverlay = (page) => page.getByRole('dialog').or(page.getByRole('alertdialog'));
+
+  async function openOverlay(page, buttonName) {
+    await button(page, buttonName).click();
+    await expect(getOverlay(page)).toBeVisible();
+  }
+
+  test.beforeEach(async ({ page }) => {
+    const ids = await seedLibrary(page, {
+      songs: [{ title: 'Anchor', pages, track: 'tone-25s.mp3' }],
+    });
+    await page.goto(`/perform?song=${ids.songs.Anchor}`);
+    await button(page, 'Play Anchor').click();
+  });
+
+  test('next closes it and turns the page', async ({ page }) => {
+    for (const [index, buttonName] of overlayButtons.entries()) {
+      await openOverlay(page, buttonName);
+      await press(page, 'PageDown');
+      await expect(getOverlay(page)).toBeHidden();
+      await expect(page.getByTestId('page-indicator')).toHaveText(`${index + 2}/6`);
+    }
+  });
+
+  test('play/stop closes it and leaves the track playing', async ({ page }) => {
+    for (const buttonName of overlayButtons) {
+      await openOverlay(page, buttonName);
+      await press(page, 'Enter');
+      await expect(getOverlay(page)).toBeHidden();
+      await expect(button(page, 'Stop Anchor')).toBeVisible();
+    }
+  });
 });

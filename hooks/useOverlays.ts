@@ -15,13 +15,14 @@ import { overlayStack } from '@/services/overlayStack';
 export function useModalLayer(onClose: () => void): RefObject<View | null> {
   const id = useId();
   const layer = useRef<View>(null);
+  const closeLayer = useEffectEvent(onClose);
   const dismiss = useEffectEvent((): boolean => {
     const isInFront = overlayStack.isInFront(id);
     if (isInFront) onClose();
     return isInFront;
   });
 
-  useEffect(() => overlayStack.open(id), [id]);
+  useEffect(() => overlayStack.open(id, () => closeLayer()), [id]);
   useEffect(() => (layer.current ? actAsModal(layer.current, () => dismiss()) : undefined), []);
   return layer;
 }

@@ -64,7 +64,7 @@ test.each([
 
 test('a screen hears nothing under a sheet, and the first press after it', async () => {
   const heard = await mount();
-  const close = overlayStack.open('sheet');
+  const close = overlayStack.open('sheet', jest.fn());
   press('pageDown');
   keyView.hasFocus = false;
   close();

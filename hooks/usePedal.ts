@@ -17,12 +17,20 @@ interface PedalOptions {
    * goes to `onAction`, so `onHold` has one press to take back, as it has after a real hold.
    */
   takesRock?: boolean;
+  /** Also receives presses while a sheet or dialog is open. */
+  isActiveUnderOverlay?: boolean;
 }
 
 /** Calls `onAction` as a switch goes down, for as long as this screen is the one in front. */
 export function usePedal(
   onAction: (action: PedalAction) => void,
-  { onHold, enabled = true, isList = false, takesRock = isList }: PedalOptions = {},
+  {
+    onHold,
+    enabled = true,
+    isList = false,
+    takesRock = isList,
+    isActiveUnderOverlay = false,
+  }: PedalOptions = {},
 ): void {
   const { pedal, keys, map } = usePedalDevice();
   const isListening = useIsFocused() && enabled;
@@ -37,9 +45,9 @@ export function usePedal(
       map,
       isList,
       takesRock,
-      canHear: overlayStack.isEmpty,
+      canHear: () => isActiveUnderOverlay || overlayStack.isEmpty(),
       onPress: (action) => press(action),
       onHold: (action) => hold(action),
     });
-  }, [pedal, keys, map, isListening, isList, takesRock]);
+  }, [pedal, keys, map, isListening, isList, takesRock, isActiveUnderOverlay]);
 }

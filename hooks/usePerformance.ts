@@ -1,16 +1,17 @@
 import { useEffect, useId, useMemo, useState } from 'react';
 
-import { colors } from '@/constants/colors';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { usePedalDevice } from '@/contexts/PedalContext';
 import { usePrefs } from '@/contexts/PrefsContext';
 import { useTracks } from '@/contexts/TrackContext';
+import type { PedalAction } from '@/lib/pedal/pedalMap';
 import { playTracks } from '@/lib/stage/playTracks';
+import { isPageTurn } from '@/lib/stage/presses';
 import { createStage, type Stage } from '@/lib/stage/stage';
 import { songReader } from '@/lib/stage/stageSong';
 import type { StageSettings } from '@/lib/stage/stageState';
 import type { Opening } from '@/lib/stage/visits';
-import { setFrameColor } from '@/services/frameColor';
+import { overlayStack } from '@/services/overlayStack';
 import { stayAwake } from '@/services/stayAwake';
 
 import { usePedal } from './usePedal';
@@ -35,12 +36,18 @@ export function usePerformance(opening: Opening): Stage {
   useEffect(() => stage.dispatch({ type: 'settings', settings }), [stage, settings]);
   useEffect(() => playTracks(stage, openPlayer), [stage, openPlayer]);
   useEffect(() => stayAwake(awakeTag), [awakeTag]);
-  useEffect(() => {
-    setFrameColor(colors.stage);
-    return () => setFrameColor(colors.page);
-  }, []);
 
-  usePedal((action) => stage.press(action, 'foot'), {
+  // The performer has no free hand to close a sheet or dialog, so any press closes it.
+  function handlePress(action: PedalAction): void {
+    const wasOverlayOpen = !overlayStack.isEmpty();
+    overlayStack.closeAll();
+    // The key may have been meant for the overlay, so it must not affect the track or the song.
+    if (wasOverlayOpen && !isPageTurn(stage.state(), action)) return;
+    stage.press(action, 'foot');
+  }
+
+  usePedal(handlePress, {
+    isActiveUnderOverlay: true,
     onHold: (action) => stage.dispatch({ type: 'hold', action }),
   });
 

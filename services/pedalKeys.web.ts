@@ -65,8 +65,10 @@ function listenToWindow(pedal: Pedal): () => void {
     if (!isPedalKey(outcome) && !isStray) return;
     event.preventDefault();
     event.stopPropagation();
+    if (outcome !== 'acted') return;
     // The pedal has taken over, so its next press must not go to a field or a button.
-    if (outcome === 'acted' && focused.tabIndex >= 0) focused.blur();
+    isTabbing = false;
+    if (focused.tabIndex >= 0) focused.blur();
   }
 
   const listening = new AbortController();

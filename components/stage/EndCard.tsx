@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useStageSlice } from '@/contexts/StageContext';
 import { goBack } from '@/hooks/goBack';
 import { countOf } from '@/lib/format';
-import { exitAction } from '@/lib/stage/presses';
+import { getExitInput } from '@/lib/stage/presses';
 
-const exitHints = { next: ', or next to leave', playStop: ', or play to leave' };
+const exitInputLabels = { playStop: 'play', next: 'next', nextTwice: 'next twice' };
 
 export function EndCard(): ReactNode {
   const { setlist, songs } = useStageSlice(({ set }) => set);
-  const exit = useStageSlice(exitAction);
+  const exitInput = useStageSlice(getExitInput);
   const played = setlist ? `${setlist.name} · ${countOf(songs.length, 'song')}` : songs[0].title;
 
   return (
@@ -20,7 +20,7 @@ export function EndCard(): ReactNode {
       <EmptyState
         icon={Flag}
         title={setlist ? 'End of set' : 'End of song'}
-        hint={`${played}\nPress previous to go back${exit ? exitHints[exit] : ''}.`}
+        hint={`${played}\nPress previous to go back, or ${exitInputLabels[exitInput]} to leave.`}
         action={{ label: 'Done', onPress: goBack }}
       />
     </ScrollView>

@@ -124,3 +124,12 @@ test('the foot counts down to the coming line, then names the next song', async 
   await wait(16_000);
   expect(captions()).toEqual(['Next song', 'Short', '−0:05']);
 });
+
+test('on a long page the countdown targets the next step, then the cue', async () => {
+  const { pedal, stage, measure } = await openStage(['Cued']);
+  measure([2, 1, 1]);
+  await pedal('playStop');
+  expect(previewLabel(stage.state())).toBe('Turns in 0:05');
+  await pedal('next');
+  expect(previewLabel(stage.state())).toBe('Turns in 0:10');
+});

@@ -57,6 +57,15 @@ export function comingTurn(state: StageState): { atMs: number; page: number } | 
     );
 }
 
+/** The position at which auto-turn next steps through the current page, if it will. */
+export function getNextStepMs(state: StageState): number | undefined {
+  const { page, step, positionMs } = state;
+  if (!isAutoTurning(state) || timedPlace(state, positionMs).page !== page) return undefined;
+  return stepTimesMs(state, page)
+    .slice(step)
+    .find((stepMs) => stepMs > positionMs);
+}
+
 /** The next position at which the screen changes: a cue, a step or a second of the countdown. */
 export function nextChangeMs(state: StageState, positionMs: number): number {
   const { page, step } = timedPlace(state, positionMs);

@@ -1,7 +1,7 @@
 import { formatLength } from '@/lib/format';
 import { openingWords } from '@/lib/lyrics/openingWords';
 
-import { comingTurn } from './autoTurn';
+import { comingTurn, getNextStepMs } from './autoTurn';
 import { doesNextPlay, isPlayable } from './presses';
 import { comingSong, lastStepOf, type StageState } from './stageState';
 
@@ -48,6 +48,8 @@ export function previewLine(state: StageState): string {
 }
 
 export function previewLabel(state: StageState): string {
+  const nextStepMs = getNextStepMs(state);
+  if (nextStepMs !== undefined) return `Turns in ${formatWait(nextStepMs - state.positionMs)}`;
   const turn = comingTurn(state);
   if (turn) {
     const wait = formatWait(turn.atMs - state.positionMs);

@@ -149,6 +149,18 @@ describe('a two-switch pedal', () => {
     expect(shown()).toBe(`${title} 2/2 stopped`);
   });
 
+  test.each([
+    [3000, 'exit'],
+    [3001, 'endCard'],
+  ])('two presses of next %i ms apart on the end-of-set card give %s', async (gapMs, expected) => {
+    const { pedal, shown } = await openStage(['Acoustic'], twoSwitch);
+    await pedal('next', 'next', 'next');
+    expect(shown()).toBe('endCard');
+    await wait(gapMs);
+    await pedal('next');
+    expect(shown()).toBe(expected);
+  });
+
   test('the corner still only turns', async () => {
     const { stage, shown } = await openStage(['Cued'], twoSwitch);
     stage.press('next', 'hand');

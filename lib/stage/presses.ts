@@ -38,6 +38,15 @@ export function doesNextPlay(state: StageState): boolean {
   return page === 0 && !hasFinished && isPlayable(state);
 }
 
+/** Whether a pedal press of `action` would change only the page or step. */
+export function isPageTurn(state: StageState, action: Press['action']): boolean {
+  const { view, page, step, song, settings } = state;
+  if (view !== 'song' || action === 'playStop') return false;
+  if (action === 'prev') return page > 0 || step > 0;
+  if (settings.isTwoSwitch && doesNextPlay(state)) return false;
+  return page < song.pages.length - 1 || step < lastStepOf(state, page);
+}
+
 function next(state: StageState, meaning: Meaning, read: ReadSong): StageState {
   const { page, step, song, set, beforeRequest, transport } = state;
   if (meaning.isTwoSwitch && doesNextPlay(state)) return play(state);
@@ -61,15 +70,19 @@ function playStop(state: StageState, meaning: Meaning): StageState {
   return state.transport === 'playing' ? meaning.guarded(stop(state)) : play(state);
 }
 
-/** The switch that leaves the end card, so that the next song can be picked by foot. */
-export function exitAction({ settings, set }: StageState): 'next' | 'playStop' | undefined {
+/** The pedal input that leaves the end card. One extra "next" must not close a setlist. */
+export function getExitInput({ settings, set }: StageState): 'playStop' | 'next' | 'nextTwice' {
   if (!settings.isTwoSwitch) return 'playStop';
-  return set.setlist ? undefined : 'next';
+  return set.setlist ? 'nextTwice' : 'next';
 }
 
-function pressOnEndCard(state: StageState, { action, by }: Press): StageState {
+function applyEndCardPress(state: StageState, { action, by }: Press, meaning: Meaning): StageState {
   if (action === 'prev') return { ...state, view: 'song' };
-  return by === 'foot' && action === exitAction(state) ? { ...state, view: 'exit' } : state;
+  if (by !== 'foot') return state;
+  const exitInput = getExitInput(state);
+  const exited: StageState = { ...state, view: 'exit' };
+  if (exitInput === 'nextTwice' && action === 'next') return meaning.twice(exited);
+  return exitInput === action ? exited : state;
 }
 
 /** Gives up on a second press that has not come in time. */
@@ -79,7 +92,6 @@ export function expireFirstPress(state: StageState, at: number): StageState {
 }
 
 export function applyPress(before: StageState, press: Press, read: ReadSong): StageState {
-  if (before.view !== 'song') return pressOnEndCard(before, press);
   const { action, by, at } = press;
   const { settings, transport, autoTurnedAt = -Infinity } = before;
   const isGuarding = settings.stageGuard && transport === 'playing';
@@ -92,5 +104,6 @@ export function applyPress(before: StageState, press: Press, read: ReadSong): St
     twice: (outcome) => (isSecond ? outcome : { ...state, firstPress: { action, at } }),
     guarded: (outcome) => (isGuarding && by === 'foot' ? meaning.twice(outcome) : outcome),
   };
+  if (state.view !== 'song') return applyEndCardPress(state, press, meaning);
   return { next, prev, playStop }[action](state, meaning, read);
 }

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { openStage } from '@/dev/testing/openStage';
 import { pageIndexAt } from '@/lib/cues/pageAt';
 
+import { isPageTurn } from './presses';
 import { reduceStage } from './reduceStage';
 import { lastStepOf } from './stageState';
 
@@ -59,6 +60,7 @@ function rules(before, action, after) {
       isPlaying,
       after.view === 'song' && ['loading', 'ready'].includes(after.track),
     ],
+    'a stopped song has no pending press': [after.view === 'song' && !isPlaying, !after.firstPress],
     'a song opens stopped': [!isSameVisit, after.transport === 'stopped'],
     'stopped is rewound': [after.transport === 'stopped', after.positionMs === 0],
     'a press moves one song at most': [
@@ -68,6 +70,10 @@ function rules(before, action, after) {
     'the clock changes neither song nor transport': [
       isTick,
       isSameVisit && after.transport === before.transport,
+    ],
+    'a page turn changes neither song, view nor transport': [
+      action.by === 'foot' && isPageTurn(before, action.action),
+      isSameVisit && after.view === before.view && after.transport === before.transport,
     ],
     'a cue applies the formula': [hasCuePassed, after.page === cuedPage(after)],
     'between cues the page holds': [isTick && !hasCuePassed, after.page === before.page],

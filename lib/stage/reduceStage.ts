@@ -38,7 +38,7 @@ export function reduceStage(state: StageState, action: StageAction, read: ReadSo
       return { ...state, ...atRest, track: 'missing' };
     case 'jump':
       if (action.index !== state.index) return openItem(state, action.index, read);
-      return { ...backToSet(state, read), view: 'song' };
+      return { ...backToSet(state, read), view: 'song', firstPress: undefined };
     case 'request':
       return openRequest(state, read(action.song));
     case 'measured':
