@@ -199,3 +199,20 @@ test('a duplicate title is offered with the artist', async ({ page }) => {
   await button(page, 'Save').click();
   await expect(page).not.toHaveURL(/song\//);
 });
+
+test('two tabs that edit one song both keep their work', async ({ page, context }) => {
+  await openSong(page);
+  await field(page, 'Note').fill('Capo 2');
+
+  const otherTab = await context.newPage();
+  await otherTab.goto(page.url());
+  await field(otherTab, 'Artist').fill('The Night Ferries');
+  await field(otherTab, 'Note').fill('In G');
+  await button(otherTab, 'Save').click();
+
+  await expect(field(page, 'Artist')).toHaveValue('The Night Ferries');
+  await button(page, 'Save').click();
+  await expect(page.getByText('kept as “Low Tide (conflict)”')).toBeVisible();
+  await reopen(page);
+  await expect(field(page, 'Note')).toHaveValue('Capo 2');
+});

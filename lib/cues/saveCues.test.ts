@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { memoryRecordStore } from '@/dev/testing/memoryRecordStore';
 import { sampleLibrary } from '@/dev/testing/sampleLibrary';
+import { deleteRecord } from '@/lib/library/deletion';
 import { openLibrary } from '@/lib/library/library';
 
 import { saveCues } from './saveCues';
@@ -46,4 +47,18 @@ test('concurrently changed times are kept as a conflict copy', async () => {
     { name: 'Towpath', cuesMs: [2000] },
     { name: 'Towpath (conflict)', cuesMs: [1500] },
   ]);
+});
+
+test('cues that were deleted meanwhile are restored and linked again', async () => {
+  await deleteRecord(library, 'autoturn', base.id);
+  await saveEditedCues();
+  expect(library.get('autoturn', library.get('song', song.id).autoTurnId).cuesMs).toEqual([2000]);
+});
+
+test('a song that was deleted meanwhile is restored with its track and the edited cues', async () => {
+  await deleteRecord(library, 'song', song.id);
+  await saveEditedCues();
+  const { audioFileId, autoTurnId } = library.get('song', song.id);
+  expect(library.get('audio', audioFileId)).toBeDefined();
+  expect(library.get('autoturn', autoTurnId).cuesMs).toEqual([2000]);
 });

@@ -3,6 +3,7 @@ import type { AutoTurnConfig, Song } from '@shared/records';
 import type { Change } from '@/lib/library/change';
 import type { Library } from '@/lib/library/library';
 import { createUniqueName } from '@/lib/library/nameRule';
+import { planRestore } from '@/lib/library/restore';
 import { saveEdit, type EditResult } from '@/lib/library/saveEdit';
 
 interface CuesEdit extends Required<Pick<AutoTurnConfig, 'id' | 'cuesMs' | 'pageCount'>> {
@@ -17,8 +18,12 @@ interface CuesEdit extends Required<Pick<AutoTurnConfig, 'id' | 'cuesMs' | 'page
  */
 export function saveCues(library: Library, { song, base, ...cues }: CuesEdit): Promise<EditResult> {
   function getSongChanges(): Change[] {
-    const current = library.get('song', song.id) ?? song;
-    return [{ kind: 'song', record: base ? current : { ...current, autoTurnId: cues.id } }];
+    const current = library.getEntry('song', song.id)?.record ?? song;
+    const record = base ? current : { ...current, autoTurnId: cues.id };
+    if (current.deleted) {
+      return planRestore(library, 'song', record).filter((change) => change.record.id !== cues.id);
+    }
+    return base ? [] : [{ kind: 'song', record }];
   }
 
   if (base) {
