@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radii, sizes } from '@/constants/layout';
@@ -26,6 +26,9 @@ export function IconButton({
   ...rest
 }: IconButtonProps): ReactNode {
   const palette = usePalette();
+  const color = palette[tone];
+  // A recycled list row changes only `label` and `onPress`, so its SVG need not render again.
+  const icon = useMemo(() => <Icon color={color} size={20} />, [Icon, color]);
   return (
     <Tappable
       aria-label={label}
@@ -37,7 +40,7 @@ export function IconButton({
       ]}
       {...rest}
     >
-      <Icon color={palette[tone]} size={20} />
+      {icon}
     </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
@@ -14,14 +14,19 @@ interface IconTileProps {
   filled?: boolean;
 }
 
-export function IconTile({ icon: Icon, tone = 'accent', filled }: IconTileProps): ReactNode {
+/** Memoised, because an SVG icon is the most expensive part of a recycled list row. */
+export const IconTile = memo(function IconTile({
+  icon: Icon,
+  tone = 'accent',
+  filled,
+}: IconTileProps): ReactNode {
   const palette = usePalette();
   return (
     <View style={[styles.tile, { backgroundColor: filled ? colors.crimson : palette.control }]}>
       <Icon color={filled ? colors.onCrimson : palette[tone]} size={20} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -24,6 +24,9 @@ function getSungLines(lyrics: Lyrics): string[] {
   return text.replace(/\[[^[\]\n]*\]/g, '').split('\n');
 }
 
+// Cached only for the lyrics whose matched line is shown, so that the index stays small.
+const getDisplayLines = memoizeByRecord(getSungLines);
+
 function indexText(text: string): TextIndex {
   const spaced = replacePunctuation(foldText(text), ' ').replace(/[^\S\n]+/g, ' ');
   return { spaced, compact: spaced.replace(/ /g, '') };
@@ -54,7 +57,7 @@ export function createLyricMatcher(query: string): LyricMatcher {
   function findLine(lyrics: Lyrics): string | undefined {
     if (!matches(lyrics)) return undefined;
     const indexedLines = indexLyrics(lyrics).spaced.split('\n');
-    return getSungLines(lyrics)[indexedLines.findIndex((line) => pattern.test(line))]?.trim();
+    return getDisplayLines(lyrics)[indexedLines.findIndex((line) => pattern.test(line))]?.trim();
   }
 
   return { matches, findLine };
