@@ -21,9 +21,8 @@ interface SetlistEditing {
   control: Control<SetlistFormValues, unknown, SetlistDetails>;
   arranger: Arranger;
   hasUnsavedChanges: boolean;
-  /** An unused name to offer while the typed one is a duplicate. */
-  suggestedName: string | undefined;
-  setName: (name: string) => void;
+  /** Returns an unused name if `name` is a duplicate. */
+  suggestName: (name: string) => string | undefined;
   save: () => Promise<boolean>;
   /** Saves the songs on screen as a new setlist; undefined until this one has been saved. */
   duplicate: (() => void) | undefined;
@@ -36,7 +35,7 @@ export function useSetlistEditor(base: Setlist | undefined): SetlistEditing {
   const duplicateSetlist = useDuplicateSetlist();
   const [id] = useState(() => base?.id ?? newId());
   const [schema] = useState(() => createSetlistFormSchema(library, id));
-  const { control, trigger, getValues, setValue, formState } = useForm({
+  const { control, trigger, getValues, formState } = useForm({
     resolver: zodResolver(schema),
     mode: 'onChange',
     defaultValues: { name: base?.name ?? '', gigDate: base?.gigDate ?? '' },
@@ -57,10 +56,7 @@ export function useSetlistEditor(base: Setlist | undefined): SetlistEditing {
     control,
     arranger,
     hasUnsavedChanges: formState.isDirty || songIds.join() !== baseSongIds.join(),
-    suggestedName:
-      formState.errors.name &&
-      validateName(library, 'setlist', { id, name: getValues('name') })?.suggestion,
-    setName: (name) => setValue('name', name, { shouldDirty: true, shouldValidate: true }),
+    suggestName: (name) => validateName(library, 'setlist', { id, name })?.suggestion,
     save,
     duplicate:
       base &&

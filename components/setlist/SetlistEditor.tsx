@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { CornerZone } from '@/components/pedal/CornerZone';
 import { Button } from '@/components/ui/Button';
 import { EditorScreen } from '@/components/ui/EditorScreen';
-import { FormField } from '@/components/ui/FormField';
+import { NameField } from '@/components/ui/NameField';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { TwoPanes } from '@/components/ui/TwoPanes';
 import { PedalArea } from '@/contexts/PedalAreaContext';
@@ -22,7 +22,7 @@ import { SlotList } from './SlotList';
 import { SongsHeading } from './SongsHeading';
 
 export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): ReactNode {
-  const { control, arranger, hasUnsavedChanges, suggestedName, setName, save, duplicate } =
+  const { control, arranger, hasUnsavedChanges, suggestName, save, duplicate } =
     useSetlistEditor(setlist);
   const column = useColumnStyle(true);
   const isWide = useBreakpoint() === 'wide';
@@ -57,20 +57,13 @@ export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): Re
             fill
             first={
               <SlotList arranger={arranger} footer={duplicateButton}>
-                <FormField
+                <NameField
                   control={control}
                   name="name"
                   label="Name"
                   placeholder="Venue and night"
+                  getSuggestion={suggestName}
                 />
-                {!!suggestedName && (
-                  <Button
-                    kind="tinted"
-                    size="compact"
-                    label={`Use “${suggestedName}”`}
-                    onPress={() => setName(suggestedName)}
-                  />
-                )}
                 <Controller
                   control={control}
                   name="gigDate"
