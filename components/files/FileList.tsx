@@ -1,14 +1,17 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 
+import { PackageTaskSheet } from '@/components/package/PackageTaskSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowList } from '@/components/ui/RowList';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { useFileActions } from '@/hooks/useFileActions';
+import { usePackageTask } from '@/hooks/usePackageTask';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecordSearch } from '@/hooks/useRecordSearch';
 import type { FileItem } from '@/lib/files/links';
@@ -50,12 +53,19 @@ export function FileList({ kind, query }: { kind: NamedKind; query: string }): R
   const records = useRecordSearch(kind, query);
   const columnStyle = useColumnStyle();
   const { deleteItem } = useFileActions();
+  const packageTask = usePackageTask();
   const [selectedItem, setSelectedItem] = useState<FileItem>();
   const [itemToRename, setItemToRename] = useState<FileItem>();
 
+  const exportAction: FileAction = {
+    label: 'Export',
+    icon: Share,
+    onPress: ({ id }) => packageTask.start({ type: 'exportSetlist', setlistId: id }),
+  };
   const actions: FileAction[] = [
     { label: 'Rename', icon: TextCursorInput, onPress: setItemToRename },
     { label: 'Edit', icon: Pencil, onPress: openEditor },
+    ...(kind === 'setlist' ? [exportAction] : []),
     { label: 'Delete', icon: Trash2, onPress: deleteItem },
   ];
 
@@ -67,7 +77,13 @@ export function FileList({ kind, query }: { kind: NamedKind; query: string }): R
         rows={records}
         query={query}
         columnStyle={columnStyle}
-        header={<FileListHeader countLabel={countOf(records.length, fileKinds[kind].countNoun)} />}
+        header={
+          <FileListHeader
+            countLabel={countOf(records.length, fileKinds[kind].countNoun)}
+            onImport={() => packageTask.start({ type: 'importFile' })}
+            onExport={() => packageTask.start({ type: 'exportLibrary' })}
+          />
+        }
         renderRow={(record) => (
           <FileRow
             item={{ kind, id: record.id, name: nameOf(kind, record) }}
@@ -88,6 +104,7 @@ export function FileList({ kind, query }: { kind: NamedKind; query: string }): R
       {itemToRename && (
         <RenameSheet item={itemToRename} onClose={() => setItemToRename(undefined)} />
       )}
+      <PackageTaskSheet task={packageTask} />
     </>
   );
 }

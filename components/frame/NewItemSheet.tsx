@@ -2,12 +2,15 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Music from 'lucide-react-native/icons/music';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 
+import { PackageTaskSheet } from '@/components/package/PackageTaskSheet';
 import { HeroButton } from '@/components/ui/HeroButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { usePackageTask } from '@/hooks/usePackageTask';
 
 const otherItems = [
   {
@@ -31,10 +34,14 @@ const otherItems = [
 ];
 
 export function NewItemSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const packageTask = usePackageTask();
+
   function open(href: string): void {
     onClose();
     router.push(href);
   }
+
+  if (packageTask.action) return <PackageTaskSheet task={{ ...packageTask, reset: onClose }} />;
 
   return (
     <Sheet title="Add something new" onClose={onClose}>
@@ -47,6 +54,13 @@ export function NewItemSheet({ onClose }: { onClose: () => void }): ReactNode {
       {otherItems.map(({ href, ...row }) => (
         <MenuRow key={href} {...row} chevron onPress={() => open(href)} />
       ))}
+      <MenuRow
+        icon={PackageOpen}
+        title="Import package"
+        detail="Songs and setlists from a zip"
+        chevron
+        onPress={() => packageTask.start({ type: 'importFile' })}
+      />
     </Sheet>
   );
 }

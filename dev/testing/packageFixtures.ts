@@ -1,0 +1,132 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipWriter } from '@zip.js/zip.js';
+import type { ZipWriterConstructorOptions } from '@zip.js/zip.js';
+
+import { trackPath } from '@/dev/fixtures/tracks';
+
+/** File contents by path. An object is written as JSON, and `undefined` omits the file. */
+export type PackageFiles = Record<string, object | string | Uint8Array | undefined>;
+
+export const createFixtureId = (number: number): string =>
+  `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
+
+export const computeSha256 = (bytes: Uint8Array): string =>
+  createHash('sha256').update(bytes).digest('hex');
+
+export const fixtureIds = {
+  ferrySong: createFixtureId(1),
+  ferryLyrics: createFixtureId(2),
+  ferryAudio: createFixtureId(3),
+  ferryAutoTurn: createFixtureId(4),
+  kiteSong: createFixtureId(5),
+  kiteLyrics: createFixtureId(6),
+  setlist: createFixtureId(7),
+};
+
+export const fixtureTrack = new Uint8Array(readFileSync(trackPath('tone-3s.mp3')));
+
+const stamp = { updatedAt: '2026-05-01T20:00:00Z', deleted: false };
+
+/** Two songs, as a person would write them: arbitrary file names and plain-text lyrics. */
+export const handWrittenPackage = {
+  'songs/ferry.json': {
+    ...stamp,
+    id: fixtureIds.ferrySong,
+    title: 'Night Ferry',
+    artist: 'The Harbour Lights',
+    lyricsId: fixtureIds.ferryLyrics,
+    audioFileId: fixtureIds.ferryAudio,
+    autoTurnId: fixtureIds.ferryAutoTurn,
+  },
+  'songs/kite.json': {
+    ...stamp,
+    id: fixtureIds.kiteSong,
+    title: 'Red Kite',
+    lyricsId: fixtureIds.kiteLyrics,
+  },
+  'lyrics/ferry.json': {
+    ...stamp,
+    id: fixtureIds.ferryLyrics,
+    title: 'Night Ferry',
+    body: 'Lamps along the quay\n---\nCarry us to sea',
+    pages: ['Lamps along the quay', 'Carry us to sea'],
+  },
+  'lyrics/kite.json': {
+    ...stamp,
+    id: fixtureIds.kiteLyrics,
+    title: 'Red Kite',
+    body: 'High above the café roof',
+  },
+  'setlists/friday.json': {
+    ...stamp,
+    id: fixtureIds.setlist,
+    name: 'Friday',
+    gigDate: '2027-01-15',
+    songIds: [fixtureIds.kiteSong, fixtureIds.ferrySong],
+  },
+  'autoturn/ferry.json': {
+    ...stamp,
+    id: fixtureIds.ferryAutoTurn,
+    songId: fixtureIds.ferrySong,
+    cuesMs: [1000],
+  },
+  'audio/ferry.json': {
+    id: fixtureIds.ferryAudio,
+    updatedAt: stamp.updatedAt,
+    fileName: 'Night Ferry.mp3',
+    localUri: 'file:///music/Night%20Ferry.mp3',
+    sizeBytes: fixtureTrack.length,
+    durationMs: 3000,
+    hash: computeSha256(fixtureTrack),
+  },
+  'audio/Night Ferry.mp3': fixtureTrack,
+} satisfies PackageFiles;
+
+/** Maps each path of `files`. Returning undefined drops the file. */
+export function mapPaths(
+  files: PackageFiles,
+  mapPath: (path: string) => string | undefined,
+): PackageFiles {
+  return Object.fromEntries(
+    Object.entries(files).flatMap(([path, content]) => {
+      const mappedPath = mapPath(path);
+      return mappedPath === undefined ? [] : [[mappedPath, content]];
+    }),
+  );
+}
+
+function encodeContent(content: object | string): Uint8Array {
+  if (ArrayBuffer.isView(content)) return new Uint8Array(content as Uint8Array);
+  return new Uint8Array(
+    Buffer.from(typeof content === 'string' ? content : JSON.stringify(content, null, 2)),
+  );
+}
+
+/** A deflated zip of `files`. A path that ends in a slash is a directory entry. */
+export async function zipFiles(
+  files: PackageFiles,
+  options?: ZipWriterConstructorOptions,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const writer = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, ...options });
+  for (const [path, content] of Object.entries(files)) {
+    if (content === undefined) continue;
+    await writer.add(
+      path,
+      path.endsWith('/') ? undefined : new Uint8ArrayReader(encodeContent(content)),
+    );
+  }
+  return writer.close();
+}
+
+/** The files of a zip by path, without its directory entries. */
+export async function unzipFiles(zipBytes: Uint8Array): Promise<Record<string, Uint8Array>> {
+  const options = { useWebWorkers: false, checkCrc32: true };
+  const reader = new ZipReader(new Uint8ArrayReader(new Uint8Array(zipBytes)), options);
+  const files: Record<string, Uint8Array> = {};
+  for (const entry of await reader.getEntries()) {
+    if (!entry.directory) files[entry.filename] = await entry.getData(new Uint8ArrayWriter());
+  }
+  return files;
+}

@@ -1,0 +1,96 @@
+import {
+  BlobReader,
+  BlobWriter,
+  TextReader,
+  Uint8ArrayWriter,
+  ZipReader,
+  ZipWriter,
+} from '@zip.js/zip.js';
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+import type { TrackAddress } from '@/lib/audio/trackStore';
+import type { ZipEntry, ZipFile, ZipInput, ZipPlatform } from '@/lib/package/zipFile';
+
+const zipMimeType = 'application/zip';
+// Safari reads the URL only after the user has confirmed the download.
+const downloadUrlLifetimeMs = 60_000;
+
+function createBlobAddress(bytes: Uint8Array<ArrayBuffer>): TrackAddress {
+  const uri = URL.createObjectURL(new Blob([bytes]));
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+}
+
+async function listEntries(blob: Blob, signal: AbortSignal): Promise<ZipEntry[]> {
+  const reader = new ZipReader(new BlobReader(blob), {
+    checkCrc32: true,
+    useWebWorkers: false,
+    // `listPackageFiles` validates paths, with the same errors on every platform.
+    filenameValidation: 'tolerant',
+  });
+  return (await reader.getEntries()).map((entry) => ({
+    path: entry.filename,
+    sizeBytes: entry.uncompressedSize,
+    isDirectory: entry.directory,
+    isEncrypted: entry.encrypted,
+    // zip.js stops inflating as soon as the output exceeds `uncompressedSize`.
+    readBytes: async () =>
+      entry.directory ? new Uint8Array() : entry.getData(new Uint8ArrayWriter(), { signal }),
+    getAddress: createBlobAddress,
+  }));
+}
+
+function downloadBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), downloadUrlLifetimeMs);
+}
+
+export function openZipBlob(blob: Blob): ZipFile {
+  return {
+    sizeBytes: blob.size,
+    listEntries: (signal) => listEntries(blob, signal),
+    saveAs: async (fileName) => downloadBlob(blob, fileName),
+    // A Blob is freed by garbage collection.
+    release: () => undefined,
+  };
+}
+
+export function openPickedZip({ file, uri }: DocumentPickerAsset): ZipFile {
+  URL.revokeObjectURL(uri);
+  if (!file) throw new Error('DocumentPickerAsset.file is undefined.');
+  return openZipBlob(file);
+}
+
+async function addInput(writer: ZipWriter<Blob>, input: ZipInput): Promise<unknown> {
+  switch (input.type) {
+    case 'directory':
+      return writer.add(input.path, undefined, { directory: true });
+    case 'text':
+      return writer.add(input.path, new TextReader(input.text));
+    case 'file':
+      return writer.add(input.path, new BlobReader(await (await fetch(input.uri)).blob()));
+  }
+}
+
+/** A Blob built from a stream is held by the browser, which can page it to disk. */
+export const zipPlatform: ZipPlatform = {
+  async createZip(inputs, signal) {
+    const options = { level: 0, useWebWorkers: false, signal };
+    const writer = new ZipWriter(new BlobWriter(zipMimeType), options);
+    for (const input of inputs) await addInput(writer, input);
+    return openZipBlob(await writer.close());
+  },
+
+  async receiveZip(body, onChunk) {
+    const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
+      transform(chunk, controller) {
+        onChunk(chunk.length);
+        controller.enqueue(chunk);
+      },
+    });
+    const headers = { 'Content-Type': zipMimeType };
+    return openZipBlob(await new Response(body.pipeThrough(byteCounter), { headers }).blob());
+  },
+};
