@@ -11,7 +11,8 @@ import { checkAccount } from '@/lib/account/accountActions';
 const checkDelayMs = 1500;
 
 /**
- * Runs `checkAccount` while the screen is focused: on focus, on foreground and on reconnect. Errors
+ * Runs `checkAccount` while the screen is focused: on focus, on foreground and (web only) on
+ * reconnect. Errors
  * are not displayed, and losing focus cancels the request.
  */
 export function useAccountCheck(): void {

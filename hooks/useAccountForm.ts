@@ -14,11 +14,11 @@ interface AccountFormOptions<Values> {
   schema: z.ZodType<Values, Values>;
   /** Key order must match the on-screen field order. */
   defaultValues: Values & DefaultValues<Values>;
-  send: (values: Values) => Promise<unknown>;
+  onSubmit: (values: Values) => Promise<unknown>;
   onChange?: (values: Values) => void;
 }
 
-type Binding<Values extends Record<string, string>> = TextInputProps & {
+type FieldBinding<Values extends Record<string, string>> = TextInputProps & {
   control: Control<Values, unknown, Values>;
   name: Path<Values>;
 };
@@ -27,16 +27,16 @@ export interface AccountFormState {
   submit: () => void;
   isSubmitting: boolean;
   /** The error message of the last submission. */
-  failure?: string;
+  errorMessage?: string;
 }
 
 export function useAccountForm<Values extends Record<string, string>>({
   schema,
   defaultValues,
-  send,
+  onSubmit,
   onChange,
 }: AccountFormOptions<Values>): AccountFormState & {
-  field: (name: Path<Values>) => Binding<Values>;
+  getFieldProps: (name: Path<Values>) => FieldBinding<Values>;
 } {
   const { control, formState, getValues, handleSubmit, setError, setFocus, subscribe } = useForm<
     Values,
@@ -45,37 +45,37 @@ export function useAccountForm<Values extends Record<string, string>>({
   >({ resolver: zodResolver(schema), defaultValues });
   const { errors, isSubmitting } = formState;
   // `gcTime: 0` evicts the mutation's variables, which include the password.
-  const { mutateAsync } = useMutation({ ...accountMutation, mutationFn: send, gcTime: 0 });
+  const { mutateAsync } = useMutation({ ...accountMutation, mutationFn: onSubmit, gcTime: 0 });
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => onChange?.(values) }),
     [subscribe, onChange],
   );
 
-  const sendIfValid = handleSubmit((values) =>
+  const submitIfValid = handleSubmit((values) =>
     mutateAsync(values).catch((error: unknown) => setError('root', { message: explain(error) })),
   );
 
   function submit(): void {
-    if (!isSubmitting) void sendIfValid();
+    if (!isSubmitting) void submitIfValid();
   }
 
   /** Enter focuses the next empty field, or submits the form if there is none. */
-  function field(name: Path<Values>): Binding<Values> {
+  function getFieldProps(name: Path<Values>): FieldBinding<Values> {
     const names = Object.keys(defaultValues) as Path<Values>[];
-    const later = names.slice(names.indexOf(name) + 1);
+    const followingNames = names.slice(names.indexOf(name) + 1);
     return {
       control,
       name,
-      enterKeyHint: later.length > 0 ? 'next' : 'go',
+      enterKeyHint: followingNames.length > 0 ? 'next' : 'go',
       blurOnSubmit: false,
       onSubmitEditing() {
-        const empty = later.find((other) => !getValues(other));
-        if (empty) setFocus(empty);
+        const nextEmptyName = followingNames.find((other) => !getValues(other));
+        if (nextEmptyName) setFocus(nextEmptyName);
         else submit();
       },
     };
   }
 
-  return { field, submit, isSubmitting, failure: errors.root?.message };
+  return { getFieldProps, submit, isSubmitting, errorMessage: errors.root?.message };
 }

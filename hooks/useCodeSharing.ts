@@ -2,25 +2,25 @@ import { useToast } from '@/contexts/ToastContext';
 import { canShareText, copyText, shareText } from '@/services/textSharing';
 
 interface CodeSharing {
-  copy: () => void;
+  copyCode: () => void;
   /** Undefined when the platform has no share sheet. */
-  share?: () => void;
+  shareCode?: () => void;
 }
 
 export function useCodeSharing(bandName: string, code: string): CodeSharing {
   const showToast = useToast();
 
-  async function copy(): Promise<void> {
+  async function copyCode(): Promise<void> {
     const isCopied = await copyText(code);
     showToast({
       message: isCopied ? 'Recovery code copied' : 'Could not copy. Write the code down instead.',
     });
   }
 
-  async function share(): Promise<void> {
+  async function shareCode(): Promise<void> {
     const didOpen = await shareText(`Footlines recovery code for ${bandName}:\n${code}`);
     if (!didOpen) showToast({ message: 'Could not share. Copy the code instead.' });
   }
 
-  return { copy, share: canShareText ? share : undefined };
+  return { copyCode, shareCode: canShareText ? shareCode : undefined };
 }

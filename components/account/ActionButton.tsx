@@ -6,20 +6,20 @@ import { explain } from '@/lib/refusal';
 
 import { SubmitButton } from './SubmitButton';
 
-/** The submit button of a sheet without input fields. Runs `run` as an account mutation. */
+/** The submit button of a sheet without input fields. Runs `onSubmit` as an account mutation. */
 export function ActionButton({
   label,
-  run,
+  onSubmit,
 }: {
   label: string;
-  run: () => Promise<void>;
+  onSubmit: () => Promise<void>;
 }): ReactNode {
-  const { mutate, isPending, error } = useMutation({ ...accountMutation, mutationFn: run });
-  const failure = error ? explain(error) : undefined;
+  const { mutate, isPending, error } = useMutation({ ...accountMutation, mutationFn: onSubmit });
+  const errorMessage = error ? explain(error) : undefined;
   return (
     <SubmitButton
       label={label}
-      form={{ submit: () => mutate(), isSubmitting: isPending, failure }}
+      form={{ submit: () => mutate(), isSubmitting: isPending, errorMessage }}
     />
   );
 }

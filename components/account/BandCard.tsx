@@ -13,7 +13,7 @@ export function BandCard(): ReactNode {
   return (
     <BlackCard style={styles.card}>
       <IconTile icon={Users} filled />
-      <View style={styles.names}>
+      <View style={styles.textColumn}>
         <AppText selectable variant="barTitle">
           {bandName}
         </AppText>
@@ -27,5 +27,5 @@ export function BandCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14 },
-  names: { flex: 1, gap: 2 },
+  textColumn: { flex: 1, gap: 2 },
 });

@@ -17,7 +17,7 @@ import { SignOutOthersSheet } from './SignOutOthersSheet';
 import { SignOutSheet } from './SignOutSheet';
 
 export function BandMenu(): ReactNode {
-  const needsServer = useBand().hasSessionEnded && {
+  const sessionEndedProps = useBand().hasSessionEnded && {
     disabled: true,
     detail: 'Sign in again first',
   };
@@ -29,14 +29,14 @@ export function BandMenu(): ReactNode {
           title="Change password"
           detail="Other devices must sign in again"
           sheet={ChangePasswordSheet}
-          {...needsServer}
+          {...sessionEndedProps}
         />
         <SheetRow
           icon={KeyRound}
           title="New recovery code"
           detail="If the last one is lost or was seen"
           sheet={NewCodeSheet}
-          {...needsServer}
+          {...sessionEndedProps}
         />
       </Section>
       <Section title="Devices">
@@ -45,7 +45,7 @@ export function BandMenu(): ReactNode {
           title="Sign out other devices"
           detail="If a phone or tablet goes missing"
           sheet={SignOutOthersSheet}
-          {...needsServer}
+          {...sessionEndedProps}
         />
         <SheetRow
           icon={LogOut}
@@ -62,7 +62,7 @@ export function BandMenu(): ReactNode {
           detail="Removes everything from the server"
           detailTone="error"
           sheet={DeleteAccountSheet}
-          {...needsServer}
+          {...sessionEndedProps}
         />
       </Section>
     </>

@@ -26,7 +26,7 @@ export function ChangePasswordSheet({ onClose }: ClosableProps): ReactNode {
         summary="The band’s other devices must then sign in again to sync, and you get a new recovery code."
         onClose={onClose}
       >
-        <ChangeForm send={(change) => changePassword(accountStore, change).then(setOutcome)} />
+        <ChangeForm onSubmit={(change) => changePassword(accountStore, change).then(setOutcome)} />
       </AccountSheet>
     );
   }
@@ -60,19 +60,23 @@ export function ChangePasswordSheet({ onClose }: ClosableProps): ReactNode {
   );
 }
 
-function ChangeForm({ send }: { send: (change: PasswordChange) => Promise<void> }): ReactNode {
+function ChangeForm({
+  onSubmit,
+}: {
+  onSubmit: (change: PasswordChange) => Promise<void>;
+}): ReactNode {
   const { bandName } = useBand();
   const form = useAccountForm<PasswordChange>({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', password: '' },
-    send,
+    onSubmit,
   });
   return (
     <>
       {/* A password manager needs the username to know which login to update. */}
       <Field {...usernameField} value={bandName} readOnly />
-      <PasswordField {...form.field('currentPassword')} label="Current password" />
-      <PasswordField {...form.field('password')} label="New password" isNew />
+      <PasswordField {...form.getFieldProps('currentPassword')} label="Current password" />
+      <PasswordField {...form.getFieldProps('password')} label="New password" isNew />
       <SubmitButton label="Change password" form={form} />
     </>
   );

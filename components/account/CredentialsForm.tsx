@@ -29,14 +29,19 @@ export function CredentialsForm({
   const form = useAccountForm<Credentials>({
     schema: isNewAccount ? newAccountSchema : signInSchema,
     defaultValues: draft,
-    send: onSubmit,
+    onSubmit,
     onChange: setDraft,
   });
 
   return (
     <>
-      <FormField {...form.field('bandName')} {...usernameField} hideLabel />
-      <PasswordField {...form.field('password')} label="Password" hideLabel isNew={isNewAccount} />
+      <FormField {...form.getFieldProps('bandName')} {...usernameField} hideLabel />
+      <PasswordField
+        {...form.getFieldProps('password')}
+        label="Password"
+        hideLabel
+        isNew={isNewAccount}
+      />
       {onRecover && (
         <Button
           kind="plain"

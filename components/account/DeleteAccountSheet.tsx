@@ -9,15 +9,15 @@ import { AccountSheet, type ClosableProps } from './AccountSheet';
 import { PasswordConfirmation } from './PasswordConfirmation';
 import { RemoveDataSwitch } from './RemoveDataSwitch';
 
-const copyKept = {
+const keepDataNotice = {
   status: 'info',
-  message: 'This device is signed out and keeps its copy',
+  message: 'This device will sign out and keep its copy',
   detail: 'To open it again, create an account here with the same username.',
 } as const;
 
-const copyRemoved = {
+const removeDataNotice = {
   status: 'warning',
-  message: 'This device is signed out and keeps nothing',
+  message: 'This device will sign out and keep nothing',
   detail: 'Songs that no other device holds are lost for good.',
 } as const;
 
@@ -26,12 +26,12 @@ export function DeleteAccountSheet({ onClose }: ClosableProps): ReactNode {
   const { bandName } = useBand();
   const confirm = useConfirm();
   const [removeData, setRemoveData] = useState(false);
-  const here = removeData ? copyRemoved : copyKept;
+  const notice = removeData ? removeDataNotice : keepDataNotice;
 
   async function confirmAndDelete(password: string): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete the account for good?',
-      message: `“${bandName}” is deleted for the whole band, and cannot be brought back. ${here.message}.`,
+      message: `“${bandName}” is deleted for the whole band, and cannot be brought back. ${notice.message}.`,
       confirmLabel: 'Delete for good',
     });
     if (isConfirmed) await deleteAccount(accountStore, { password, removeData });
@@ -43,7 +43,7 @@ export function DeleteAccountSheet({ onClose }: ClosableProps): ReactNode {
       summary="Every song, setlist and track is removed from the server, and anyone may then take the username. Other devices keep their copy."
       onClose={onClose}
     >
-      <Banner {...here} />
+      <Banner {...notice} />
       <RemoveDataSwitch value={removeData} onChange={setRemoveData} />
       <PasswordConfirmation submitLabel="Delete the account" onSubmit={confirmAndDelete} />
     </AccountSheet>

@@ -12,7 +12,7 @@ export function NewCodeSheet({ onClose }: ClosableProps): ReactNode {
   const { recovery } = useBand();
   const [isIssued, setIsIssued] = useState(false);
 
-  async function issue(password: string): Promise<void> {
+  async function issueCode(password: string): Promise<void> {
     await replaceRecoveryCode(accountStore, password);
     setIsIssued(true);
   }
@@ -31,7 +31,7 @@ export function NewCodeSheet({ onClose }: ClosableProps): ReactNode {
       summary="A recovery code gets the band back in if the password is forgotten. Any earlier code stops working."
       onClose={onClose}
     >
-      <PasswordConfirmation submitLabel="Make a new code" onSubmit={issue} />
+      <PasswordConfirmation submitLabel="Make a new code" onSubmit={issueCode} />
     </AccountSheet>
   );
 }

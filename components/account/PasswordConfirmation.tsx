@@ -19,11 +19,11 @@ export function PasswordConfirmation({
   const form = useAccountForm({
     schema: confirmationSchema,
     defaultValues: { password: '' },
-    send: ({ password }) => onSubmit(password),
+    onSubmit: ({ password }) => onSubmit(password),
   });
   return (
     <>
-      <PasswordField {...form.field('password')} label="Password" />
+      <PasswordField {...form.getFieldProps('password')} label="Password" />
       <SubmitButton label={submitLabel} form={form} />
     </>
   );

@@ -41,7 +41,7 @@ export function PrivacyStatement(): ReactNode {
         {statements.map(({ icon, title, text }) => (
           <View key={title} style={styles.statement}>
             <IconTile icon={icon} tone="second" />
-            <View style={styles.words}>
+            <View style={styles.textColumn}>
               <AppText variant="row">{title}</AppText>
               <AppText variant="detail" tone="second">
                 {text}
@@ -57,5 +57,5 @@ export function PrivacyStatement(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.gutter, paddingHorizontal: 14 },
   statement: { flexDirection: 'row', gap: spacing.inner },
-  words: { flex: 1, gap: 2 },
+  textColumn: { flex: 1, gap: 2 },
 });

@@ -40,7 +40,7 @@ export function ReauthenticationPrompt(): ReactNode {
         icon={LogIn}
         iconTone="warning"
         title="Sign in again to sync"
-        detail="Your songs still play, and your changes are kept"
+        detail="Your songs and changes are kept"
         chevron
         onPress={openSignIn}
       />

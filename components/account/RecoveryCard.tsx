@@ -27,7 +27,7 @@ export function RecoveryCard(): ReactNode {
         <Card style={styles.card}>
           <View style={styles.heading}>
             <IconTile icon={KeyRound} />
-            <View style={styles.words}>
+            <View style={styles.textColumn}>
               <AppText role="heading" aria-level={2} variant="row">
                 Keep your recovery code
               </AppText>
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   // Matches the horizontal padding of `MenuRow`, so the icons align.
   card: { padding: 14 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.inner },
-  words: { flex: 1, gap: 2 },
+  textColumn: { flex: 1, gap: 2 },
 });

@@ -20,33 +20,41 @@ interface RecoveryCodePanelProps {
 /** Displays `code` with copy, share and acknowledge buttons. */
 export function RecoveryCodePanel({ code, onSaved }: RecoveryCodePanelProps): ReactNode {
   const { accountStore } = useAccount();
-  const { copy, share } = useCodeSharing(useBand().bandName, code);
+  const { copyCode, shareCode } = useCodeSharing(useBand().bandName, code);
 
-  function markSaved(): void {
+  function acknowledgeCode(): void {
     onSaved?.();
     void acknowledgeRecoveryState(accountStore);
   }
 
   const action = { size: 'compact', style: styles.action } as const;
   return (
-    <View style={styles.wrapping}>
-      <View style={styles.slip}>
+    <View style={styles.wrapRow}>
+      <View style={styles.codeBox}>
         <AppText selectable testID="recovery-code" variant="row" style={styles.code}>
           {code}
         </AppText>
       </View>
-      <View style={[styles.wrapping, styles.actions]}>
-        <Button {...action} kind="tinted" icon={Copy} label="Copy" onPress={copy} />
-        {share && <Button {...action} kind="tinted" icon={Share} label="Share" onPress={share} />}
-        <Button {...action} kind="outline" icon={Check} label="It’s saved" onPress={markSaved} />
+      <View style={[styles.wrapRow, styles.actions]}>
+        <Button {...action} kind="tinted" icon={Copy} label="Copy" onPress={copyCode} />
+        {shareCode && (
+          <Button {...action} kind="tinted" icon={Share} label="Share" onPress={shareCode} />
+        )}
+        <Button
+          {...action}
+          kind="outline"
+          icon={Check}
+          label="It’s saved"
+          onPress={acknowledgeCode}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.row },
-  slip: {
+  wrapRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.row },
+  codeBox: {
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 300,

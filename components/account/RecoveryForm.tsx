@@ -20,15 +20,15 @@ export function RecoveryForm({ onBack }: { onBack: () => void }): ReactNode {
   const form = useAccountForm<Recovery>({
     schema: recoverySchema,
     defaultValues: { bandName: draft.bandName, code: '', password: '' },
-    send: (recovery) => recoverAccount(accountStore, recovery),
+    onSubmit: (recovery) => recoverAccount(accountStore, recovery),
     onChange: ({ bandName }) => setDraft({ ...draft, bandName }),
   });
 
   return (
     <>
-      <FormField {...form.field('bandName')} {...usernameField} hideLabel />
+      <FormField {...form.getFieldProps('bandName')} {...usernameField} hideLabel />
       <FormField
-        {...form.field('code')}
+        {...form.getFieldProps('code')}
         label="Recovery code"
         hideLabel
         icon={KeyRound}
@@ -36,8 +36,8 @@ export function RecoveryForm({ onBack }: { onBack: () => void }): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <PasswordField {...form.field('password')} label="New password" hideLabel isNew />
-      {!form.failure && (
+      <PasswordField {...form.getFieldProps('password')} label="New password" hideLabel isNew />
+      {!form.errorMessage && (
         <Banner
           status="info"
           message="You will get a new code, and the band’s other devices must sign in again."

@@ -25,7 +25,7 @@ export function SignOutOthersSheet({ onClose }: ClosableProps): ReactNode {
       onClose={onClose}
     >
       <Banner status="info" message="To keep out someone who knows the password, change it." />
-      <ActionButton label="Sign out other devices" run={signOutOthers} />
+      <ActionButton label="Sign out other devices" onSubmit={signOutOthers} />
     </AccountSheet>
   );
 }

@@ -60,7 +60,10 @@ export function SignOutSheet({ onClose }: ClosableProps): ReactNode {
         />
       )}
       <RemoveDataSwitch value={removeData} onChange={setRemoveData} />
-      <ActionButton label={removeData ? 'Sign out and remove data' : 'Sign out'} run={signOut} />
+      <ActionButton
+        label={removeData ? 'Sign out and remove data' : 'Sign out'}
+        onSubmit={signOut}
+      />
     </AccountSheet>
   );
 }

@@ -14,7 +14,7 @@ export function SubmitButton({
 }): ReactNode {
   return (
     <>
-      {!!form.failure && <Banner status="error" message={form.failure} />}
+      {!!form.errorMessage && <Banner status="error" message={form.errorMessage} />}
       <Button label={label} busy={form.isSubmitting} onPress={form.submit} />
     </>
   );

@@ -1,11 +1,14 @@
+import stringify from 'safe-stable-stringify';
+
 import type { Account } from './account';
 import { AccountError, getErrorCode } from './accountError';
-import type { PasswordChange } from './credentials';
 import type { AccountStore } from './accountStore';
-import { reconcileRecoveryState } from './recoveryState';
+import type { PasswordChange } from './credentials';
+import { getLocalBand } from './localBands';
+import { reconcileRecoveryState, type RecoveryState } from './recoveryState';
 
-const succeeds = (step: Promise<unknown>): Promise<boolean> =>
-  step.then(
+const didSucceed = (operation: Promise<unknown>): Promise<boolean> =>
+  operation.then(
     () => true,
     () => false,
   );
@@ -13,21 +16,16 @@ const succeeds = (step: Promise<unknown>): Promise<boolean> =>
 /** Validates the session and reconciles the local `RecoveryState` with the server's code id. */
 export async function checkAccount(store: AccountStore, signal?: AbortSignal): Promise<void> {
   const account = store.requireAccount();
-  const before = JSON.stringify(store.record.bands);
+  const initialState = getLocalBand(store.record.bands, account).recovery;
   const currentId = await store.callServer((band, api) => api.fetchRecoveryCodeId(band), signal);
-  // A response is stale if the recovery state changed while the request was in flight.
-  const isResponseStale = (): boolean => JSON.stringify(store.record.bands) !== before;
-  await store.updateAccountState(
-    account,
-    (state) => (isResponseStale() ? state : reconcileRecoveryState(state, currentId)),
-    {
-      hasSessionEnded: false,
-    },
-  );
+  // `currentId` is stale if the recovery state changed while the request was in flight.
+  const reconcileUnlessStale = (state: RecoveryState): RecoveryState =>
+    stringify(state) === stringify(initialState) ? reconcileRecoveryState(state, currentId) : state;
+  await store.updateAccountState(account, reconcileUnlessStale, { hasSessionEnded: false });
 }
 
 /** Replaces the session with a new one, as `issue_recovery_code` and `delete_account` require. */
-async function confirmPassword(store: AccountStore, password: string): Promise<Account> {
+async function reauthenticate(store: AccountStore, password: string): Promise<Account> {
   const account = store.requireAccount();
   const { api, settings } = await store.platform.loadServerApi();
   const signedIn = await api
@@ -50,14 +48,15 @@ async function issueCode(store: AccountStore, account: Account): Promise<void> {
     await store.updateAccountState(account, () => ({ kind: 'unsaved', ...code }));
   } catch (error) {
     // Without a response, the server may have replaced the code with one that was never received.
-    if (getErrorCode(error) === 'unreachable')
+    if (getErrorCode(error) === 'unreachable') {
       await store.updateAccountState(account, () => ({ kind: 'needed' }));
+    }
     throw error;
   }
 }
 
 export async function replaceRecoveryCode(store: AccountStore, password: string): Promise<void> {
-  await issueCode(store, await confirmPassword(store, password));
+  await issueCode(store, await reauthenticate(store, password));
 }
 
 /** Dismisses the recovery card and deletes any stored code. */
@@ -75,20 +74,20 @@ export async function changePassword(
   change: PasswordChange,
 ): Promise<{ areOthersSignedOut: boolean }> {
   if (change.password === change.currentPassword) throw new AccountError('samePassword');
-  const account = await confirmPassword(store, change.currentPassword);
+  const account = await reauthenticate(store, change.currentPassword);
   try {
     await store.callServer((band, api) => api.setPassword(band, change));
   } catch (error) {
     if (getErrorCode(error) !== 'unreachable') throw error;
     // The update may have been applied with its response lost. A sign-in verifies that.
-    if (!(await succeeds(confirmPassword(store, change.password)))) {
-      throw new AccountError('unreachable', 'The new password may already be in use.');
+    if (!(await didSucceed(reauthenticate(store, change.password)))) {
+      throw new AccountError('unreachable', { detail: 'The new password may already be in use.' });
     }
   }
   // A password change invalidates the recovery code on the server.
   await store.updateAccountState(account, () => ({ kind: 'needed' }));
-  const areOthersSignedOut = await succeeds(signOutOtherDevices(store));
-  await succeeds(issueCode(store, account));
+  const areOthersSignedOut = await didSucceed(signOutOtherDevices(store));
+  await didSucceed(issueCode(store, account));
   return { areOthersSignedOut };
 }
 
@@ -96,13 +95,16 @@ export async function deleteAccount(
   store: AccountStore,
   { password, removeData }: { password: string; removeData: boolean },
 ): Promise<void> {
-  const account = await confirmPassword(store, password);
+  const account = await reauthenticate(store, password);
   try {
     await store.callServer((band, api) => api.deleteBand(band));
   } catch (error) {
     const code = getErrorCode(error);
     if (!code) throw error;
-    throw new AccountError(code, 'Some or all of the account may already be deleted.');
+    throw new AccountError(code, {
+      detail: 'Some or all of the account may already be deleted.',
+      cause: error,
+    });
   }
   await store.stored.load();
   if (store.record.account?.id === account.id) await store.signOut({ removeData });

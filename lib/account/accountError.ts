@@ -27,14 +27,18 @@ const messages = {
 
 export type AccountErrorCode = keyof typeof messages;
 
+interface AccountErrorOptions extends ErrorOptions {
+  /** Appended to the message, to describe a partial result. */
+  detail?: string;
+}
+
 /** A failed server or account operation: branch on `code`, display `message`. */
 export class AccountError extends Refusal {
   constructor(
     readonly code: AccountErrorCode,
-    /** Appended to the message, to describe a partial result. */
-    detail?: string,
+    { detail, cause }: AccountErrorOptions = {},
   ) {
-    super(detail ? `${messages[code]} ${detail}` : messages[code]);
+    super(detail ? `${messages[code]} ${detail}` : messages[code], { cause });
   }
 }
 

@@ -53,12 +53,12 @@ export class AccountStore {
    */
   async updateAccountState(
     account: Account,
-    nextRecovery: (state: RecoveryState) => RecoveryState,
+    updateRecovery: (state: RecoveryState) => RecoveryState,
     change?: Pick<AccountRecord, 'hasSessionEnded'>,
   ): Promise<void> {
     await this.stored.load();
     if (this.record.account?.id !== account.id) return;
-    const bands = this.mapRecoveryState(account, nextRecovery);
+    const bands = this.mapRecoveryState(account, updateRecovery);
     await this.stored.update({ ...change, bands }).catch(() => undefined);
   }
 
@@ -68,11 +68,11 @@ export class AccountStore {
     { recovery, transferLibrary }: { recovery?: RecoveryState; transferLibrary?: boolean },
   ): Promise<void> {
     await this.stored.load();
-    const previous = this.record.account;
-    const bands = previous
-      ? this.mapRecoveryState(previous, redactRecoveryCode)
+    const previousAccount = this.record.account;
+    const bands = previousAccount
+      ? this.mapRecoveryState(previousAccount, redactRecoveryCode)
       : this.record.bands;
-    const owner = (transferLibrary && previous) || account;
+    const owner = (transferLibrary && previousAccount) || account;
     const band = getLocalBand(bands, owner);
 
     if (band.accountId !== account.id) await this.platform.resetSyncState(band.localId);
@@ -109,11 +109,11 @@ export class AccountStore {
   /** Stores `session` (null deletes it) and revokes the previous one in the background. */
   async replaceSession(session: string | null): Promise<void> {
     const { storage } = this.platform;
-    const old = await storage.getItem(sessionKey);
+    const previousSession = await storage.getItem(sessionKey);
     await (session === null
       ? storage.removeItem(sessionKey)
       : storage.setItem(sessionKey, session));
-    if (old !== null) this.revokeInBackground(old);
+    if (previousSession !== null) this.revokeInBackground(previousSession);
   }
 
   revokeInBackground(session: string): void {

@@ -1,9 +1,9 @@
 import type { SignIn } from '@/lib/supabase/bandAuth';
 
 import { AccountError, getErrorCode } from './accountError';
+import type { AccountStore } from './accountStore';
 import { bandAddress } from './bandAddress';
 import type { Credentials, Recovery } from './credentials';
-import type { AccountStore } from './accountStore';
 import type { RecoveryState } from './recoveryState';
 
 /** Never rejects: if the request fails, the `needed` state makes Home offer a new code. */

@@ -36,6 +36,8 @@ const newPassword = password
 const code = z
   .string()
   .normalize('NFKC')
+  // Accepts the whole shared message, in which the code follows the last colon.
+  .overwrite((typed) => typed.slice(typed.lastIndexOf(':') + 1))
   .overwrite((typed) => typed.replace(/[^0-9a-z]/gi, ''))
   .length(codeLength, `Enter the ${codeLength} letters and digits of your recovery code.`);
 

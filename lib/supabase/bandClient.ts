@@ -1,12 +1,13 @@
-import type { SupabaseClient } from '@supabase/supabase-js';
+import type { AuthError, Session, SupabaseClient } from '@supabase/supabase-js';
 
-import { type AccountStorage, sessionKey } from '@/lib/account/accountPlatform';
 import { AccountError } from '@/lib/account/accountError';
+import { type AccountStorage, sessionKey } from '@/lib/account/accountPlatform';
 
 import { withClient } from './client';
-import { createErrorResponse, isAuthRequest, serverFetch } from './serverFetch';
-import { unwrapResponse, ServerError } from './serverError';
+import { ServerError, unwrapResponse } from './serverError';
+import { createErrorResponse, serverFetch } from './serverFetch';
 import type { ServerSettings } from './serverSettings';
+import { rejectOnAbort } from './timeouts';
 
 export interface Caller {
   settings: ServerSettings;
@@ -21,31 +22,23 @@ export interface BandConnection {
   bandId: string;
 }
 
-/** Returns the access token of `caller.bandId`, refreshing it if it has expired. */
-async function getAccessToken(client: SupabaseClient, caller: Caller): Promise<string> {
-  const before = await caller.storage.getItem(sessionKey);
-  const response = await client.auth.getSession();
-  // A concurrent call or another tab refreshed or replaced the session.
-  if (response.error && before !== (await caller.storage.getItem(sessionKey))) {
-    return getAccessToken(client, caller);
+type SessionResponse =
+  { data: { session: Session | null }; error: null } | { data: unknown; error: AuthError };
+
+/** Returns the access token from `loadSession`, provided that it belongs to `caller.bandId`. */
+async function getAccessToken(
+  caller: Caller,
+  loadSession: () => Promise<SessionResponse>,
+): Promise<string> {
+  const initialSession = await caller.storage.getItem(sessionKey);
+  const response = await loadSession();
+  // The error is stale if a concurrent call, sign-in or tab replaced the session in the meantime.
+  if (response.error && initialSession !== (await caller.storage.getItem(sessionKey))) {
+    return getAccessToken(caller, loadSession);
   }
   const { session } = unwrapResponse(response);
   if (session?.user.id !== caller.bandId) throw new AccountError('sessionEnded');
   return session.access_token;
-}
-
-/** Pins the request to `caller.bandId`. The SDK would send any stored session, or the anon key. */
-async function fetchWithBandToken(
-  client: SupabaseClient,
-  caller: Caller,
-  url: RequestInfo | URL,
-  init?: RequestInit,
-): Promise<Response> {
-  const token = await getAccessToken(client, caller).catch(() => null);
-  if (token === null) return createErrorResponse();
-  const headers = new Headers(init?.headers);
-  headers.set('Authorization', `Bearer ${token}`);
-  return serverFetch(url, { ...init, headers }, caller.signal);
 }
 
 const isTokenRejected = (error: unknown): boolean =>
@@ -57,31 +50,47 @@ export function withBandClient<Result>(
   call: (connection: BandConnection) => Promise<Result>,
 ): Promise<Result> {
   let client: SupabaseClient;
-  // The SDK deletes the session after most refresh errors. Only `AccountStore` may delete it.
-  const storage = { ...caller.storage, removeItem: () => undefined };
-  // A refresh is never aborted: its response holds the only copy of the rotated refresh token.
-  const send: typeof fetch = (url, init) =>
-    isAuthRequest(url) ? serverFetch(url, init) : fetchWithBandToken(client, caller, url, init);
+  const requireToken = (): Promise<string> =>
+    getAccessToken(caller, () => client.auth.getSession());
 
-  async function attempt(): Promise<Result> {
-    await getAccessToken(client, caller);
+  /** Overrides the SDK's `Authorization`, which holds any stored session or else the anon key. */
+  async function fetchWithBandToken(url: RequestInfo | URL, init?: RequestInit): Promise<Response> {
+    // A refresh is never cancelled: its response holds the only copy of the rotated refresh token.
+    if (String(url).includes('/auth/v1/token')) return serverFetch(url, init);
+    const token = await requireToken().catch(() => null);
+    if (token === null) return createErrorResponse();
+    const headers = new Headers(init?.headers);
+    headers.set('Authorization', `Bearer ${token}`);
+    return serverFetch(url, { ...init, headers }, caller.signal);
+  }
+
+  async function runCall(): Promise<Result> {
+    await requireToken();
     try {
       return await call({ client, bandId: caller.bandId });
     } catch (error) {
-      if (caller.signal?.aborted) throw new AccountError('cancelled');
       // Throws the underlying error if a request was skipped because no token was available.
-      await getAccessToken(client, caller);
+      await requireToken();
       throw error;
     }
   }
 
-  return withClient(caller.settings, { storage, send }, (createdClient) => {
-    client = createdClient;
-    return attempt().catch(async (error: unknown) => {
+  async function runCallWithRetry(): Promise<Result> {
+    try {
+      return await runCall();
+    } catch (error) {
       if (!isTokenRejected(error)) throw error;
       // A device clock that runs behind hides token expiry, so force a refresh and retry once.
-      unwrapResponse(await client.auth.refreshSession());
-      return attempt();
-    });
+      await getAccessToken(caller, () => client.auth.refreshSession());
+      return runCall();
+    }
+  }
+
+  // The SDK deletes the session after most refresh errors. Only `AccountStore` may delete it.
+  const storage = { ...caller.storage, removeItem: () => undefined };
+  const result = withClient(caller.settings, { storage, fetch: fetchWithBandToken }, (created) => {
+    client = created;
+    return runCallWithRetry();
   });
+  return rejectOnAbort(result, caller.signal, new AccountError('cancelled'));
 }

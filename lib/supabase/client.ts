@@ -6,6 +6,11 @@ import { serverFetch } from './serverFetch';
 import { toAccountError } from './serverError';
 import type { ServerSettings } from './serverSettings';
 
+interface ClientOptions {
+  storage: SupportedStorage;
+  fetch?: typeof fetch;
+}
+
 /** Session storage for a client that must not modify the persisted session. */
 export function createMemoryStorage(session?: string): AccountStorage {
   const items = new Map([[sessionKey, session]]);
@@ -22,13 +27,13 @@ export function createMemoryStorage(session?: string): AccountStorage {
  */
 export async function withClient<Result>(
   settings: ServerSettings,
-  { storage, send = serverFetch }: { storage: SupportedStorage; send?: typeof fetch },
+  { storage, fetch = serverFetch }: ClientOptions,
   operation: (client: SupabaseClient) => Promise<Result>,
 ): Promise<Result> {
   const client = createClient(settings.supabaseUrl, settings.supabaseAnonKey, {
     // `getSession` refreshes an expired token on demand, so no background timer is needed.
     auth: { storage, storageKey: sessionKey, autoRefreshToken: false, detectSessionInUrl: false },
-    global: { fetch: send },
+    global: { fetch },
   });
   try {
     return await operation(client);

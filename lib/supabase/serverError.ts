@@ -83,5 +83,6 @@ export function toAccountError(error: unknown): unknown {
     errorCodesByServerCode.get(error.code) ??
       errorCodesByStatus.get(error.status) ??
       (error.status >= 400 && error.status < 500 ? 'misconfigured' : 'unreachable'),
+    { cause: error },
   );
 }

@@ -1,77 +1,87 @@
 import { limits } from '@shared/limits';
 
-// Congested Wi-Fi often accepts a connection and never responds.
-const responseTimeoutMs = 8000;
+import { rejectOnAbort, responseTimeoutMs } from './timeouts';
+
 // The response timeout of hosted Edge Functions.
 const functionTimeoutMs = 150_000;
-const minBytesPerMs = 16;
+// `fetch` reports no upload progress, so an upload's timeout is derived from its size.
+const minUploadBytesPerMs = 16;
 
 /** A synthetic status for "no response". No server sends it, and the SDK does not retry it. */
 const noResponseStatus = 599;
 // Restricted, rate-limited and paused. The gateway may send these with a non-JSON body.
 const gatewayStatuses = [402, 429, 540];
 
-export const isAuthRequest = (url: unknown): boolean => String(url).includes('/auth/v1/');
-
 export function createErrorResponse(status = noResponseStatus): Response {
   return new Response('{}', { status, headers: { 'Content-Type': 'application/json' } });
 }
 
-/** The timeout for transferring `bytes` at `minBytesPerMs`. Defaults to the maximum track size. */
-function getTransferTimeoutMs(bytes: number = limits.trackBytes): number {
-  return Math.ceil(bytes / minBytesPerMs);
-}
-
-function getBodySize(body: RequestInit['body']): number | undefined {
+/** A body of unknown size (a stream, `Blob` or `FormData`) counts as the largest track. */
+function estimateBodySize(body: RequestInit['body']): number {
   if (!body) return 0;
   if (typeof body === 'string') return body.length;
-  return 'byteLength' in body ? body.byteLength : undefined;
+  return 'byteLength' in body ? body.byteLength : limits.trackBytes;
 }
 
-// Module-level, so the listener's closure does not retain the request or response body.
-function forwardAbort(request: AbortController, signal: AbortSignal | null | undefined): void {
-  if (signal?.aborted) request.abort();
-  else signal?.addEventListener('abort', () => request.abort());
-}
-
-function isOutage({ ok, status, headers }: Response, isAuth: boolean): boolean {
-  const type = headers.get('Content-Type') ?? '';
-  return ok ? type.includes('html') : !type.includes('json') || (isAuth && status >= 500);
+/** True for a captive portal's page, a proxy's error page, and an Auth 5xx. */
+function isOutage(url: string, { ok, status, headers }: Response): boolean {
+  const contentType = headers.get('Content-Type') ?? '';
+  if (ok) return contentType.includes('html');
+  return !contentType.includes('json') || (url.includes('/auth/v1/') && status >= 500);
 }
 
 /**
- * The `fetch` passed to the SDK. Adds timeouts and converts every outage to an error response: the
- * SDK would otherwise retry for 30 seconds, or parse a captive portal's page as data.
+ * Buffers the body of `response` by draining a clone. It must be read as a stream: on Android,
+ * `text()` and `arrayBuffer()` of expo/fetch never settle if the connection fails or is aborted.
+ */
+async function bufferBody(response: Response, onProgress: () => void): Promise<void> {
+  const reader = response.clone().body?.getReader();
+  if (!reader) return;
+  do {
+    onProgress();
+  } while (!(await reader.read()).done);
+}
+
+/**
+ * The `fetch` passed to the SDK. Adds an idle timeout and converts every outage to an error
+ * response: the SDK would otherwise retry for 30 seconds, or parse a captive portal's page as data.
  */
 export async function serverFetch(
-  url: RequestInfo | URL,
+  input: RequestInfo | URL,
   init: RequestInit = {},
-  cancellation?: AbortSignal,
+  callerSignal?: AbortSignal,
 ): Promise<Response> {
-  const request = new AbortController();
-  forwardAbort(request, init.signal);
-  forwardAbort(request, cancellation);
-  const isAuth = isAuthRequest(url);
-  const timeoutMs = String(url).includes('/functions/v1/') ? functionTimeoutMs : responseTimeoutMs;
-  const timer = setTimeout(
-    () => request.abort(),
-    timeoutMs + getTransferTimeoutMs(getBodySize(init.body)),
-  );
+  const url = String(input);
+  const controller = new AbortController();
+  const { signal } = controller;
+  const abortRequest = (): void => controller.abort();
+  // Forwarded by listener, because `AbortSignal.any` requires Safari 17.4.
+  const sourceSignals = [init.signal, callerSignal].filter((source) => !!source);
+  if (sourceSignals.some((source) => source.aborted)) return createErrorResponse();
+  sourceSignals.forEach((source) => source.addEventListener('abort', abortRequest));
+
+  const idleTimeoutMs = url.includes('/functions/v1/') ? functionTimeoutMs : responseTimeoutMs;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimer(timeoutMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(abortRequest, timeoutMs);
+  }
 
   try {
-    const response = await fetch(url, { ...init, signal: request.signal });
-    const { status, headers } = response;
-    if (isOutage(response, isAuth)) {
-      request.abort();
-      return createErrorResponse(gatewayStatuses.find((known) => known === status));
+    restartTimer(idleTimeoutMs + estimateBodySize(init.body) / minUploadBytesPerMs);
+    const response = await fetch(url, { ...init, signal });
+    if (isOutage(url, response)) {
+      abortRequest();
+      return createErrorResponse(gatewayStatuses.find((status) => status === response.status));
     }
-    if (isAuth) return new Response((await response.text()) || null, { status, headers });
-    const bodyMs = getTransferTimeoutMs(Number(headers.get('Content-Length')) || undefined);
-    forwardAbort(request, AbortSignal.timeout(timeoutMs + bodyMs));
+    const buffering = bufferBody(response, () => restartTimer(idleTimeoutMs));
+    await rejectOnAbort(buffering, signal, new Error('Aborted while reading the response body.'));
     return response;
   } catch {
     return createErrorResponse();
   } finally {
     clearTimeout(timer);
+    sourceSignals.forEach((source) => source.removeEventListener('abort', abortRequest));
   }
 }

@@ -1,0 +1,71 @@
+import { clearFaults, injectFault } from '@/dev/testing/networkFaults';
+
+import { serverFetch } from './serverFetch';
+
+const origin = 'https://band.example';
+const noResponseStatus = 599;
+
+function respondAfter(delayMs) {
+  injectFault(
+    origin,
+    (_forward, { signal }) =>
+      new Promise((resolve, reject) => {
+        setTimeout(() => resolve(Response.json({})), delayMs);
+        signal.addEventListener('abort', () => reject(signal.reason));
+      }),
+  );
+}
+
+/** Sends the headers immediately, then one of `chunks` every `intervalMs`. */
+function streamResponse(chunks, intervalMs) {
+  injectFault(origin, async (_forward, { signal }) => {
+    const body = new ReadableStream({
+      start: (stream) => signal.addEventListener('abort', () => stream.error(signal.reason)),
+      async pull(stream) {
+        await new Promise((resolve) => setTimeout(resolve, intervalMs));
+        stream.enqueue(new TextEncoder().encode(chunks.shift()));
+        if (chunks.length === 0) stream.close();
+      },
+    });
+    return new Response(body);
+  });
+}
+
+async function fetchAndAdvance(path, elapsedMs, init?) {
+  const response = serverFetch(origin + path, init);
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+  return response;
+}
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+afterEach(() => {
+  jest.useRealTimers();
+  clearFaults();
+});
+
+it('times out within 10 seconds if no headers arrive', async () => {
+  respondAfter(60_000);
+  expect((await fetchAndAdvance('/auth/v1/token', 9999)).status).toBe(noResponseStatus);
+});
+
+it('times out within 10 seconds if the body stalls', async () => {
+  streamResponse(['[]'], 60_000);
+  expect((await fetchAndAdvance('/rest/v1/songs', 9999)).status).toBe(noResponseStatus);
+});
+
+it('completes a slow download while chunks keep arriving', async () => {
+  streamResponse(Array(100).fill('é'), 5000);
+  const response = await fetchAndAdvance('/storage/v1/object/audio/track', 500_000);
+  expect(await response.text()).toBe('é'.repeat(100));
+});
+
+it('allows five minutes for a 5 MB upload', async () => {
+  respondAfter(300_000);
+  const init = { method: 'POST', body: new Uint8Array(5_000_000) };
+  expect((await fetchAndAdvance('/storage/v1/object/audio/track', 300_000, init)).status).toBe(200);
+});
+
+it('allows two minutes for an Edge Function', async () => {
+  respondAfter(120_000);
+  expect((await fetchAndAdvance('/functions/v1/build-package', 120_000)).status).toBe(200);
+});
