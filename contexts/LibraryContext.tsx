@@ -5,12 +5,14 @@ import { useEffect } from 'react';
 import { openLibrary, type Library } from '@/lib/library/library';
 import { openRecordStore } from '@/services/recordStore';
 
-import { useBand } from './AccountContext';
+import { useAccount, useBand } from './AccountContext';
 
 export const [LibraryProvider, useLibraryOpening] = createContextHook(() => {
   const bandId = useBand().localId;
+  const accountId = useAccount().account?.id;
   const { data, isError, refetch } = useQuery({
-    queryKey: ['library', bandId],
+    // A recreated account keeps `bandId` but resets the synced hashes, so the library must reload.
+    queryKey: ['library', bandId, accountId],
     queryFn: () => openLibrary(openRecordStore(bandId)),
     staleTime: 'static',
     gcTime: 0,

@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { newTestLogin } from '@/dev/logins';
 
 import { createBand } from './support';
+import { blockSdkDownload } from './support/account';
 import { passwordField, signOut, submitLogin } from './support/signIn';
 
 test('a wrong password, an unknown band and a taken name are explained', async ({ page }) => {
@@ -34,6 +35,13 @@ test('offline, the service cannot be reached; back online, a retry works', async
   await page.context().setOffline(false);
   await page.getByRole('button', { name: 'Create band account' }).click();
   await expect(page.getByTestId('setlist-toolbar')).toBeVisible();
+});
+
+test('sign-in times out if the SDK download hangs', async ({ page }) => {
+  await blockSdkDownload(page);
+  await page.goto('/sign-in');
+  await submitLogin(page, newTestLogin());
+  await expect(page.getByRole('alert')).toContainText('cannot be reached', { timeout: 30_000 });
 });
 
 test('a device too full to keep the sign-in says so', async ({ page }) => {

@@ -1,0 +1,153 @@
+import { newTestLogin } from '@/dev/logins';
+import { TestDevice } from '@/dev/testing/testDevice';
+
+import { createBand, expect, seedLibrary } from './support';
+import {
+  expectHome,
+  expectSessionEnded,
+  expectSignIn,
+  getButton,
+  getRecoveryCode,
+  openBandSheet,
+  submitPassword,
+  test,
+} from './support/account';
+import { signOut, submitLogin } from './support/signIn';
+
+const library = { songs: [{ title: 'Low Tide', pages: ['One'], track: 'tone-3s.mp3' }] };
+const newPassword = newTestLogin().password;
+
+async function submitPasswordChange(page, currentPassword) {
+  const sheet = await openBandSheet(page, 'Change password');
+  await sheet.getByLabel('Current password', { exact: true }).fill(currentPassword);
+  await sheet.getByLabel('New password', { exact: true }).fill(newPassword);
+  await page.keyboard.press('Enter');
+  return sheet;
+}
+
+async function deleteAccount(page, password) {
+  await openBandSheet(page, 'Delete the account');
+  await submitPassword(page, password);
+  await getButton(page, 'Delete for good').click();
+  await expectSignIn(page);
+}
+
+const loadIdbKeyval = (page) =>
+  page.addScriptTag({ path: require.resolve('idb-keyval/dist/umd.js') });
+
+async function countStoredItems(page) {
+  await loadIdbKeyval(page);
+  return page.evaluate(async () => {
+    let itemCount = 0;
+    for (const { name } of await indexedDB.databases()) {
+      const storeName = name.match(/^footlines-(records|tracks)-/)?.[1];
+      if (storeName)
+        itemCount += (await idbKeyval.keys(idbKeyval.createStore(name, storeName))).length;
+    }
+    return itemCount;
+  });
+}
+
+async function markRecordsSynced(page) {
+  await loadIdbKeyval(page);
+  await page.evaluate(async () => {
+    const databases = await indexedDB.databases();
+    const database = databases.find(({ name }) => name.startsWith('footlines-records-'));
+    const store = idbKeyval.createStore(database.name, 'records');
+    for (const [key, text] of await idbKeyval.entries(store)) {
+      const entry = JSON.parse(text);
+      await idbKeyval.set(key, JSON.stringify({ ...entry, syncedHash: entry.hash }), store);
+    }
+  });
+}
+
+test('changing the password requires the current one', async ({ page }) => {
+  const sheet = await submitPasswordChange(page, newTestLogin().password);
+  await expect(sheet.getByRole('alert')).toHaveText('That is not the band’s current password.');
+});
+
+test('changing the password replaces the recovery code', async ({ page, login }) => {
+  const oldCode = await getRecoveryCode(page).innerText();
+  const sheet = await submitPasswordChange(page, login.password);
+  await expect(getRecoveryCode(sheet)).not.toHaveText(oldCode);
+});
+
+test('after a password change, other devices need the new password', async ({
+  page,
+  login,
+  secondDevice,
+}) => {
+  await expect(await submitPasswordChange(page, login.password)).toContainText('Password changed');
+
+  await expectSessionEnded(secondDevice);
+  await getButton(secondDevice, 'Sign in again to sync').click();
+  await submitPassword(secondDevice, login.password);
+  await expect(secondDevice.getByRole('alert')).toContainText('Wrong band username or password');
+  await submitPassword(secondDevice, newPassword);
+  await expect(secondDevice.getByText('Sign in again to sync')).toBeHidden();
+});
+
+test('an account with more than 100 tracks is deleted', async ({ page, login }) => {
+  const uploader = await TestDevice.signIn({ bandName: login.username, password: login.password });
+  await uploader.uploadTracks(101);
+
+  await deleteAccount(page, login.password);
+  await submitLogin(page, login);
+  await expect(page.getByRole('alert')).toContainText('Wrong band username or password');
+});
+
+test('after a band is deleted and recreated, another device’s records are all pending', async ({
+  page,
+  login,
+  secondDevice,
+}) => {
+  await seedLibrary(secondDevice, library);
+  await markRecordsSynced(secondDevice);
+  await deleteAccount(page, login.password);
+  await createBand(page, login);
+
+  await expectSessionEnded(secondDevice);
+  await expect(secondDevice.getByText('0 changes pending')).toBeVisible();
+  await getButton(secondDevice, 'Sign in again to sync').click();
+  await submitPassword(secondDevice, login.password);
+  await expect(secondDevice.getByText('3 changes pending')).toBeVisible();
+  expect(await countStoredItems(secondDevice)).toBe(4);
+});
+
+test('unsynced changes survive an offline sign-out', async ({ page, context, login }) => {
+  await seedLibrary(page, library);
+  await expectHome(page);
+  await context.setOffline(true);
+  const sheet = await openBandSheet(page, 'Sign out this device');
+  await expect(sheet).toContainText('This device has 3 unsynced changes');
+  await getButton(sheet, 'Sign out').click();
+  await expectSignIn(page);
+
+  await context.setOffline(false);
+  await submitLogin(page, login);
+  await expect(page.getByText('3 changes pending')).toBeVisible();
+});
+
+test('sign-out removes the band’s data only after confirmation', async ({ page }) => {
+  await seedLibrary(page, library);
+  const sheet = await openBandSheet(page, 'Sign out this device');
+  await sheet.getByRole('switch').click();
+  await getButton(sheet, 'Sign out and remove data').click();
+  await getButton(page.getByRole('alertdialog'), 'Cancel').click();
+  expect(await countStoredItems(page)).toBe(4);
+
+  await getButton(sheet, 'Sign out and remove data').click();
+  await getButton(page, 'Remove and sign out').click();
+  await expectSignIn(page);
+  expect(await countStoredItems(page)).toBe(0);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
+    /footlines\/band\/|bands\.invalid/,
+  );
+});
+
+test('sign-out applies to every tab', async ({ page, context }) => {
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await signOut(secondTab);
+  await expectSignIn(page);
+});
