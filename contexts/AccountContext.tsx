@@ -23,8 +23,8 @@ export const [AccountProvider, useAccount] = createContextHook(() => {
     const { account, bands, hasSessionEnded } = value;
     if (!account) return { isLoaded, accountStore, account, band: null };
     const { bandName, createdAt } = account;
-    const { localId, recovery } = getLocalBand(bands, account);
-    const band = { bandName, createdAt, localId, recovery, hasSessionEnded };
+    const { localId, recovery, isCreatedOnDevice } = getLocalBand(bands, account);
+    const band = { bandName, createdAt, localId, recovery, isCreatedOnDevice, hasSessionEnded };
     return { isLoaded, accountStore, account, band };
   }, [isLoaded, value, accountStore]);
 });

@@ -15,6 +15,8 @@ const localBandSchema = z.looseObject({
   localId: z.string().min(1),
   /** The id of the account that the local sync state refers to. */
   accountId: z.string(),
+  /** True if this device created the account `accountId`. */
+  isCreatedOnDevice: z.boolean().catch(false),
   recovery: recoveryStateSchema.catch({ kind: 'acknowledged' }),
 });
 

@@ -62,20 +62,21 @@ export class AccountStore {
     await this.stored.update({ ...change, bands }).catch(() => undefined);
   }
 
-  /** Persists a sign-in. `transferLibrary` reassigns the open library to the new account. */
+  /** Persists a sign-in. If `isNewAccount`, any open library is transferred to `account`. */
   async activateSignIn(
     { account, session }: SignIn,
-    { recovery, transferLibrary }: { recovery?: RecoveryState; transferLibrary?: boolean },
+    { recovery, isNewAccount = false }: { recovery?: RecoveryState; isNewAccount?: boolean },
   ): Promise<void> {
     await this.stored.load();
     const previousAccount = this.record.account;
     const bands = previousAccount
       ? this.mapRecoveryState(previousAccount, redactRecoveryCode)
       : this.record.bands;
-    const owner = (transferLibrary && previousAccount) || account;
+    const owner = isNewAccount && previousAccount ? previousAccount : account;
     const band = getLocalBand(bands, owner);
+    const isSameAccount = band.accountId === account.id;
 
-    if (band.accountId !== account.id) await this.platform.resetSyncState(band.localId);
+    if (!isSameAccount) await this.platform.resetSyncState(band.localId);
     await this.replaceSession(session);
     await this.stored.update({
       account,
@@ -83,6 +84,7 @@ export class AccountStore {
       pendingRecoveryAddress: null,
       bands: setLocalBand(omitLocalBand(bands, owner), account, {
         ...band,
+        isCreatedOnDevice: isNewAccount || (isSameAccount && band.isCreatedOnDevice),
         recovery: recovery ?? band.recovery,
       }),
     });

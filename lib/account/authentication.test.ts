@@ -10,6 +10,15 @@ const newPassword = createTestCredentials().password;
 afterEach(clearFaults);
 
 describe('createAccount', () => {
+  it('sets isCreatedOnDevice on the creating device only', async () => {
+    const { device, credentials } = await TestDevice.createBand();
+    const otherDevice = await TestDevice.signIn(credentials);
+    expect(Object.values(device.store.record.bands)).toMatchObject([{ isCreatedOnDevice: true }]);
+    expect(Object.values(otherDevice.store.record.bands)).toMatchObject([
+      { isCreatedOnDevice: false },
+    ]);
+  });
+
   it('signs in and requests a new code if issuing the first one fails', async () => {
     injectFault('issue_recovery_code', dropResponse);
     const { device } = await TestDevice.createBand();

@@ -38,7 +38,7 @@ export async function createAccount(store: AccountStore, credentials: Credential
   const { api, settings } = await store.platform.loadServerApi();
   const signedIn = await api.createBand(settings, credentials);
   const recovery = await issueInitialCode(store, signedIn);
-  await store.activateSignIn(signedIn, { recovery, transferLibrary: account !== null });
+  await store.activateSignIn(signedIn, { recovery, isNewAccount: true });
 }
 
 /**

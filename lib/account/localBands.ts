@@ -8,12 +8,17 @@ type LocalBands = AccountRecord['bands'];
  * opens the same library. An unknown band gets an unused `localId`.
  */
 export function getLocalBand(bands: LocalBands, account: Account): LocalBand {
-  const known = bands[bandAddress(account.bandName)];
-  if (known) return known;
-  const taken = new Set(Object.values(bands).map(({ localId }) => localId));
+  const existingBand = bands[bandAddress(account.bandName)];
+  if (existingBand) return existingBand;
+  const usedIds = new Set(Object.values(bands).map(({ localId }) => localId));
   let localId = account.id;
-  for (let copy = 2; taken.has(localId); copy++) localId = `${account.id}-${copy}`;
-  return { localId, accountId: account.id, recovery: { kind: 'acknowledged' } };
+  for (let suffix = 2; usedIds.has(localId); suffix++) localId = `${account.id}-${suffix}`;
+  return {
+    localId,
+    accountId: account.id,
+    isCreatedOnDevice: false,
+    recovery: { kind: 'acknowledged' },
+  };
 }
 
 export function setLocalBand(bands: LocalBands, account: Account, band: LocalBand): LocalBands {
