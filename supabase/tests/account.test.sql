@@ -41,6 +41,7 @@ select throws_ok('select read_changes()', 'PT401', null, 'the others do not');
 call tests.act_as('foxes', 'laptop');
 call tests.save_each_kind('tide');
 call tests.upload(tests.track_key('foxes', 'tide'));
+select renew_track(tests.sha('tide')) \gset
 select lives_ok('select issue_recovery_code()', 'another band is still signed in');
 
 call tests.act_as('owls', 'phone');
