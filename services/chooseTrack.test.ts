@@ -9,7 +9,7 @@ import { trackPath } from '@/dev/fixtures/tracks';
 import { fakePlayer } from '@/dev/testing/fakePlayer';
 import { explain } from '@/lib/refusal';
 
-import { chooseTrack } from './chooseTrack';
+import { chooseTrack, pickTrackFiles } from './chooseTrack';
 import { openPlayerAt } from './trackPlayer';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -41,7 +41,11 @@ test('a picked file is played to find its length, and its copy lasts until relea
   openPlayerAt.mockResolvedValueOnce(player);
 
   const track = await chooseTrack();
-  expect(getDocumentAsync).toHaveBeenCalledWith({ type: 'audio/*', copyToCacheDirectory: true });
+  expect(getDocumentAsync).toHaveBeenCalledWith({
+    type: 'audio/*',
+    copyToCacheDirectory: true,
+    multiple: false,
+  });
   expect(track.facts).toEqual({
     fileName: 'Low Tide #2.mp3',
     sizeBytes: mp3.length,
@@ -70,4 +74,14 @@ test('cancelling chooses nothing', async () => {
 test('a file that the picker cannot copy is explained', async () => {
   getDocumentAsync.mockRejectedValueOnce(new Error('java.io.FileNotFoundException'));
   expect(await chooseTrack().catch(explain)).toContain('could not be opened');
+});
+
+test('picking multiple files returns each by its real name', async () => {
+  const names = ['Low Tide.mp3', 'Red Kite.m4a'];
+  const assets = names.map((name, index) => ({ name, uri: new File(Paths.cache, `${index}`).uri }));
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets });
+
+  const files = await pickTrackFiles({ multiple: true });
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ multiple: true }));
+  expect(files.map(({ name }) => name)).toEqual(names);
 });

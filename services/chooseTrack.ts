@@ -1,16 +1,12 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-
 import { checkTrack, type ChosenFile, type NewTrack, type TrackProbes } from '@/lib/audio/newTrack';
 import { Refusal } from '@/lib/refusal';
 
-import { chooseTrackFile } from './trackPicker';
+import { hashBytes } from './hashBytes';
+import { openTrackPicker } from './trackPicker';
 import { openPlayerAt } from './trackPlayer';
 
 const deviceProbes: TrackProbes = {
-  async sha256(bytes) {
-    return bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
-  },
+  sha256: hashBytes,
   async lengthMs(uri) {
     const player = await openPlayerAt({ uri }, '');
     player?.release();
@@ -18,13 +14,22 @@ const deviceProbes: TrackProbes = {
   },
 };
 
-/** Asks for a file and checks it. Null if cancelled; a bad file rejects with the reason. */
-export async function chooseTrack(): Promise<NewTrack | null> {
-  const file = await chooseTrackFile().catch((cause: unknown) => {
+export function checkTrackFile(file: ChosenFile): Promise<NewTrack> {
+  return checkTrack(file, deviceProbes);
+}
+
+/** Returns the picked files, unchecked. Empty if the picker is cancelled. */
+export function pickTrackFiles(options: { multiple: boolean }): Promise<ChosenFile[]> {
+  return openTrackPicker(options).catch((cause: unknown) => {
     const message = 'The file could not be opened. Check that it is on this device, and try again.';
     throw new Refusal(message, { cause });
   });
-  return file && checkTrack(file, deviceProbes);
+}
+
+/** Asks for a file and checks it. Null if cancelled; a bad file rejects with the reason. */
+export async function chooseTrack(): Promise<NewTrack | null> {
+  const [file] = await pickTrackFiles({ multiple: false });
+  return file ? checkTrackFile(file) : null;
 }
 
 /** Checks a drop of `files`, which must be exactly one valid track. */
@@ -35,5 +40,5 @@ export async function checkDroppedTrack(files: readonly ChosenFile[]): Promise<N
       `A song has one track, and that was ${files.length} files. Drop one mp3 or m4a file.`,
     );
   }
-  return checkTrack(file, deviceProbes);
+  return checkTrackFile(file);
 }

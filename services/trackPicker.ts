@@ -1,21 +1,27 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import type { ChosenFile } from '@/lib/audio/newTrack';
 
-/** The system's file picker, which hands over a copy in the cache folder. Null if cancelled. */
-export async function chooseTrackFile(): Promise<ChosenFile | null> {
-  // All audio, because file providers disagree about the type of an m4a.
-  const { assets } = await getDocumentAsync({ type: 'audio/*', copyToCacheDirectory: true });
-  if (!assets?.[0]) return null;
-
-  const copy = new File(assets[0].uri);
+function wrapCachedCopy({ name, uri }: DocumentPickerAsset): ChosenFile {
+  const copy = new File(uri);
   return {
-    name: assets[0].name,
+    name,
     sizeBytes: copy.size,
     read: async () => ({ bytes: await copy.bytes(), uri: copy.uri }),
     release() {
       if (copy.exists) copy.delete();
     },
   };
+}
+
+/** The system's file picker, which copies each file to the cache directory. Empty if cancelled. */
+export async function openTrackPicker({ multiple }: { multiple: boolean }): Promise<ChosenFile[]> {
+  // All audio, because file providers disagree about the type of an m4a.
+  const { assets } = await getDocumentAsync({
+    type: 'audio/*',
+    copyToCacheDirectory: true,
+    multiple,
+  });
+  return assets?.map(wrapCachedCopy) ?? [];
 }

@@ -5,12 +5,12 @@ import { trackFormats, trackMimeTypes } from '@/lib/audio/trackFormat';
 
 import { wrapBrowserFile } from './browserFile';
 
-/** The browser's file picker. Null if cancelled. */
-export async function chooseTrackFile(): Promise<ChosenFile | null> {
+/** The browser's file picker. Empty if cancelled. */
+export async function openTrackPicker({ multiple }: { multiple: boolean }): Promise<ChosenFile[]> {
   const type = trackFormats.flatMap((format) => [`.${format}`, trackMimeTypes[format]]);
-  const { assets } = await getDocumentAsync({ type, base64: false });
-  if (!assets?.[0]?.file) return null;
+  const { assets } = await getDocumentAsync({ type, base64: false, multiple });
+  if (!assets) return [];
 
-  URL.revokeObjectURL(assets[0].uri);
-  return wrapBrowserFile(assets[0].file);
+  for (const { uri } of assets) URL.revokeObjectURL(uri);
+  return assets.flatMap(({ file }) => (file ? wrapBrowserFile(file) : []));
 }

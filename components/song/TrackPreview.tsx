@@ -25,7 +25,7 @@ export function TrackPreview({ audio, level }: { audio: AudioFile; level: number
       <Banner
         status="warning"
         message="Track missing"
-        detail="The file is not on this device, or will not play. Choose it again with Replace."
+        detail="The file is not on this device, or will not play. Sync to fetch it, or choose it again with Replace."
       />
     );
   }

@@ -1,7 +1,8 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Link from 'lucide-react-native/icons/link';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -14,6 +15,7 @@ import { limits } from '@shared/limits';
 
 import { PartAction } from './PartAction';
 import { PartCard } from './PartCard';
+import { TrackChoiceSheet } from './TrackChoiceSheet';
 import { TrackLevel } from './TrackLevel';
 import { TrackPreview } from './TrackPreview';
 
@@ -21,6 +23,7 @@ export const TRACK_FILE_HINT = `An mp3 or m4a file of up to ${formatSize(limits.
 
 export function TrackSection({ form, audio, attaching, link, setLevel }: SongEditing): ReactNode {
   const { attachment, problem } = attaching;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isDesktopBrowser = useBreakpoint() === 'wide' && Platform.OS === 'web';
   const choosing = { icon: Paperclip, busy: attaching.isChoosing, onPress: attaching.choose };
   // Drawn just above the button that was pressed, where it is sure to be in view.
@@ -29,6 +32,12 @@ export function TrackSection({ form, audio, attaching, link, setLevel }: SongEdi
   function remove(): void {
     attaching.clear();
     link('audioFileId', '');
+  }
+
+  function linkExistingTrack(audioId: string): void {
+    attaching.clear();
+    link('audioFileId', audioId);
+    setIsSheetOpen(false);
   }
 
   return (
@@ -64,10 +73,23 @@ export function TrackSection({ form, audio, attaching, link, setLevel }: SongEdi
           icon={AudioLines}
           title="No track yet"
           detail={isDesktopBrowser ? `${TRACK_FILE_HINT} You can drop it here.` : TRACK_FILE_HINT}
-          actions={<PartAction {...choosing} label="Attach audio file" />}
+          actions={
+            <>
+              <PartAction {...choosing} label="Attach audio file" />
+              <PartAction
+                kind="outline"
+                icon={Link}
+                label="Choose uploaded"
+                onPress={() => setIsSheetOpen(true)}
+              />
+            </>
+          }
         >
           {refusal}
         </PartCard>
+      )}
+      {isSheetOpen && (
+        <TrackChoiceSheet onChoose={linkExistingTrack} onClose={() => setIsSheetOpen(false)} />
       )}
     </Section>
   );

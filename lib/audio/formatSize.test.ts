@@ -9,6 +9,8 @@ test.each([
   [1_022_977, '1 MB'],
   [4_404_019, '4.2 MB'],
   [limits.trackBytes, '50 MB'],
+  [1_320_702_444, '1.23 GB'],
+  [2 ** 31, '2 GB'],
 ])('%d bytes are %s', (bytes, size) => {
   expect(formatSize(bytes)).toBe(size);
 });

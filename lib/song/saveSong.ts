@@ -2,9 +2,10 @@ import type { AudioFile } from '@shared/records';
 
 import type { NewTrack } from '@/lib/audio/newTrack';
 import type { TrackStore } from '@/lib/audio/trackStore';
-import type { Draft } from '@/lib/library/change';
+import type { Change, Draft } from '@/lib/library/change';
 import type { Library } from '@/lib/library/library';
 import { saveEdit, type EditResult } from '@/lib/library/saveEdit';
+import { createUploadRequest } from '@/lib/media/requestUpload';
 import { writeFailure } from '@/lib/storage/writeFailure';
 
 import type { SongEdits } from './songForm';
@@ -30,24 +31,35 @@ interface SongEdit {
   attachment?: Attachment;
 }
 
-/**
- * Merges `edits` into the stored song. The track file is written before the records that reference
- * it, and is removed again if they are rejected.
- */
-export async function saveSong(
+/** Merges `edits` into the stored song. */
+export function saveSong(
   library: Library,
   trackStore: TrackStore,
   { id, base, edits, attachment }: SongEdit,
 ): Promise<EditResult> {
   const edit = { kind: 'song', base, edited: { id, ...edits } } as const;
   if (!attachment) return saveEdit(library, edit);
+  return saveAttachment(library, trackStore, attachment, (getChanges) =>
+    saveEdit(library, edit, getChanges),
+  );
+}
 
-  const { audio, track } = attachment;
+/**
+ * Stores the track file, then calls `save` to write its record. The file is removed again if `save`
+ * rejects. Choosing a known file requests its upload, because the account may no longer hold it.
+ */
+export async function saveAttachment<Result>(
+  library: Library,
+  trackStore: TrackStore,
+  { audio, track }: Attachment,
+  save: (getChanges: () => Change[]) => Promise<Result>,
+): Promise<Result> {
   const isNewFile = await keepOnce(trackStore, track);
   try {
-    return await saveEdit(library, edit, () => [
-      { kind: 'audio', record: library.get('audio', audio.id) ?? audio },
-    ]);
+    return await save(() => {
+      const existing = library.get('audio', audio.id);
+      return [existing ? createUploadRequest(existing) : { kind: 'audio', record: audio }];
+    });
   } catch (error) {
     if (isNewFile) await trackStore.remove(audio.hash).catch(() => undefined);
     throw error;

@@ -8,7 +8,7 @@ export {
   signOutOtherDevices,
 } from './accountApi';
 export { listStoredTracks, removeStoredTracks } from './storedTracks';
-export { fetchAudioRecords, fetchSongRecords } from './trackRecords';
+export { fetchAudioRecords, fetchSongRecords, hasEarlierAudioVersion } from './trackRecords';
 export {
   assertTrackFits,
   fetchTrackUsage,

@@ -1,8 +1,9 @@
+import type { AudioFile } from '@shared/records';
+import { getStoredTrackName, getTrackFormat } from '@shared/trackFile';
 import * as z from 'zod';
 
 import { AccountError } from '@/lib/account/accountError';
 import { trackMimeTypes } from '@/lib/audio/trackFormat';
-import { getDeclaredFormat, getObjectName, type TrackIdentity } from '@/lib/sync/tracks/objectName';
 import type { TrackObject } from '@/lib/sync/tracks/trackTransport';
 
 import type { BandConnection } from './bandClient';
@@ -31,15 +32,12 @@ function assertUploaded(body: string): void {
   throw new ServerError(response.statusCode, undefined, new Error(response.message));
 }
 
-export function openTrackObject(
-  { client, bandId }: BandConnection,
-  track: TrackIdentity,
-): TrackObject {
+export function openTrackObject({ client, bandId }: BandConnection, audio: AudioFile): TrackObject {
   const bucket = client.storage.from('audio');
-  const path = `${bandId}/${getObjectName(track)}`;
+  const path = `${bandId}/${getStoredTrackName(audio)}`;
 
   return {
-    contentType: trackMimeTypes[getDeclaredFormat(track)],
+    contentType: trackMimeTypes[getTrackFormat(audio.fileName)],
     uploadBlob: async (blob) => void unwrapResponse(await bucket.upload(path, blob)),
     // Without `no-store` the browser's HTTP cache keeps a second copy, also after sign-out.
     downloadBlob: async () =>

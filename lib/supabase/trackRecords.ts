@@ -34,3 +34,12 @@ export function fetchAudioRecords(band: BandConnection): Promise<AudioFile[]> {
 export function fetchSongRecords(band: BandConnection): Promise<Song[]> {
   return fetchAllRecords(band, 'songs', songSchema);
 }
+
+/** Whether the server's version of the audio record replaced another. */
+export async function hasEarlierAudioVersion(
+  { client }: BandConnection,
+  id: string,
+): Promise<boolean> {
+  const query = client.from('manifest').select('id').match({ kind: 'audio', id });
+  return unwrapResponse(await query.neq('history', '[]')).length > 0;
+}

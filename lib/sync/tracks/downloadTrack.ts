@@ -1,9 +1,9 @@
 import type { AudioFile } from '@shared/records';
+import { getTrackFormat } from '@shared/trackFile';
 
 import { formatOfBytes } from '@/lib/audio/trackFormat';
 import { writeFailure } from '@/lib/storage/writeFailure';
 
-import { getDeclaredFormat } from './objectName';
 import { runTransfer } from './runTransfer';
 import { TrackError, TrackNotFoundError } from './trackErrors';
 import type { TrackServices } from './trackServices';
@@ -20,7 +20,8 @@ async function storeVerifiedTrack(
       'The download was damaged. If the next sync fails too, delete the track in Manage Account Media and upload it again.',
     );
   }
-  await trackStore.keep(audio.hash, formatOfBytes(bytes) ?? getDeclaredFormat(audio), download.uri);
+  const format = formatOfBytes(bytes) ?? getTrackFormat(audio.fileName);
+  await trackStore.keep(audio.hash, format, download.uri);
 }
 
 /** Adds the track to the track store if its SHA-256 matches. Rejects as `runTransfer` does. */

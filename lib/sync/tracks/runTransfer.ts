@@ -1,9 +1,9 @@
 import { AccountError, getErrorCode } from '@/lib/account/accountError';
 import type { ServerApi } from '@/lib/account/accountPlatform';
+import type { AccountStore } from '@/lib/account/accountStore';
 import type { BandConnection } from '@/lib/supabase/bandClient';
 
 import { TrackError } from './trackErrors';
-import type { TrackServices } from './trackServices';
 
 /** A dropped connection or a rejected request can affect one file or all of them. */
 function isCauseUnknown(error: unknown): boolean {
@@ -17,7 +17,7 @@ function isCauseUnknown(error: unknown): boolean {
  * transferred, and with an `AccountError` if none can.
  */
 export async function runTransfer<Result>(
-  account: TrackServices['account'],
+  account: AccountStore,
   signal: AbortSignal,
   transfer: (band: BandConnection, api: ServerApi) => Promise<Result>,
 ): Promise<Result> {

@@ -5,9 +5,14 @@ import { findStoredHashes } from '@/lib/audio/storedHashes';
 import type { TrackServices } from './trackServices';
 
 /**
- * The pending records whose file must be sent: those that are new to the server, and those that the
- * user asked to upload again. Any other change must not bring back a track that the band deleted.
+ * A file is sent if its record is new to the server, or the user asked to upload it again. Any other
+ * change to the record must not bring back a track that the band deleted from the account.
  */
+export function needsUpload(local: AudioFile, remote: AudioFile | undefined): boolean {
+  return remote?.hash !== local.hash || remote.uploadRequestedAt !== local.uploadRequestedAt;
+}
+
+/** Those of `pendingRecords` whose file must be sent and is on this device. */
 export async function selectUploads(
   { account, library, trackStore }: TrackServices,
   pendingRecords: readonly AudioFile[],
@@ -19,13 +24,18 @@ export async function selectUploads(
     library.getEntry('audio', id)?.syncedHash !== undefined;
   if (!candidates.some(wasSynced)) return candidates;
 
-  const remoteRecords = await account.callServer(
-    (band, api) => api.fetchAudioRecords(band),
-    signal,
-  );
-  const remoteById = new Map(remoteRecords.map((audio) => [audio.id, audio]));
-  return candidates.filter((audio) => {
-    const remote = remoteById.get(audio.id);
-    return remote?.hash !== audio.hash || remote.uploadRequestedAt !== audio.uploadRequestedAt;
-  });
+  // A synced record can be absent from the server after a purge or a restore from a backup.
+  return account.callServer(async (band, api) => {
+    const remoteById = new Map(
+      (await api.fetchAudioRecords(band)).map((audio) => [audio.id, audio]),
+    );
+    const uploads: AudioFile[] = [];
+    for (const audio of candidates) {
+      const remote = remoteById.get(audio.id);
+      // A record that was deleted before its first sync reached the server without its file.
+      const wasNeverLive = remote?.deleted && !(await api.hasEarlierAudioVersion(band, audio.id));
+      if (wasNeverLive || needsUpload(audio, remote)) uploads.push(audio);
+    }
+    return uploads;
+  }, signal);
 }

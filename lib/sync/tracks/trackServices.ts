@@ -5,7 +5,7 @@ import type { Library } from '@/lib/library/library';
 import type { TrackTransport } from './trackTransport';
 
 export interface TrackServices {
-  account: Pick<AccountStore, 'callServer'>;
+  account: AccountStore;
   library: Library;
   trackStore: TrackStore;
   transport: TrackTransport;

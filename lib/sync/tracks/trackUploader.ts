@@ -5,7 +5,8 @@ import { QuotaExceededError, TrackError } from './trackErrors';
 import type { TrackServices } from './trackServices';
 import type { TrackObject } from './trackTransport';
 
-export type TrackUploader = (audio: AudioFile) => Promise<void>;
+/** Uploads the file at `sourceUri`, which defaults to the track store's copy. */
+export type TrackUploader = (audio: AudioFile, sourceUri?: string) => Promise<void>;
 
 /** Returns the upload function for one batch of tracks. It rejects as `runTransfer` does. */
 export function createTrackUploader(
@@ -14,7 +15,7 @@ export function createTrackUploader(
 ): TrackUploader {
   let hasExceededQuota = false;
 
-  async function sendFile(audio: AudioFile, object: TrackObject): Promise<void> {
+  async function sendStoredFile(audio: AudioFile, object: TrackObject): Promise<void> {
     const source = await trackStore.locate(audio.hash);
     if (!source) throw new TrackError('The file is no longer on this device.');
     try {
@@ -24,12 +25,14 @@ export function createTrackUploader(
     }
   }
 
-  return async (audio) => {
+  return async (audio, sourceUri) => {
+    const sendFile = (object: TrackObject): Promise<void> =>
+      sourceUri ? transport.uploadFile(object, sourceUri, signal) : sendStoredFile(audio, object);
     try {
       await runTransfer(account, signal, async (band, api) => {
         // Storage checks the quota only after it has received the whole file.
         if (hasExceededQuota) await api.assertTrackFits(band, audio);
-        await api.writeTrackObject(band, audio, (object) => sendFile(audio, object));
+        await api.writeTrackObject(band, audio, sendFile);
       });
     } catch (error) {
       hasExceededQuota ||= error instanceof QuotaExceededError;

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+
+import { MediaEmptyState } from '@/components/media/MediaEmptyState';
+import { MediaHeader } from '@/components/media/MediaHeader';
+import { MediaRow } from '@/components/media/MediaRow';
+import { DropZone } from '@/components/ui/DropZone';
+import { RowList } from '@/components/ui/RowList';
+import { Screen, useColumnStyle } from '@/components/ui/Screen';
+import { SearchPill } from '@/components/ui/SearchPill';
+import { Section } from '@/components/ui/Section';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { useMediaDeletion } from '@/hooks/useMediaDeletion';
+import { useMediaList } from '@/hooks/useMediaList';
+import { useMediaUploads } from '@/hooks/useMediaUploads';
+import { searchMediaTracks } from '@/lib/media/searchTracks';
+
+const MIN_SEARCHABLE_COUNT = 7;
+
+export default function MediaScreen(): ReactNode {
+  const list = useMediaList();
+  const uploads = useMediaUploads(list);
+  const { deletingId, deleteTrack } = useMediaDeletion(list);
+  const columnStyle = useColumnStyle();
+  const [query, setQuery] = useState('');
+  const [tab, setTab] = useState<'account' | 'device'>('account');
+
+  const storedTracks = list.tracks.filter(({ status }) => status === 'stored');
+  const deviceTracks = list.tracks.filter(({ status }) => status !== 'stored');
+  if (tab === 'device' && deviceTracks.length === 0) setTab('account');
+  const isSearchable = query !== '' || list.tracks.length >= MIN_SEARCHABLE_COUNT;
+
+  const header = (
+    <MediaHeader list={list} uploads={uploads}>
+      {list.tracks.length > 0 && (
+        <Section title="Tracks">
+          {deviceTracks.length > 0 && (
+            <SegmentedTabs
+              label="Where tracks are kept"
+              segments={[
+                { value: 'account', label: 'In the account' },
+                { value: 'device', label: `Only here (${deviceTracks.length})` },
+              ]}
+              value={tab}
+              onChange={setTab}
+            />
+          )}
+        </Section>
+      )}
+    </MediaHeader>
+  );
+
+  return (
+    <DropZone title="Drop to upload" hint="mp3 or m4a files" onDrop={uploads.uploadFiles}>
+      <Screen
+        title="Manage Account Media"
+        scroll={false}
+        pinned={
+          isSearchable && (
+            <SearchPill value={query} onChangeText={setQuery} placeholder="File name or song" />
+          )
+        }
+      >
+        <RowList
+          testID="media-list"
+          rows={searchMediaTracks(tab === 'account' ? storedTracks : deviceTracks, query)}
+          query={query}
+          columnStyle={columnStyle}
+          header={header}
+          empty={<MediaEmptyState list={list} isSearching={query.trim() !== ''} />}
+          renderRow={(track) => (
+            <MediaRow
+              track={track}
+              isDeleting={track.id === deletingId}
+              isUploadDisabled={uploads.progress !== undefined}
+              onUpload={uploads.uploadTrack}
+              onDelete={deleteTrack}
+            />
+          )}
+        />
+      </Screen>
+    </DropZone>
+  );
+}

@@ -1,0 +1,193 @@
+import { randomUUID } from 'node:crypto';
+
+import { clearFaults, dropRequest, injectFault } from '@/dev/testing/networkFaults';
+import { TestDevice } from '@/dev/testing/testDevice';
+import {
+  addSongWithTrack,
+  createRandomTrack,
+  createTrackDevices,
+  syncDevice,
+} from '@/dev/testing/trackDevice';
+import { findStoredHashes } from '@/lib/audio/storedHashes';
+import { deleteRecord } from '@/lib/library/deletion';
+import { attachmentOf } from '@/lib/song/saveSong';
+
+import { describeTrackDeletion } from './describeTrack';
+import { deleteStoredTrack, uploadDeviceTrack, uploadNewTrack } from './mediaActions';
+import { listMediaTracks } from './mediaList';
+import { fetchRemoteMedia } from './remoteMedia';
+import { runUploadQueue } from './uploadQueue';
+
+let laptop, phone;
+
+beforeEach(async () => ([laptop, phone] = await createTrackDevices()));
+afterEach(clearFaults);
+
+async function listTracks({ account, library, trackStore }) {
+  const deviceHashes = await findStoredHashes(trackStore, library.list('audio'));
+  return listMediaTracks(library, deviceHashes, await fetchRemoteMedia(account));
+}
+
+const listStatuses = async (device) =>
+  (await listTracks(device)).map(({ name, status }) => `${name}: ${status}`);
+
+async function runJobs(jobs, { signal } = new AbortController()) {
+  const statuses = [];
+  await runUploadQueue(laptop, jobs, { signal, onResult: ({ status }) => statuses.push(status) });
+  return statuses;
+}
+
+function createFileJob(name, track = createRandomTrack(name)) {
+  const run = (uploader) =>
+    uploadNewTrack(laptop, uploader, attachmentOf(laptop.library, track, randomUUID()));
+  return { name, hash: track.facts.hash, run, release: jest.fn() };
+}
+
+describe('listing', () => {
+  test('a device that has not synced lists real names, sizes and songs', async () => {
+    const track = createRandomTrack('Tide.mp3', 4321);
+    await addSongWithTrack(laptop, 'Low Tide', track);
+    await addSongWithTrack(laptop, 'High Tide', track);
+    await syncDevice(laptop);
+
+    expect(await listTracks(phone)).toMatchObject([
+      { name: 'Tide.mp3', sizeBytes: 4321, songs: [{ title: 'High Tide' }, { title: 'Low Tide' }] },
+    ]);
+  });
+
+  test('records of two devices for one file are one track', async () => {
+    const track = createRandomTrack('Tide.mp3');
+    await addSongWithTrack(laptop, 'A', track);
+    await addSongWithTrack(phone, 'B', track);
+    await syncDevice(laptop);
+    expect(await listTracks(phone)).toMatchObject([{ songs: [{ title: 'A' }, { title: 'B' }] }]);
+  });
+
+  test('an unsynced local change overrides the server’s record', async () => {
+    const { songId } = await addSongWithTrack(laptop, 'A');
+    await syncDevice(laptop);
+    await deleteRecord(laptop.library, 'song', songId);
+
+    const [track] = await listTracks(laptop);
+    expect(describeTrackDeletion(track)).toContain('“A” in Recently deleted');
+  });
+
+  test('lists more than 100 objects, including those without a record', async () => {
+    const uploader = new TestDevice(laptop.storage);
+    await uploader.store.stored.load();
+    await uploader.uploadTracks(101);
+
+    const names = (await listTracks(phone)).map(({ name }) => name);
+    expect(names).toEqual(Array(101).fill(expect.stringMatching(/^Unnamed track/)));
+  });
+});
+
+describe('upload', () => {
+  test('other devices list an upload by name at once, and nothing is pending', async () => {
+    await runJobs([createFileJob('A.mp3'), createFileJob('B.mp3')]);
+    expect(await listStatuses(phone)).toEqual(['A.mp3: stored', 'B.mp3: stored']);
+    expect(laptop.library.pending()).toEqual([]);
+  });
+
+  test('the same file twice is one track', async () => {
+    const track = createRandomTrack('A.mp3');
+    const statuses = await runJobs([createFileJob('A.mp3', track), createFileJob('A.mp3', track)]);
+    expect(statuses).toEqual(['uploaded', 'uploaded']);
+    expect(laptop.library.list('audio')).toHaveLength(1);
+  });
+
+  test('a failed file stays pending and the next sync uploads it', async () => {
+    const jobs = [createFileJob('A.mp3'), createFileJob('B.mp3')];
+    injectFault(jobs[0].hash, dropRequest);
+    expect(await runJobs(jobs)).toEqual(['deferred', 'uploaded']);
+    expect(await listStatuses(laptop)).toEqual(['A.mp3: pending', 'B.mp3: stored']);
+
+    clearFaults();
+    await syncDevice(laptop);
+    expect(await listStatuses(phone)).toEqual(['A.mp3: stored', 'B.mp3: stored']);
+  });
+
+  test('offline, only the first file is attempted', async () => {
+    const uploadFile = jest.spyOn(laptop.transport, 'uploadFile');
+    injectFault('http', dropRequest);
+    const statuses = await runJobs([createFileJob('A.mp3'), createFileJob('B.mp3')]);
+    expect(statuses).toEqual(['deferred', 'deferred']);
+    expect(uploadFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('cancelling keeps completed files, discards the rest and releases all', async () => {
+    const jobs = ['A.mp3', 'B.mp3', 'C.mp3'].map((name) => createFileJob(name));
+    const controller = new AbortController();
+    injectFault(jobs[1].hash, (forward) => {
+      controller.abort();
+      return forward();
+    });
+
+    expect(await runJobs(jobs, controller)).toEqual(['uploaded', 'cancelled', 'cancelled']);
+    expect(await listStatuses(laptop)).toEqual(['A.mp3: stored']);
+    expect(jobs.map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1]);
+  });
+});
+
+describe('delete', () => {
+  const deleteFirstTrack = async (device) =>
+    deleteStoredTrack(device, (await listTracks(device))[0]);
+
+  test('a device that holds the file keeps it and does not upload it again', async () => {
+    await addSongWithTrack(laptop, 'A');
+    await syncDevice(laptop);
+    await syncDevice(phone);
+    await deleteFirstTrack(phone);
+
+    await syncDevice(phone);
+    await syncDevice(laptop);
+    expect(await listStatuses(laptop)).toEqual(['A.mp3: deviceOnly']);
+  });
+
+  test('a track whose record was still pending is not uploaded again', async () => {
+    await addSongWithTrack(laptop, 'A');
+    injectFault('save_records', dropRequest);
+    await expect(syncDevice(laptop)).rejects.toMatchObject({ code: 'unreachable' });
+    clearFaults();
+    await deleteFirstTrack(laptop);
+
+    await syncDevice(laptop);
+    expect(await listStatuses(laptop)).toEqual(['A.mp3: deviceOnly']);
+  });
+
+  test('an unused track leaves the library of every device', async () => {
+    await runJobs([createFileJob('A.mp3')]);
+    await syncDevice(phone);
+    await deleteFirstTrack(laptop);
+
+    await syncDevice(phone);
+    expect(phone.library.list('audio')).toEqual([]);
+  });
+
+  test('a song that attached the track on another device keeps it', async () => {
+    await runJobs([createFileJob('A.mp3')]);
+    await syncDevice(phone);
+    const [{ id: audioFileId }] = phone.library.list('audio');
+    await phone.library.save([
+      { kind: 'song', record: { id: randomUUID(), title: 'A', audioFileId } },
+    ]);
+    await deleteFirstTrack(laptop);
+
+    await syncDevice(phone);
+    expect(await listStatuses(phone)).toEqual(['A.mp3: deviceOnly']);
+  });
+
+  test('uploading on request restores the track for a device that found it missing', async () => {
+    const { audio } = await addSongWithTrack(laptop, 'A');
+    await syncDevice(laptop);
+    await deleteFirstTrack(laptop);
+    await syncDevice(phone);
+
+    const [track] = await listTracks(laptop);
+    await runJobs([
+      { name: 'A.mp3', run: (uploader) => uploadDeviceTrack(laptop, uploader, track) },
+    ]);
+    await syncDevice(phone);
+    expect(await phone.trackStore.has(audio.hash)).toBe(true);
+  });
+});
