@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Cloud from 'lucide-react-native/icons/cloud';
 import Folder from 'lucide-react-native/icons/folder';
 import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
@@ -24,6 +25,7 @@ export const tabDestinations: readonly Destination[] = [
 /** The rail has room for screens that a phone reaches from Home. */
 export const railDestinations: readonly Destination[] = [
   ...tabDestinations,
+  { label: 'Media', icon: Cloud, href: '/media', owns: /^\/media/ },
   { label: 'Pedal', icon: Footprints, href: '/pedal', owns: /^\/pedal/ },
   { label: 'Band', icon: Users, href: '/band', owns: /^\/band/ },
 ];

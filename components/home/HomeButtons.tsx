@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Cloud from 'lucide-react-native/icons/cloud';
 import Folder from 'lucide-react-native/icons/folder';
 import Footprints from 'lucide-react-native/icons/footprints';
 import ListMusic from 'lucide-react-native/icons/list-music';
@@ -44,6 +45,12 @@ export function HomeButtons(): ReactNode {
           href="/edit-setlists"
         />
         <HomeTile icon={Folder} title="File Manager" detail="Songs, lyrics, cues" href="/files" />
+        <HomeTile
+          icon={Cloud}
+          title="Manage Account Media"
+
+          href="/media"
+        />
         <HomeTile icon={Footprints} title="Pedal Setup" detail={describePedal(map)} href="/pedal" />
       </View>
     </>

@@ -13,7 +13,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 interface HomeTileProps {
   icon: LucideIcon;
   title: string;
-  detail: string;
+  detail?: string;
   href: string;
 }
 
@@ -28,9 +28,11 @@ export function HomeTile({ icon, title, detail, href }: HomeTileProps): ReactNod
         <IconTile icon={icon} />
         <View style={styles.text}>
           <AppText variant="row">{title}</AppText>
-          <AppText variant="detail" tone="second">
-            {detail}
-          </AppText>
+          {!!detail && (
+            <AppText variant="detail" tone="second">
+              {detail}
+            </AppText>
+          )}
         </View>
       </Card>
     </Tappable>
