@@ -1,5 +1,3 @@
-import { AccountError } from '@/lib/account/accountError';
-
 import type { TrackTransport } from './trackTransport';
 
 /** Transfers Blobs, which a browser streams from disk. Node runs it in tests. */
@@ -13,11 +11,7 @@ export function createBlobTransport(hashBytes: TrackTransport['hashBytes']): Tra
     },
 
     async downloadFile(object) {
-      const blob = await object.downloadBlob().catch((error: unknown) => {
-        // The SDK does not wrap a network failure or timeout that occurs while the body is read.
-        const isNetworkError = error instanceof TypeError || error instanceof DOMException;
-        throw isNetworkError ? new AccountError('unreachable') : error;
-      });
+      const blob = await object.downloadBlob();
       const uri = URL.createObjectURL(blob);
       return {
         uri,
