@@ -49,7 +49,7 @@ export async function openPackagePart(
   const headers = { Authorization: `Bearer ${session.access_token}` };
 
   let zipResponse: Response | undefined;
-  const send: typeof fetch = async (url, init) => {
+  const fetchAndKeepBody: typeof fetch = async (url, init) => {
     const response = await serverFetch(url, init, signal);
     if (!response.ok) return response;
     zipResponse = response;
@@ -57,7 +57,7 @@ export async function openPackagePart(
   };
   const result = await withClient(
     settings,
-    { storage: createMemoryStorage(), send },
+    { storage: createMemoryStorage(), fetch: fetchAndKeepBody },
     ({ functions }) => functions.invoke(functionName, { body: request, headers }),
   );
   unwrapFunctionResult(result);
