@@ -1,5 +1,5 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { listContents, NO_COMPRESSION, unzip, zip } from 'react-native-zip-archive';
@@ -23,24 +23,37 @@ function getExtractedFile(directory: Directory, entryPath: string): File {
   return new File(directory, path);
 }
 
+async function extractZip(
+  file: File,
+  outputDirectory: Directory,
+  unpackedBytes: number,
+  signal: AbortSignal,
+): Promise<void> {
+  // iOS reports a full disk only as "failed to write extracted file".
+  if (unpackedBytes > Paths.availableDiskSpace) {
+    throw new Error(`ENOSPC: extraction needs ${unpackedBytes} bytes.`);
+  }
+  await unzip(getNativePath(file), getNativePath(outputDirectory), { signal });
+}
+
 async function listEntries(
   file: File,
   outputDirectory: Directory,
   signal: AbortSignal,
 ): Promise<ZipEntry[]> {
-  // The first read extracts the whole zip, because each native call scans all of its entries.
-  let extraction: Promise<string> | undefined;
-  const extractOnce = (): Promise<string> =>
-    (extraction ??= unzip(getNativePath(file), getNativePath(outputDirectory), { signal }));
-
   const entries = await listContents(getNativePath(file));
+  const unpackedBytes = entries.reduce((total, entry) => total + entry.size, 0);
+  let extraction: Promise<void> | undefined;
+
   return entries.map(({ path, size, isDirectory, isEncrypted }) => ({
     path,
     sizeBytes: size,
     isDirectory,
     isEncrypted,
     async readBytes() {
-      await extractOnce();
+      // The first read extracts the whole zip, because each native call scans all of its entries.
+      extraction ??= extractZip(file, outputDirectory, unpackedBytes, signal);
+      await extraction;
       const extractedFile = getExtractedFile(outputDirectory, path);
       // The native extractors do not stop at the declared size.
       if (extractedFile.size !== size) {

@@ -1,3 +1,4 @@
+// The single-file build. With the default entry, Metro hoists the reader into the start-up bundle.
 import {
   BlobReader,
   BlobWriter,
@@ -5,7 +6,7 @@ import {
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
-} from '@zip.js/zip.js';
+} from '@zip.js/zip.js/index.cjs';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
 import type { TrackAddress } from '@/lib/audio/trackStore';

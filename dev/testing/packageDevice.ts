@@ -7,7 +7,8 @@ import { openZipBlob, zipPlatform } from '@/services/zipPlatform.web';
 
 import { createTestLibrary } from './createTestLibrary';
 import { createMemoryTrackStore } from './memoryTrackStore';
-import { computeSha256, zipFiles, type PackageFiles } from './packageFixtures';
+import { computeSha256, type PackageFiles } from './packageFixtures';
+import { zipFiles } from './zipFiles';
 
 export interface PackageDevice {
   library: Library;

@@ -1,9 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipWriter } from '@zip.js/zip.js';
-import type { ZipWriterConstructorOptions } from '@zip.js/zip.js';
-
 import { trackPath } from '@/dev/fixtures/tracks';
 
 /** File contents by path. An object is written as JSON, and `undefined` omits the file. */
@@ -97,36 +94,9 @@ export function mapPaths(
   );
 }
 
-function encodeContent(content: object | string): Uint8Array {
+export function encodeContent(content: object | string): Uint8Array {
   if (ArrayBuffer.isView(content)) return new Uint8Array(content as Uint8Array);
   return new Uint8Array(
     Buffer.from(typeof content === 'string' ? content : JSON.stringify(content, null, 2)),
   );
-}
-
-/** A deflated zip of `files`. A path that ends in a slash is a directory entry. */
-export async function zipFiles(
-  files: PackageFiles,
-  options?: ZipWriterConstructorOptions,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const writer = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, ...options });
-  for (const [path, content] of Object.entries(files)) {
-    if (content === undefined) continue;
-    await writer.add(
-      path,
-      path.endsWith('/') ? undefined : new Uint8ArrayReader(encodeContent(content)),
-    );
-  }
-  return writer.close();
-}
-
-/** The files of a zip by path, without its directory entries. */
-export async function unzipFiles(zipBytes: Uint8Array): Promise<Record<string, Uint8Array>> {
-  const options = { useWebWorkers: false, checkCrc32: true };
-  const reader = new ZipReader(new Uint8ArrayReader(new Uint8Array(zipBytes)), options);
-  const files: Record<string, Uint8Array> = {};
-  for (const entry of await reader.getEntries()) {
-    if (!entry.directory) files[entry.filename] = await entry.getData(new Uint8ArrayWriter());
-  }
-  return files;
 }

@@ -13,8 +13,8 @@ import {
   fixtureTrack,
   handWrittenPackage,
   mapPaths,
-  zipFiles,
 } from '@/dev/testing/packageFixtures';
+import { zipFiles } from '@/dev/testing/zipFiles';
 import { deleteRecord } from '@/lib/library/deletion';
 import { openLibrary } from '@/lib/library/library';
 import { bodyFromPlainText } from '@/lib/lyrics/plainText';

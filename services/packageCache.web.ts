@@ -1,0 +1,2 @@
+/** A browser holds packages only as Blobs, so there is no cache directory to clear. */
+export function clearPackageCache(): void {}
