@@ -65,6 +65,14 @@ it('allows five minutes for a 5 MB upload', async () => {
   expect((await fetchAndAdvance('/storage/v1/object/audio/track', 300_000, init)).status).toBe(200);
 });
 
+it('derives the timeout of a FormData upload from the size of its parts', async () => {
+  respondAfter(60_000);
+  const body = new FormData();
+  body.append('track', new Blob([new Uint8Array(160_000)]));
+  const response = await fetchAndAdvance('/storage/v1/object/audio/track', 60_000, { body });
+  expect(response.status).toBe(noResponseStatus);
+});
+
 it('allows two minutes for an Edge Function', async () => {
   respondAfter(120_000);
   expect((await fetchAndAdvance('/functions/v1/build-package', 120_000)).status).toBe(200);

@@ -16,10 +16,14 @@ export function createErrorResponse(status = noResponseStatus): Response {
   return new Response('{}', { status, headers: { 'Content-Type': 'application/json' } });
 }
 
-/** A body of unknown size (a stream, `Blob` or `FormData`) counts as the largest track. */
+/** A body of unknown size, such as a stream, counts as the largest track. */
 function estimateBodySize(body: RequestInit['body']): number {
   if (!body) return 0;
   if (typeof body === 'string') return body.length;
+  if (body instanceof Blob) return body.size;
+  if (body instanceof FormData) {
+    return [...body.values()].reduce((total, part) => total + estimateBodySize(part), 0);
+  }
   return 'byteLength' in body ? body.byteLength : limits.trackBytes;
 }
 
