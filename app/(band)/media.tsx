@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MediaEmptyState } from '@/components/media/MediaEmptyState';
-import { MediaHeader } from '@/components/media/MediaHeader';
+import { MediaControls } from '@/components/media/MediaControls';
 import { MediaRow } from '@/components/media/MediaRow';
 import { DropZone } from '@/components/ui/DropZone';
 import { RowList } from '@/components/ui/RowList';
@@ -9,6 +10,7 @@ import { Screen, useColumnStyle } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { Section } from '@/components/ui/Section';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { spacing } from '@/constants/layout';
 import { useMediaDeletion } from '@/hooks/useMediaDeletion';
 import { useMediaList } from '@/hooks/useMediaList';
 import { useMediaUploads } from '@/hooks/useMediaUploads';
@@ -27,10 +29,13 @@ export default function MediaScreen(): ReactNode {
   const storedTracks = list.tracks.filter(({ status }) => status === 'stored');
   const deviceTracks = list.tracks.filter(({ status }) => status !== 'stored');
   if (tab === 'device' && deviceTracks.length === 0) setTab('account');
+  const isSearching = query.trim() !== '';
   const isSearchable = query !== '' || list.tracks.length >= MIN_SEARCHABLE_COUNT;
 
   const header = (
-    <MediaHeader list={list} uploads={uploads}>
+    <View style={[columnStyle, styles.header]}>
+      {/* Hidden during a search, so that the matches are above the keyboard. */}
+      {!isSearching && <MediaControls list={list} uploads={uploads} />}
       {list.tracks.length > 0 && (
         <Section title="Tracks">
           {deviceTracks.length > 0 && (
@@ -46,7 +51,7 @@ export default function MediaScreen(): ReactNode {
           )}
         </Section>
       )}
-    </MediaHeader>
+    </View>
   );
 
   return (
@@ -66,7 +71,7 @@ export default function MediaScreen(): ReactNode {
           query={query}
           columnStyle={columnStyle}
           header={header}
-          empty={<MediaEmptyState list={list} isSearching={query.trim() !== ''} />}
+          empty={<MediaEmptyState list={list} isSearching={isSearching} />}
           renderRow={(track) => (
             <MediaRow
               track={track}
@@ -81,3 +86,7 @@ export default function MediaScreen(): ReactNode {
     </DropZone>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.inner, paddingBottom: spacing.row },
+});

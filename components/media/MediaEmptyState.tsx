@@ -17,6 +17,15 @@ interface MediaEmptyStateProps {
 
 /** Shown while the list has no rows: loading, unavailable, no match or no tracks. */
 export function MediaEmptyState({ list, isSearching }: MediaEmptyStateProps): ReactNode {
+  if (isSearching) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="No tracks match"
+        hint="Try a file name or a song’s title."
+      />
+    );
+  }
   if (!list.usage) {
     return list.isFetching ? (
       <ActivityIndicator
@@ -34,9 +43,7 @@ export function MediaEmptyState({ list, isSearching }: MediaEmptyStateProps): Re
       />
     );
   }
-  return isSearching ? (
-    <EmptyState icon={SearchX} title="No tracks match" hint="Try a file name or a song’s title." />
-  ) : (
+  return (
     <EmptyState
       icon={CloudUpload}
       title="No tracks in the account yet"

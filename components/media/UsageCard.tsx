@@ -9,12 +9,15 @@ import type { MediaList } from '@/hooks/useMediaList';
 import { formatSize } from '@/lib/audio/formatSize';
 import { countOf } from '@/lib/format';
 
+const MIN_VISIBLE_FRACTION = 0.02;
+
 export function UsageCard({
   trackCount,
   usedBytes,
   quotaBytes,
 }: NonNullable<MediaList['usage']>): ReactNode {
   const isFull = usedBytes >= quotaBytes;
+  const usedFraction = usedBytes > 0 ? Math.max(usedBytes / quotaBytes, MIN_VISIBLE_FRACTION) : 0;
   return (
     <BlackCard testID="media-usage">
       <View style={styles.line}>
@@ -37,7 +40,7 @@ export function UsageCard({
           </AppText>
         )}
       </View>
-      <ProgressBar label="Storage used" fraction={isFull ? 1 : usedBytes / quotaBytes} />
+      <ProgressBar label="Storage used" fraction={isFull ? 1 : usedFraction} />
     </BlackCard>
   );
 }

@@ -11,6 +11,6 @@ export class QuotaExceededError extends TrackError {
 
 export class TrackNotFoundError extends TrackError {
   constructor() {
-    super('This track is no longer in the band’s account, so its songs play lyrics only.');
+    super('It is no longer in the band’s account. Any song that uses it plays lyrics only.');
   }
 }
