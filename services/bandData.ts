@@ -5,6 +5,7 @@ import { Refusal } from '@/lib/refusal';
 import { bandKey } from '@/lib/storage/bandKey';
 import { writeFailure } from '@/lib/storage/writeFailure';
 
+import { clearPackageCache } from './packageCache';
 import { listKeysWithPrefix } from './storageKeys';
 import { openRecordStore, removeRecords } from './recordStore';
 import { removeTracks } from './trackStore';
@@ -24,6 +25,7 @@ export async function removeBandData(localId: string): Promise<void> {
     await AsyncStorage.multiRemove(await listKeysWithPrefix(bandKey(localId, '')));
     await removeRecords(localId);
     await removeTracks(localId);
+    clearPackageCache();
   } catch (cause) {
     throw new Refusal('Some of the band’s data could not be removed from this device. Try again.', {
       cause,

@@ -3,6 +3,7 @@ import { limits } from '@shared/limits';
 import type { AccountStore } from '@/lib/account/accountStore';
 import { Refusal } from '@/lib/refusal';
 import { isDiskFull, writeFailure } from '@/lib/storage/writeFailure';
+import type { BodyConsumer } from '@/lib/supabase/serverFetch';
 
 import type { SavedFile, SavedPackage } from './exportPackage';
 import { importPackage } from './importPackage';
@@ -59,15 +60,17 @@ async function downloadParts(
   for (const [index, partBytes] of partSizes.entries()) {
     const label = count === 1 ? 'Downloading' : `Downloading part ${index + 1} of ${count}`;
     const request = { version, maxPartBytes, partIndex: index };
-    const body = await accountStore.callServer(
-      (band, api) => api.openPackagePart(band, { settings, request, signal }),
+    let receivedBytes = previousPartsBytes;
+    const consumeBody: BodyConsumer<ZipFile> = (body, onChunk) =>
+      receivePart(body, task, (byteCount) => {
+        onChunk();
+        receivedBytes += byteCount;
+        onProgress({ label, fraction: receivedBytes / totalBytes });
+      });
+    const zipFile = await accountStore.callServer(
+      (band, api) => api.downloadPackagePart(band, { settings, request, signal, consumeBody }),
       signal,
     );
-    let receivedBytes = previousPartsBytes;
-    const zipFile = await receivePart(body, task, (byteCount) => {
-      receivedBytes += byteCount;
-      onProgress({ label, fraction: receivedBytes / totalBytes });
-    });
     try {
       throwIfCancelled(signal);
       await handlePart({ zipFile, index, count });

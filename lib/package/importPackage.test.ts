@@ -99,6 +99,7 @@ describe('a hand-written package', () => {
   });
 
   test.each([
+    ['2026-05-01 20:00+0530', '2026-05-01T20:00:00+05:30'],
     ['2026-05-01', '2026-05-01T00:00:00Z'],
     ['2026-05-01T20:00:00.123456', '2026-05-01T20:00:00.123456Z'],
     ['2026-05-01T20:00:00+02:00', '2026-05-01T20:00:00+02:00'],
@@ -226,6 +227,10 @@ describe('a rejected package changes nothing', () => {
     [
       'songs/kite.json: This file is not UTF-8',
       addFile('songs/kite.json', Buffer.from('"é"', 'latin1')),
+    ],
+    [
+      'field “gigDate”: This must be a date such as',
+      patchFile('setlists/friday.json', { gigDate: '01/02/2027' }),
     ],
     ['Two files have this name', addFile('songs/KITE.json', '{}')],
   ])('case %#: %s', async (expectedMessage, files) => {

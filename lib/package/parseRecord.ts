@@ -10,13 +10,7 @@ import { PackageFileError } from './packageError';
 export type JsonObject = Record<string, unknown>;
 
 const jsonObjectSchema = z.looseObject({});
-const timeWithoutZone = z.union([
-  z.iso.date().transform((date) => `${date}T00:00:00Z`),
-  z
-    .string()
-    .regex(/T[\d:.]+$/)
-    .transform((time) => `${time}Z`),
-]);
+const timestampPattern = /^(\d{4}-\d\d-\d\d)(?:[T ]([\d:.]+)(?:Z|([+-]\d\d):?(\d\d)?)?)?$/;
 const derivedFields = ['pages', 'localUri'];
 const serializedDocument = /^\s*\{\s*"(type|content)"\s*:/;
 // The server's size limit for a record, not counting a lyrics body.
@@ -32,6 +26,7 @@ const typeLabels: Record<string, string> = {
   array: 'a list in square brackets',
 };
 const formatLabels: Record<string, string> = {
+  date: 'a date such as 2027-01-15',
   datetime: 'a time such as 2027-01-15T20:30:00Z',
   url: 'a web address that starts with https://',
   sha256_hex: 'the track’s SHA-256 in 64 hex digits, or be left out',
@@ -61,7 +56,7 @@ export function parseJsonObject(path: string, bytes: Uint8Array): JsonObject {
   } catch (error) {
     const reason =
       error instanceof SyntaxError
-        ? `This file is not valid JSON (${error.message}).`
+        ? `This file is not valid JSON (${error.message.replace(/\s+/g, ' ')}).`
         : 'This file must hold one item, in curly brackets.';
     throw new PackageFileError(path, reason);
   }
@@ -95,6 +90,16 @@ function assertStorable(path: string, fields: JsonObject): void {
   }
 }
 
+/** Converts the common ISO 8601 variants to the schema's format. A missing offset means UTC. */
+function normalizeTimestamp(value: unknown): unknown {
+  const match = typeof value === 'string' && timestampPattern.exec(value);
+  if (!match) return value;
+  const [, date, time = '00:00', offsetHours, offsetMinutes = '00'] = match;
+  const seconds = /^\d\d:\d\d$/.test(time) ? ':00' : '';
+  const offset = offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z';
+  return `${date}T${time}${seconds}${offset}`;
+}
+
 function parseLyricsBody(path: string, text: string): string {
   const body = serializedDocument.test(text) ? text : bodyFromPlainText(text);
   const problem = lyricsBodyProblem(body);
@@ -108,7 +113,7 @@ export function parseRecord<Kind extends RecordKind>(
   path: string,
   fields: JsonObject,
 ): RecordOf<Kind> {
-  const updatedAt = timeWithoutZone.safeParse(fields.updatedAt).data ?? fields.updatedAt;
+  const updatedAt = normalizeTimestamp(fields.updatedAt);
   const schema: z.ZodType<JsonObject> = recordSchemas[kind];
   const result = schema.safeParse({ ...fields, updatedAt }, { reportInput: true });
   const [issue] = result.error?.issues ?? [];

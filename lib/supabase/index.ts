@@ -18,4 +18,4 @@ export {
 export { withBandClient } from './bandClient';
 export { createSignInCaller, createBand, revokeSession, signInBand } from './bandAuth';
 export { readChanges, readRecords, saveRecords } from './records';
-export { fetchPackagePlan, openPackagePart } from './packageApi';
+export { downloadPackagePart, fetchPackagePlan } from './packageApi';

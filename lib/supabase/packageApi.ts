@@ -7,17 +7,18 @@ import { Refusal } from '@/lib/refusal';
 import type { BandConnection } from './bandClient';
 import { createMemoryStorage, withClient } from './client';
 import { unwrapResponse } from './serverError';
-import { serverFetch } from './serverFetch';
+import { type BodyConsumer, serverFetch } from './serverFetch';
 import type { ServerSettings } from './serverSettings';
 
 const functionName = 'build-package';
 
 type FunctionResult = Awaited<ReturnType<SupabaseClient['functions']['invoke']>>;
 
-interface PartOptions {
+interface PartOptions<Result> {
   settings: ServerSettings;
   request: PackageRequest;
   signal: AbortSignal;
+  consumeBody: BodyConsumer<Result>;
 }
 
 function unwrapFunctionResult(result: FunctionResult): unknown {
@@ -37,30 +38,30 @@ export async function fetchPackagePlan(
 }
 
 /**
- * Returns one part's zip as a stream. `invoke` would buffer all of it, so this call uses a client
- * whose custom `fetch` keeps the body and passes the SDK an empty response.
+ * Streams one part's zip to `consumeBody` and returns its result. `invoke` would buffer the whole
+ * zip, so this call uses its own client, whose `fetch` diverts the body.
  */
-export async function openPackagePart(
+export async function downloadPackagePart<Result>(
   { client, bandId }: BandConnection,
-  { settings, request, signal }: PartOptions,
-): Promise<ReadableStream<Uint8Array>> {
+  { settings, request, signal, consumeBody }: PartOptions<Result>,
+): Promise<Result> {
   const { session } = unwrapResponse(await client.auth.getSession());
   if (session?.user.id !== bandId) throw new AccountError('sessionEnded');
   const headers = { Authorization: `Bearer ${session.access_token}` };
 
-  let zipResponse: Response | undefined;
-  const fetchAndKeepBody: typeof fetch = async (url, init) => {
-    const response = await serverFetch(url, init, signal);
-    if (!response.ok) return response;
-    zipResponse = response;
-    return new Response('');
-  };
+  let consumption: Promise<Result> | undefined;
+  const streamingFetch: typeof fetch = (url, init) =>
+    serverFetch(url, init, signal, (body, onChunk) => {
+      consumption = consumeBody(body, onChunk);
+      return consumption;
+    });
   const result = await withClient(
     settings,
-    { storage: createMemoryStorage(), fetch: fetchAndKeepBody },
+    { storage: createMemoryStorage(), fetch: streamingFetch },
     ({ functions }) => functions.invoke(functionName, { body: request, headers }),
   );
+  // If `consumeBody` failed, its error is more specific than the one in `result`.
+  if (consumption) return consumption;
   unwrapFunctionResult(result);
-  if (!zipResponse?.body) throw new AccountError('unreachable');
-  return zipResponse.body;
+  throw new AccountError('unreachable');
 }

@@ -59,6 +59,27 @@ it('completes a slow download while chunks keep arriving', async () => {
   expect(await response.text()).toBe('é'.repeat(100));
 });
 
+it('streams each chunk to consumeBody as it arrives', async () => {
+  streamResponse(Array(3).fill('a'), 100_000);
+  const chunkTimesMs = [];
+  const startMs = Date.now();
+  const response = serverFetch(
+    `${origin}/functions/v1/zip`,
+    {},
+    undefined,
+    async (body, onChunk) => {
+      const reader = body.getReader();
+      while (!(await reader.read()).done) {
+        onChunk();
+        chunkTimesMs.push(Date.now() - startMs);
+      }
+    },
+  );
+  await jest.advanceTimersByTimeAsync(300_000);
+  expect((await response).status).toBe(200);
+  expect(chunkTimesMs).toEqual([100_000, 200_000, 300_000]);
+});
+
 it('allows five minutes for a 5 MB upload', async () => {
   respondAfter(300_000);
   const init = { method: 'POST', body: new Uint8Array(5_000_000) };

@@ -12,6 +12,12 @@ const noResponseStatus = 599;
 // Restricted, rate-limited and paused. The gateway may send these with a non-JSON body.
 const gatewayStatuses = [402, 429, 540];
 
+/** Reads a response body. Must call `onChunk` for each chunk, which restarts the idle timeout. */
+export type BodyConsumer<Result> = (
+  body: ReadableStream<Uint8Array>,
+  onChunk: () => void,
+) => Promise<Result>;
+
 export function createErrorResponse(status = noResponseStatus): Response {
   return new Response('{}', { status, headers: { 'Content-Type': 'application/json' } });
 }
@@ -49,11 +55,13 @@ async function bufferBody(response: Response, onProgress: () => void): Promise<v
 /**
  * The `fetch` passed to the SDK. Adds an idle timeout and converts every outage to an error
  * response: the SDK would otherwise retry for 30 seconds, or parse a captive portal's page as data.
+ * With `consumeBody`, a successful body is streamed to it, and the returned response is empty.
  */
 export async function serverFetch(
   input: RequestInfo | URL,
   init: RequestInit = {},
   callerSignal?: AbortSignal,
+  consumeBody?: BodyConsumer<unknown>,
 ): Promise<Response> {
   const url = String(input);
   const controller = new AbortController();
@@ -79,8 +87,13 @@ export async function serverFetch(
       abortRequest();
       return createErrorResponse(gatewayStatuses.find((status) => status === response.status));
     }
-    const buffering = bufferBody(response, () => restartTimer(idleTimeoutMs));
-    await rejectOnAbort(buffering, signal, new Error('Aborted while reading the response body.'));
+    const onChunk = (): void => restartTimer(idleTimeoutMs);
+    const abortError = new Error('Aborted while reading the response body.');
+    if (consumeBody && response.ok && response.body) {
+      await rejectOnAbort(consumeBody(response.body, onChunk), signal, abortError);
+      return new Response('');
+    }
+    await rejectOnAbort(bufferBody(response, onChunk), signal, abortError);
     return response;
   } catch {
     return createErrorResponse();
