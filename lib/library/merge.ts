@@ -1,6 +1,6 @@
 import stringify from 'safe-stable-stringify';
 
-export interface MergeResult<Fields> {
+export interface FieldMerge<Fields> {
   merged: Fields;
   /** The fields that both sides changed to different values. `merged` has the edited value. */
   conflictingFields: string[];
@@ -18,7 +18,7 @@ export function mergeFields<Fields extends object>(
   base: Fields,
   edited: Fields,
   current: Fields,
-): MergeResult<Fields> {
+): FieldMerge<Fields> {
   const merged = { ...current };
   const conflictingFields: string[] = [];
   for (const field of Object.keys({ ...base, ...edited }) as (keyof Fields & string)[]) {

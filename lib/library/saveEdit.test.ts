@@ -42,7 +42,9 @@ test('keeps an external change to the same field as a conflict copy', async () =
 test('gives the conflict copies of one version the same id', async () => {
   const { base } = await openStaleEditor({});
   const restamped = { ...base, updatedAt: '2030-01-01T00:00:00.000Z' };
-  expect(createConflictCopy('song', restamped).id).toBe(createConflictCopy('song', base).id);
+  expect(createConflictCopy('song', restamped, new Map()).id).toBe(
+    createConflictCopy('song', base, new Map()).id,
+  );
 });
 
 test('restores a record that was deleted while its editor was open', async () => {

@@ -46,7 +46,7 @@ function planEdit<Kind extends NamedKind>(
     : [createChange(kind, merged)];
   if (!current || conflictingFields.length === 0) return { changes };
 
-  const copy = createConflictCopy(kind, { ...current, deleted: false });
+  const copy = createConflictCopy(kind, { ...current, deleted: false }, library.entries);
   return {
     changes: [...changes, createChange(kind, copy)],
     conflictNotice: `This was also changed elsewhere. That version is kept as “${nameOf(kind, copy)}”.`,

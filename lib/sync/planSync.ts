@@ -18,6 +18,11 @@ export interface SyncPlan {
   uploads: Entry[];
 }
 
+/** Such a tombstone is not uploaded: an audio record on the server implies that its file was sent. */
+export function isUnsentTrackDeletion({ kind, record, syncedHash, sentHash }: Entry): boolean {
+  return kind === 'audio' && record.deleted && syncedHash === undefined && sentHash === undefined;
+}
+
 /** Returns `local` with what the manifest proves about its last-synced and sent versions. */
 function reconcileSyncState(
   local: Entry,
@@ -34,6 +39,7 @@ function reconcileSyncState(
     const isAncestor = remote && remote.revision <= restoredRevision;
     return isAncestor ? markSynced(local, remote) : omitSyncState(local);
   }
+  if (!remote && isUnsentTrackDeletion(local)) return { ...local, syncedHash: hash };
   // Only a purge after the last-synced revision makes absence a deletion.
   const isMissing = since === 0 && !remote && purgeRevision <= syncedRevision;
   return isMissing && syncedHash !== undefined && !local.record.deleted

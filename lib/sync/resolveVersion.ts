@@ -1,5 +1,3 @@
-import { recordSchemas } from '@shared/records';
-
 import { createEntry } from '@/lib/library/change';
 import { createConflictCopy } from '@/lib/library/conflictCopy';
 import { findVersion, getRowKey, isPending, type Entry } from '@/lib/library/entry';
@@ -30,9 +28,10 @@ function findBaseHash(local: Entry, { history }: RemoteVersion): string | undefi
 }
 
 function describeDownload(local: Entry | undefined, remote: RemoteVersion): SyncResult | undefined {
-  // A track is reported when its file has been downloaded.
   if (!remote.record.deleted) {
-    return remote.kind === 'audio' ? undefined : createResult(remote, 'downloaded');
+    // A track is reported when its file has been downloaded.
+    if (remote.kind === 'audio') return undefined;
+    return createResult(remote, remote.record.conflictOf && !local ? 'conflict' : 'downloaded');
   }
   return local && !local.record.deleted ? createResult(remote, 'deletedLocally') : undefined;
 }
@@ -69,12 +68,9 @@ export function resolveVersion(
     return isRemoteKept ? download : { entries: [entry], result: createResult(entry, 'merged') };
   }
 
-  const copyRecord = recordSchemas[kind].parse(createConflictCopy(kind, losingVersion));
+  const copyRecord = createConflictCopy(kind, losingVersion, localEntries);
+  // Another device that lost with the same version may already have made this copy.
   const storedCopy = localEntries.get(getRowKey({ kind, record: copyRecord }));
-  // Another device that lost with the same version made this copy, and may have edited it since.
-  const copy =
-    storedCopy && !storedCopy.record.deleted
-      ? storedCopy
-      : createEntry(kind, copyRecord, storedCopy, nowMs);
+  const copy = storedCopy ?? createEntry(kind, copyRecord, undefined, nowMs);
   return { entries: [entry, copy], result: createResult(copy, 'conflict') };
 }

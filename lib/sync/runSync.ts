@@ -2,7 +2,7 @@ import { AccountError } from '@/lib/account/accountError';
 import { getRowKey, isPending, type Entry } from '@/lib/library/entry';
 
 import { readManifest, type Manifest } from './manifest';
-import { planSync, type SyncPlan } from './planSync';
+import { isUnsentTrackDeletion, planSync, type SyncPlan } from './planSync';
 import { pullRecords } from './pullRecords';
 import { planLinkRepairs } from './repairLinks';
 import type { SyncDevice } from './syncDevice';
@@ -29,12 +29,12 @@ export interface SyncOptions {
 }
 
 export interface SyncSummary {
-  /** Whether the device had every change on the server when the records finished. */
+  /** Whether every change was transferred, other than edits made during the sync. */
   isCaughtUp: boolean;
 }
 
 class SyncRun {
-  /** Not uploaded again in this run: unreadable on the server, rejected, or without their track. */
+  /** The records that failed in either direction, which this run does not upload. */
   private readonly blockedKeys = new Set<string>();
   private cursor = 0;
 
@@ -58,7 +58,7 @@ class SyncRun {
     await tracks.downloadTracks(this.getTrackOptions('download'));
     this.throwIfCancelled();
     await state.update({ lastSyncAt: new Date(now()).toISOString() });
-    return { isCaughtUp: !isOutdated };
+    return { isCaughtUp: !isOutdated && this.blockedKeys.size === 0 };
   }
 
   private async pullChanges(manifest: Manifest): Promise<{ isOutdated: boolean }> {
@@ -107,7 +107,7 @@ class SyncRun {
     );
     await tracks.uploadTracks(audioFiles, this.getTrackOptions('upload'));
 
-    const entries = pending.filter(isUnblocked);
+    const entries = pending.filter((entry) => isUnblocked(entry) && !isUnsentTrackDeletion(entry));
     const addProgress = this.startProgress('upload', entries.length);
     let revision = manifestRevision;
     let isOutdated = false;

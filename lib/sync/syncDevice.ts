@@ -13,3 +13,9 @@ export interface SyncDevice {
   state: StoredValue<SyncState>;
   now: () => number;
 }
+
+/** Runs `task`, or resolves with undefined if a sync of `bandId` is already running on the device. */
+export type SyncLock = <Result>(
+  bandId: string,
+  task: () => Promise<Result>,
+) => Promise<Result | undefined>;

@@ -37,3 +37,34 @@ export function createResult(
   const key = getRowKey({ kind, record });
   return { key, kind, id: record.id, name: nameOf(kind, record), outcome, message };
 }
+
+/** Results that need the user's attention sort first, and are not replaced by routine ones. */
+const outcomePriorities: Record<SyncOutcome, number> = {
+  rejected: 3,
+  failed: 3,
+  conflict: 2,
+  merged: 1,
+  downloaded: 0,
+  uploaded: 0,
+  deletedLocally: 0,
+  deletedRemotely: 0,
+};
+
+const getPriority = ({ outcome }: SyncResult): number => outcomePriorities[outcome];
+
+/** Returns `previous` and `added` with one result for each record, by descending priority. */
+export function addResults(
+  previous: readonly SyncResult[],
+  added: readonly SyncResult[],
+): SyncResult[] {
+  const resultsByKey = new Map<string, SyncResult>();
+  for (const result of [...previous, ...added]) {
+    const existing = resultsByKey.get(result.key);
+    if (!existing || getPriority(result) >= getPriority(existing)) {
+      resultsByKey.set(result.key, result);
+    }
+  }
+  return [...resultsByKey.values()].sort(
+    (first, second) => getPriority(second) - getPriority(first),
+  );
+}

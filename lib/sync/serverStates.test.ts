@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+
+import { connectDatabase } from '@/dev/testing/database';
+import { backUpBand, purgeBandTombstones } from '@/dev/testing/syncDatabase';
+import { createSyncedBand, editRecord, getNames, syncInOrder } from '@/dev/testing/syncFixtures';
+import { deleteRecord } from '@/lib/library/deletion';
+import { purgeExpiredTombstones } from '@/lib/library/purge';
+import { serializeContent } from '@/lib/library/recordHash';
+import { restoreRecord } from '@/lib/library/restore';
+import { DAY_MS, getRemainingDays } from '@/lib/library/retention';
+import { bodyFromPlainText } from '@/lib/lyrics/plainText';
+
+import { connectRecordServer } from './connectRecordServer';
+
+const sql = connectDatabase();
+let phone, tablet, ids, bandId;
+
+const addSong = ({ library }, title) =>
+  library.save([{ kind: 'song', record: { id: randomUUID(), title } }]);
+
+beforeEach(async () => {
+  ({ phone, tablet, ids } = await createSyncedBand());
+  bandId = phone.account.requireAccount().id;
+});
+afterAll(() => sql.end());
+
+describe('a tablet that was away for 45 days, while a song was deleted and purged', () => {
+  beforeEach(async () => {
+    await deleteRecord(phone.library, 'song', ids.song);
+    await phone.sync();
+    phone.clockOffsetMs = tablet.clockOffsetMs = 45 * DAY_MS;
+    await purgeBandTombstones(sql, bandId);
+    await purgeExpiredTombstones(phone.library, phone.trackStore, phone.now());
+  });
+
+  test('moves the song to Recently deleted for 30 days', async () => {
+    await tablet.sync();
+    const [tombstone] = tablet.library.listDeletedEntries('song');
+    expect(tombstone.record.id).toBe(ids.song);
+    expect(getRemainingDays(tombstone, tablet.now())).toBe(30);
+  });
+
+  test('uploads its own edits without resurrecting the song', async () => {
+    await addSong(tablet, 'Encore');
+    await editRecord(tablet, 'song', ids.otherSong, { title: 'Red Kites' });
+    await syncInOrder(tablet, phone);
+    expect(getNames(phone, 'song')).toEqual(['Encore', 'Red Kites']);
+  });
+
+  test('does not resurrect the song for a link update', async () => {
+    await deleteRecord(tablet.library, 'lyrics', ids.lyrics);
+    await syncInOrder(tablet, phone);
+    expect(getNames(phone, 'song')).toEqual(['Red Kite']);
+  });
+
+  test('uploads the song, with its cues, if it edited the song', async () => {
+    await editRecord(tablet, 'song', ids.song, { note: 'Capo 2' });
+    await syncInOrder(tablet, phone);
+    expect(phone.library.get('song', ids.song).note).toBe('Capo 2');
+    expect(getNames(phone, 'autoturn')).toEqual(['Low Tide']);
+  });
+
+  test('can restore the song for the whole band', async () => {
+    await tablet.sync();
+    await restoreRecord(tablet.library, 'song', ids.song);
+    await syncInOrder(tablet, phone);
+    expect(getNames(phone, 'song')).toEqual(['Low Tide', 'Red Kite']);
+  });
+
+  test('uploads a deletion that it made before it left', async () => {
+    tablet.clockOffsetMs = 0;
+    await deleteRecord(tablet.library, 'song', ids.otherSong);
+    tablet.clockOffsetMs = 45 * DAY_MS;
+    await purgeExpiredTombstones(tablet.library, tablet.trackStore, tablet.now());
+    await syncInOrder(tablet, phone);
+    expect(getNames(phone, 'song')).toEqual([]);
+  });
+
+  test('deletes nothing if the complete manifest fails after its first page', async () => {
+    const intercept = jest
+      .fn()
+      .mockImplementationOnce((_method, send) => send())
+      .mockImplementationOnce(async (_method, send) => ({
+        ...(await send()),
+        entries: [],
+        more: true,
+      }))
+      .mockRejectedValue(new Error('Dropped'));
+
+    await expect(tablet.sync({ intercept })).rejects.toThrow('Dropped');
+
+    expect(getNames(tablet, 'song')).toEqual(['Low Tide', 'Red Kite']);
+  });
+});
+
+describe('a server restored from a backup', () => {
+  const readServerTitles = async () => {
+    const rows = await sql`
+      select record ->> 'title' as title from songs
+      where band_id = ${bandId} and record ->> 'deleted' = 'false' order by title`;
+    return rows.map(({ title }) => title);
+  };
+
+  test.each([
+    ['a new song', () => addSong(phone, 'Encore'), ['Encore', 'Low Tide', 'Red Kite']],
+    ['an edit', () => editRecord(phone, 'song', ids.song, { title: 'Ebb' }), ['Ebb', 'Red Kite']],
+    ['a deletion', () => deleteRecord(phone.library, 'song', ids.song), ['Red Kite']],
+  ])('gets back %s from any device that has it', async (_name, makeChange, expectedTitles) => {
+    const restoreBackup = await backUpBand(sql, bandId);
+    await makeChange();
+    await syncInOrder(phone, tablet);
+    await restoreBackup();
+
+    await tablet.sync();
+
+    expect(await readServerTitles()).toEqual(expectedTitles);
+    expect(await phone.sync()).toEqual([]);
+  });
+
+  test('keeps both a lost edit and an edit made after the restore', async () => {
+    const restoreBackup = await backUpBand(sql, bandId);
+    await editRecord(phone, 'song', ids.song, { title: 'Before' });
+    await phone.sync();
+    await restoreBackup();
+    await editRecord(tablet, 'song', ids.song, { title: 'After' });
+
+    await syncInOrder(tablet, phone);
+
+    expect(await readServerTitles()).toEqual(['After', 'Before (conflict)', 'Red Kite']);
+  });
+});
+
+describe('a record that this app version cannot read', () => {
+  const newerBody = JSON.stringify({ type: 'doc', content: [{ type: 'chordGrid' }] });
+
+  beforeEach(async () => {
+    const { record, hash } = phone.library.getEntry('lyrics', ids.lyrics);
+    const content = serializeContent({ ...record, body: newerBody });
+    await connectRecordServer(phone.account).saveRecords([
+      { kind: 'lyrics', id: record.id, updatedAt: record.updatedAt, content, baseHash: hash },
+    ]);
+  });
+
+  test('is reported by name at every sync', async () => {
+    await tablet.sync();
+    expect(await tablet.sync()).toMatchObject([
+      { name: 'Low Tide', outcome: 'failed', message: expect.stringContaining('Update the app') },
+    ]);
+  });
+
+  test('is not overwritten by a local edit, which stays pending', async () => {
+    await editRecord(tablet, 'lyrics', ids.lyrics, { body: bodyFromPlainText('Local') });
+    await tablet.sync();
+    const [{ record }] = await sql`select record from lyrics where band_id = ${bandId}`;
+    expect(record.body).toBe(newerBody);
+    expect(tablet.library.pending()).toHaveLength(1);
+  });
+
+  test('does not block other records', async () => {
+    await addSong(tablet, 'Encore');
+    await syncInOrder(tablet, phone);
+    expect(getNames(phone, 'song')).toContain('Encore');
+  });
+});
+
+test('a full account rejects a new record, which stays pending', async () => {
+  await sql`update private.bands set record_quota_bytes = 1 where id = ${bandId}`;
+  await addSong(phone, 'Encore');
+
+  expect(await phone.sync()).toMatchObject([
+    { name: 'Encore', outcome: 'rejected', message: expect.stringContaining('storage is full') },
+  ]);
+  expect(phone.library.pending()).toHaveLength(1);
+});
+
+test('an ended session fails the sync and deletes nothing', async () => {
+  await sql`delete from auth.sessions where user_id = ${bandId}`;
+  await expect(tablet.sync()).rejects.toMatchObject({ code: 'sessionEnded' });
+  expect(getNames(tablet, 'song')).toEqual(['Low Tide', 'Red Kite']);
+});
+
+test('a damaged local row is downloaded again', async () => {
+  tablet.rows.set(`song/${ids.song}`, '{');
+  await tablet.restart();
+  await tablet.sync();
+  expect(getNames(tablet, 'song')).toEqual(['Low Tide', 'Red Kite']);
+});
+
+test('a local row in a newer format is not overwritten', async () => {
+  tablet.rows.set(`song/${ids.song}`, '{"format":99}');
+  await tablet.restart();
+  expect(await tablet.sync()).toMatchObject([{ name: 'Low Tide', outcome: 'failed' }]);
+  expect(tablet.rows.get(`song/${ids.song}`)).toBe('{"format":99}');
+});
