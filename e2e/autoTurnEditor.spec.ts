@@ -1,4 +1,5 @@
-import { expect, seedLibrary, test } from './support';
+import { expect, seedLibrary, test, trackPath } from './support';
+import { attachTrack } from './support/songEditor';
 import { button, press } from './support/stage';
 
 const pages = [
@@ -203,3 +204,24 @@ for (const [song, explanation, fix, address] of [
     await expect(page).toHaveURL(address);
   });
 }
+
+test('an unedited editor shows the cues that a stacked editor saved', async ({ page }) => {
+  await openEditor(page, { track: undefined });
+  await button(page, 'Attach a track').click();
+  await attachTrack(page, trackPath('tone-8s.mp3'));
+  await button(page, 'Record cues').click();
+  await addCue(page, '2');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit cues')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(cueTime(page, 2)).toHaveValue('00:02.0');
+});
+
+test('a long page leaves the cues in view until it is expanded', async ({ page }) => {
+  const longPage = Array.from({ length: 12 }, (_, index) => `Line ${index + 1}`).join('\n');
+  await openEditor(page, { pages: [longPage, 'Two', 'Three'], cuesMs: [5000, 9000] });
+  await expect(page.getByText('Line 12')).toBeAttached();
+  await expect(cueRows(page).last()).toBeInViewport({ ratio: 1 });
+  await button(page, 'Show the whole page').click();
+  await expect(page.getByText('Line 12')).toBeInViewport();
+});

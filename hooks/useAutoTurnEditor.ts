@@ -68,9 +68,15 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
   const transport = useTransport(audio, song.trackLevel);
   const { player, isPlaying, landing, playOrPause } = transport;
   const mode = { isTwoSwitch: usePedalDevice().map.isTwoSwitch, isPlaying };
-  const [base] = useState(saved);
+  const [base, setBase] = useState(saved);
   const baseCuesMs = base?.cuesMs ?? [];
   const [draft, edit] = useReducer(editCueDraft, baseCuesMs, draftOfCues);
+  const hasUnsavedChanges = differsFrom(draft.rows, baseCuesMs);
+  // An unedited draft follows `saved`, which another tab or a stacked editor can change.
+  if (saved !== base && !hasUnsavedChanges) {
+    setBase(saved);
+    edit({ type: 'reset', cuesMs: saved?.cuesMs ?? [] });
+  }
   const cuesMs = useMemo(() => timesOf(draft.rows), [draft.rows]);
   const pageIndex = Math.min(useCuedPage(transport, cuesMs), pages.length - 1);
 
@@ -122,7 +128,7 @@ export function useAutoTurnEditor(song: Song, saved: AutoTurnConfig | undefined)
     problems,
     refusedFor: wasRefused ? problems[0] : undefined,
     timingProblem: saved && findTimingProblem(library, saved),
-    hasUnsavedChanges: differsFrom(draft.rows, baseCuesMs),
+    hasUnsavedChanges,
     edit,
     stamp,
     save,

@@ -73,9 +73,14 @@ export function AutoTurnEditor({ song, saved }: AutoTurnEditorProps): ReactNode 
               <CueTransport title={song.title} transport={transport} cuesMs={editor.cuesMs} />
             )
           }
-          page={
+          renderPage={(lyricsHeight) =>
             hasTrack ? (
-              <PagePreview pages={editor.pages} pageIndex={editor.pageIndex} hint={editor.hint} />
+              <PagePreview
+                pages={editor.pages}
+                pageIndex={editor.pageIndex}
+                hint={editor.hint}
+                collapsedHeight={lyricsHeight}
+              />
             ) : (
               <TrackNeeded song={song} isMissing={transport.status === 'missing'} />
             )

@@ -7,10 +7,19 @@ import { spacing } from '@/constants/layout';
 /** Two panes as wide as the narrowest phone. */
 const SIDE_BY_SIDE_WIDTH = 640;
 
-type CuePanesProps = Record<'clock' | 'page' | 'cues', ReactNode>;
+/** The height of the header, the clock, the footer and two cue rows. */
+const RESERVED_HEIGHT = 640;
+const MIN_LYRICS_HEIGHT = 80;
+
+interface CuePanesProps {
+  clock: ReactNode;
+  /** `lyricsHeight` leaves the first cues in view; undefined when the page has its own pane. */
+  renderPage: (lyricsHeight?: number) => ReactNode;
+  cues: ReactNode;
+}
 
 /** The clock stays in view as the cues scroll. On a screen that lies sideways, so does the page. */
-export function CuePanes({ clock, page, cues }: CuePanesProps): ReactNode {
+export function CuePanes({ clock, renderPage, cues }: CuePanesProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > height && width >= SIDE_BY_SIDE_WIDTH;
 
@@ -19,13 +28,13 @@ export function CuePanes({ clock, page, cues }: CuePanesProps): ReactNode {
       <View style={styles.pane}>
         {clock}
         <ScrollView {...scrolling}>
-          {!isSideBySide && page}
+          {!isSideBySide && renderPage(Math.max(height - RESERVED_HEIGHT, MIN_LYRICS_HEIGHT))}
           {cues}
         </ScrollView>
       </View>
       {isSideBySide && (
         <View style={styles.pane}>
-          <ScrollView {...scrolling}>{page}</ScrollView>
+          <ScrollView {...scrolling}>{renderPage()}</ScrollView>
         </View>
       )}
     </View>

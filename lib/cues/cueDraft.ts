@@ -25,7 +25,7 @@ type RowsEdit =
   | { type: 'remove'; row: number }
   | { type: 'clear' };
 
-export type CueEdit = RowsEdit | { type: 'undo' };
+export type CueEdit = RowsEdit | { type: 'undo' } | { type: 'reset'; cuesMs: readonly number[] };
 
 function cueAt(ms: number): DraftCue {
   return { text: formatCueTime(ms), ms };
@@ -105,6 +105,7 @@ function editRows(rows: Rows, edit: RowsEdit): Rows {
 
 export function editCueDraft(draft: CueDraft, edit: CueEdit): CueDraft {
   if (edit.type === 'undo') return draft.before ?? draft;
+  if (edit.type === 'reset') return draftOfCues(edit.cuesMs);
   const typedRow = edit.type === 'type' ? edit.row : undefined;
   const isStillTyping = typedRow !== undefined && typedRow === draft.typedRow;
   const before = isStillTyping ? draft.before : { rows: draft.rows, before: draft.before };
