@@ -135,6 +135,22 @@ test('rename rejects a duplicate and offers the name with the artist', async ({ 
   await expect(getRow(page, 'anchor (The Tides)')).toBeVisible();
 });
 
+test('closing the rename sheet returns focus to the row', async ({ page }) => {
+  await openFileManager(page);
+  await chooseAction(page, 'Beacon', 'Rename');
+  await page.getByRole('textbox', { name: 'Title' }).press('Escape');
+  await expect(getButton(page, 'Actions for Beacon')).toBeFocused();
+});
+
+test('focus follows a renamed row to its new position', async ({ page }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await openFileManager(page);
+  await getButton(page, 'Rename Anchor').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Driftwood');
+  await page.keyboard.press('Enter');
+  await expect(getButton(page, 'Rename Driftwood')).toBeFocused();
+});
+
 test('search shows the lyric line that matches', async ({ page }) => {
   await openFileManager(page);
   await page.getByRole('textbox', { name: 'Search' }).fill('the quay');
