@@ -82,3 +82,11 @@ test('two tabs that edit one field keep both versions', async ({ page, context }
   await page.goto('/files?tab=setlist');
   await expect(page.getByTestId('file-row')).toHaveText([/^Early set/, /^Late set \(conflict\)/]);
 });
+
+test('the Song editor reports a deletion in another tab', async ({ page, context }) => {
+  const ids = await seedLibrary(page, library);
+  await page.goto(`/song/${ids.songs.Anchor}`);
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await deleteItem(await openTab(context, '/files'), 'Anchor');
+  await expect(page.getByText('This song was deleted elsewhere')).toBeVisible();
+});

@@ -34,6 +34,8 @@ export interface SongEditing {
   audio: AudioFile | undefined;
   attaching: Attaching;
   hasUnsavedChanges: boolean;
+  /** The song was deleted by another tab or a sync while the editor was open. */
+  isDeleted: boolean;
   /** Why the last save failed. */
   problem: string | undefined;
   getTitleSuggestion: (rejectedTitle: string) => string | undefined;
@@ -52,6 +54,7 @@ export function useSongEditor(id: string): SongEditing {
   const [songId] = useState(() => (id === 'new' ? newId() : id));
   const showToast = useToast();
   const song = useEditedRecord('song', songId);
+  const isDeleted = useRecord('song', songId) === undefined && song !== undefined;
   const saved = formOf(song);
   const validateTitle = ({ title, artist }: SongForm): NameError | undefined =>
     validateName(library, 'song', { id: songId, name: title, artist });
@@ -121,6 +124,7 @@ export function useSongEditor(id: string): SongEditing {
     audio: attachment?.audio ?? storedAudio,
     attaching,
     hasUnsavedChanges: !!attachment || hasEdits(saved, form),
+    isDeleted,
     problem: error ? explain(error) : undefined,
     getTitleSuggestion: (title) => validateTitle({ ...form, title })?.suggestion,
     link,

@@ -14,8 +14,15 @@ import { TRACK_FILE_HINT, TrackSection } from './TrackSection';
 
 export function SongEditor({ id }: { id: string }): ReactNode {
   const editing = useSongEditor(id);
-  const { control, form, problem } = editing;
+  const { control, form, problem, isDeleted } = editing;
   const title = id === 'new' ? 'New Song' : 'Edit Song';
+  const deletionNotice = isDeleted && (
+    <Banner
+      status="warning"
+      message="This song was deleted elsewhere"
+      detail="Save brings it back, with its track and cues."
+    />
+  );
 
   return (
     <DropZone
@@ -29,7 +36,7 @@ export function SongEditor({ id }: { id: string }): ReactNode {
         wide
         hasUnsavedChanges={editing.hasUnsavedChanges}
         onSave={editing.save}
-        pinned={problem && <Banner status="error" message={problem} />}
+        pinned={problem ? <Banner status="error" message={problem} /> : deletionNotice}
       >
         <TwoPanes
           first={
