@@ -56,3 +56,22 @@ test('the header’s Back leads Home from a screen opened by its address', async
   await expect(page.getByTestId('setlist-toolbar')).toBeVisible();
   await expect(page).toHaveURL('/');
 });
+
+test('Back returns to the tab that the site was opened at', async ({ page }) => {
+  const newPage = await page.context().newPage();
+  await newPage.goto('/files?tab=setlist');
+  await clickRailLink(newPage, 'Songs');
+  await expect(newPage).toHaveURL('/songs');
+  await newPage.goBack();
+  await expect(newPage).toHaveURL('/files?tab=setlist');
+});
+
+test('Back closes the dialog of the tab that it leaves', async ({ page }) => {
+  await seedLibrary(page, { songs: [{ title: 'Driftwood' }] });
+  await clickRailLink(page, 'Files');
+  await page.getByRole('button', { name: 'Delete Driftwood' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+});

@@ -5,9 +5,11 @@ import { Platform } from 'react-native';
 import { TabBar } from '@/components/frame/TabBar';
 import { TabScene } from '@/components/frame/TabScene';
 import { colors } from '@/constants/colors';
+import { useInitialTabState } from '@/hooks/useInitialTabState';
 import { useTombstonePurge } from '@/hooks/useTombstonePurge';
 
 export default function TabsLayout(): ReactNode {
+  useInitialTabState();
   useTombstonePurge();
   return (
     <Tabs
