@@ -1,19 +1,26 @@
 import type { ChosenFile } from '@/lib/audio/newTrack';
 
-/** Adapts a file that was picked or dropped in a browser. */
-export function wrapBrowserFile(file: File): ChosenFile {
+/**
+ * Adapts a file that was picked or dropped in a browser. With `shouldCopy`, its URL stays readable
+ * if the file is moved or its drive is unplugged.
+ */
+export function wrapBrowserFile(file: File, { shouldCopy } = { shouldCopy: true }): ChosenFile {
   let objectUrl: string | undefined;
   return {
     name: file.name,
     sizeBytes: file.size,
     async read() {
       const bytes = new Uint8Array(await file.arrayBuffer());
-      // A copy, so that the song still saves if the file is moved or its drive is unplugged.
-      objectUrl ??= URL.createObjectURL(new Blob([bytes], { type: file.type }));
+      objectUrl ??= URL.createObjectURL(shouldCopy ? new Blob([bytes], { type: file.type }) : file);
       return { bytes, uri: objectUrl };
     },
     release() {
       if (objectUrl) URL.revokeObjectURL(objectUrl);
     },
   };
+}
+
+/** Only a single file is copied, because a directory of tracks would not fit in memory. */
+export function wrapBrowserFiles(files: readonly File[]): ChosenFile[] {
+  return files.map((file) => wrapBrowserFile(file, { shouldCopy: files.length === 1 }));
 }

@@ -1,9 +1,18 @@
+import { Platform } from 'react-native';
+
 import { checkTrack, type ChosenFile, type NewTrack, type TrackProbes } from '@/lib/audio/newTrack';
+import { trackFormats, trackMimeTypes } from '@/lib/audio/trackFormat';
 import { Refusal } from '@/lib/refusal';
 
+import { openFilePicker } from './filePicker';
 import { hashBytes } from './hashBytes';
-import { openTrackPicker } from './trackPicker';
 import { openPlayerAt } from './trackPlayer';
+
+const trackTypes = Platform.select<string | string[]>({
+  web: trackFormats.flatMap((format) => [`.${format}`, trackMimeTypes[format]]),
+  // All audio, because file providers disagree about the type of an m4a.
+  default: 'audio/*',
+});
 
 const deviceProbes: TrackProbes = {
   sha256: hashBytes,
@@ -20,7 +29,7 @@ export function checkTrackFile(file: ChosenFile): Promise<NewTrack> {
 
 /** Returns the picked files, unchecked. Empty if the picker is cancelled. */
 export function pickTrackFiles(options: { multiple: boolean }): Promise<ChosenFile[]> {
-  return openTrackPicker(options).catch((cause: unknown) => {
+  return openFilePicker({ ...options, type: trackTypes }).catch((cause: unknown) => {
     const message = 'The file could not be opened. Check that it is on this device, and try again.';
     throw new Refusal(message, { cause });
   });

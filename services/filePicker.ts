@@ -1,7 +1,13 @@
-import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import {
+  getDocumentAsync,
+  type DocumentPickerAsset,
+  type DocumentPickerOptions,
+} from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import type { ChosenFile } from '@/lib/audio/newTrack';
+
+export type FilePickerOptions = Pick<DocumentPickerOptions, 'type' | 'multiple'>;
 
 function wrapCachedCopy({ name, uri }: DocumentPickerAsset): ChosenFile {
   const copy = new File(uri);
@@ -16,12 +22,7 @@ function wrapCachedCopy({ name, uri }: DocumentPickerAsset): ChosenFile {
 }
 
 /** The system's file picker, which copies each file to the cache directory. Empty if cancelled. */
-export async function openTrackPicker({ multiple }: { multiple: boolean }): Promise<ChosenFile[]> {
-  // All audio, because file providers disagree about the type of an m4a.
-  const { assets } = await getDocumentAsync({
-    type: 'audio/*',
-    copyToCacheDirectory: true,
-    multiple,
-  });
+export async function openFilePicker(options: FilePickerOptions): Promise<ChosenFile[]> {
+  const { assets } = await getDocumentAsync({ ...options, copyToCacheDirectory: true });
   return assets?.map(wrapCachedCopy) ?? [];
 }

@@ -1,0 +1,47 @@
+import { memoizeByRecord } from '@/lib/memoizeByRecord';
+import { titleOfFile } from '@/lib/song/titleOfFile';
+
+import type { ItemEdit } from './importItem';
+import type { LyricsSource, TrackSource } from './importSource';
+import { getNameKey } from './nameKey';
+import { parseFileName, type SongName } from './parseFileName';
+
+type SongSource = LyricsSource | TrackSource;
+
+export interface CandidateName {
+  titleKey: string;
+  artist?: string;
+}
+
+function toCandidateName({ title, artist }: SongName): CandidateName {
+  return { titleKey: getNameKey(title), artist };
+}
+
+/** The key of the file name without its extension. */
+export const getStemKey = memoizeByRecord(({ fileName }: SongSource) =>
+  getNameKey(titleOfFile(fileName)),
+);
+
+function listTrackNames({ title, fileName }: TrackSource): SongName[] {
+  const parsed = parseFileName(fileName);
+  // A backing track's artist tag often names its producer, so only the file name's artist counts.
+  const { artist } = parsed;
+  const withoutTrackNumber = { title: parsed.title.replace(/^\d{1,3} /, ''), artist };
+  const swapped = artist ? [{ title: artist, artist: parsed.title }] : [];
+  return [
+    { title, artist },
+    parsed,
+    { title: titleOfFile(fileName) },
+    withoutTrackNumber,
+    ...swapped,
+  ];
+}
+
+const getSourceNames = memoizeByRecord((source: SongSource) =>
+  (source.kind === 'track' ? listTrackNames(source) : [source]).map(toCandidateName),
+);
+
+/** The songs that `source` may belong to, most likely first. A name that the user typed is the only one. */
+export function getCandidateNames(source: SongSource, edit: ItemEdit | undefined): CandidateName[] {
+  return edit?.name ? [toCandidateName(edit.name)] : getSourceNames(source);
+}

@@ -1,0 +1,79 @@
+import { labelOf } from '@/lib/reading/labels';
+
+import type { ParsedSong } from './parsedSong';
+import { normalizeLabel } from './sectionLabels';
+import { paginateTimedLines, type TimedLine } from './timedPages';
+
+// mm:ss with an optional fraction, which some editors write after a colon or a comma.
+const TIME = String.raw`(\d{1,3}):(\d{1,2})(?:[.:,](\d{1,3}))?`;
+const TIMESTAMP = new RegExp(String.raw`\[${TIME}\]`, 'g');
+const LEADING_TIMESTAMP = new RegExp(String.raw`\s{0,8}\[${TIME}\]`, 'gy');
+const WORD_TAG = new RegExp(`<${TIME}>`, 'g');
+const ID_TAG = /^\[([a-z#_]{1,20}) ?:(.*)\]/i;
+const VOICE_PREFIX = /^\s?v\d:/;
+/** Instrumental passages are marked by "♪", "..." or no text at all. */
+const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+
+function getTimesMs(line: string): number[] {
+  return [...line.matchAll(LEADING_TIMESTAMP)].map(
+    ([, minutes, seconds, fraction = '']) =>
+      Number(minutes) * 60_000 + Number(seconds) * 1000 + Number(fraction.padEnd(3, '0')),
+  );
+}
+
+function getText(line: string): string {
+  const text = line.replace(TIMESTAMP, '').replace(VOICE_PREFIX, '').replace(WORD_TAG, '');
+  return WORD_CHARACTER.test(text) ? text.replace(/\s+/g, ' ').trim() : '';
+}
+
+/** True if at least half of the lines, apart from ID tags, start with a timestamp. */
+export function isLrc(lines: readonly string[]): boolean {
+  const contentLines = lines.filter((line) => line && !ID_TAG.test(line.trim()));
+  const timedCount = contentLines.filter((line) => getTimesMs(line).length > 0).length;
+  return lines.some(Boolean) && timedCount * 2 >= contentLines.length;
+}
+
+/** One entry per timestamp, in file order and before the offset. A pause has empty text. */
+export function readTimedLines(lines: readonly string[]): TimedLine[] {
+  const timedLines: TimedLine[] = [];
+  let pendingLabels: string[] = [];
+  let isAfterBlankLine = false;
+
+  for (const line of lines.filter((candidate) => !ID_TAG.test(candidate.trim()))) {
+    const texts = normalizeLabel(getText(line));
+    const isLabel = labelOf(texts[0] ?? '') !== undefined;
+    const timesMs = getTimesMs(line).sort((first, second) => first - second);
+    const isUntimed = timesMs.length === 0;
+    if (isUntimed && (isLabel || !texts[0])) {
+      if (isLabel) pendingLabels.push(...texts);
+      isAfterBlankLine = true;
+      continue;
+    }
+
+    // Untimed words, such as a translation, stay with the line above.
+    if (isUntimed) timesMs.push(timedLines.at(-1)?.timeMs ?? 0);
+    const startsVerse = !isUntimed && (isLabel || isAfterBlankLine);
+    for (const timeMs of timesMs) {
+      for (const text of [...pendingLabels, ...texts])
+        timedLines.push({ timeMs, text, startsVerse });
+      pendingLabels = [];
+    }
+    isAfterBlankLine = false;
+  }
+  return timedLines;
+}
+
+export function parseLrc(lines: readonly string[]): ParsedSong {
+  const tags = new Map<string, string>();
+  for (const line of lines) {
+    const [, name, value] = ID_TAG.exec(line.trim()) ?? [];
+    if (name && value?.trim()) tags.set(name.toLowerCase(), value.trim());
+  }
+  // A positive offset makes the lyrics appear sooner.
+  const offsetMs = Number(/^[+-]?\d{1,7}/.exec(tags.get('offset') ?? '')?.[0] ?? 0);
+  const timedLines = readTimedLines(lines).map((line) => ({
+    ...line,
+    timeMs: Math.max(line.timeMs - offsetMs, 0),
+  }));
+  return { title: tags.get('ti'), artist: tags.get('ar'), ...paginateTimedLines(timedLines) };
+}
