@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Music from 'lucide-react-native/icons/music';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -30,6 +31,12 @@ const otherItems = [
     detail: 'Time page turns to a track',
     icon: Timer,
     href: '/auto-turn/new',
+  },
+  {
+    title: 'Import files',
+    detail: 'Lyrics and tracks, many at once',
+    icon: FolderInput,
+    href: '/import',
   },
 ];
 

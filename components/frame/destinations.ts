@@ -19,7 +19,7 @@ export const tabDestinations: readonly Destination[] = [
   { label: 'Home', icon: House, href: '/', owns: /^\/$/ },
   { label: 'Songs', icon: Music, href: '/songs', owns: /^\/(song|lyrics|auto-turn)/ },
   { label: 'Setlists', icon: ListMusic, href: '/setlists', owns: /^\/(edit-)?setlist/ },
-  { label: 'Files', icon: Folder, href: '/files', owns: /^\/(files|recently-deleted)/ },
+  { label: 'Files', icon: Folder, href: '/files', owns: /^\/(files|import|recently-deleted)/ },
 ];
 
 /** The rail has room for screens that a phone reaches from Home. */
