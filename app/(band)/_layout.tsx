@@ -6,6 +6,7 @@ import { ConfirmProvider } from '@/contexts/ConfirmContext';
 import { LibraryProvider } from '@/contexts/LibraryContext';
 import { PrefsProvider } from '@/contexts/PrefsContext';
 import { ResumeProvider } from '@/contexts/ResumeContext';
+import { SyncProvider } from '@/contexts/SyncContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { TrackProvider } from '@/contexts/TrackContext';
 
@@ -24,7 +25,9 @@ export default function BandLayout(): ReactNode {
           <LibraryProvider>
             <TrackProvider>
               <ResumeProvider>
-                <BandFrame />
+                <SyncProvider>
+                  <BandFrame />
+                </SyncProvider>
               </ResumeProvider>
             </TrackProvider>
           </LibraryProvider>

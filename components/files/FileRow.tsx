@@ -2,10 +2,11 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
+import { ConflictActions } from '@/components/sync/ConflictActions';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { useLibrarySlice } from '@/hooks/useRecords';
+import { useLibrarySlice, useRecord } from '@/hooks/useRecords';
 import { findTimingProblem } from '@/lib/cues/timingProblem';
 import { describeContents, describeMatch, describeUsage } from '@/lib/files/describeItem';
 import type { FileItem } from '@/lib/files/links';
@@ -30,6 +31,8 @@ export function FileRow({ item, query, actions, onSelect }: FileRowProps): React
     const autoTurn = item.kind === 'autoturn' && library.get(item.kind, item.id);
     return !!autoTurn && findTimingProblem(library, autoTurn) !== undefined;
   });
+  const isConflictCopy = useRecord(item.kind, item.id)?.conflictOf !== undefined;
+  const hasWarning = hasTimingProblem || isConflictCopy;
   const summary = hasTimingProblem ? `${contents} · Check timing` : contents;
   const isPhone = useBreakpoint() === 'phone';
   const buttons = isPhone ? [{ label: 'Actions for', icon: Ellipsis, onPress: onSelect }] : actions;
@@ -37,12 +40,13 @@ export function FileRow({ item, query, actions, onSelect }: FileRowProps): React
   return (
     <MenuRow
       testID="file-row"
-      icon={hasTimingProblem ? TriangleAlert : fileKinds[item.kind].icon}
-      iconTone={hasTimingProblem ? 'warning' : 'accent'}
+      icon={hasWarning ? TriangleAlert : fileKinds[item.kind].icon}
+      iconTone={hasWarning ? 'warning' : 'accent'}
       title={item.name}
       detail={usage ? `${summary}\n${usage}` : summary}
       detailTone={hasTimingProblem ? 'warning' : 'second'}
       onPress={() => onSelect(item)}
+      footer={isConflictCopy && <ConflictActions copy={item} />}
       actions={buttons.map(({ label, icon, onPress }) => (
         <IconButton
           key={label}

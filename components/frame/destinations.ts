@@ -5,6 +5,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Users from 'lucide-react-native/icons/users';
 
 export interface Destination {
@@ -25,6 +26,7 @@ export const tabDestinations: readonly Destination[] = [
 /** The rail has room for screens that a phone reaches from Home. */
 export const railDestinations: readonly Destination[] = [
   ...tabDestinations,
+  { label: 'Sync', icon: RefreshCw, href: '/sync', owns: /^\/sync/ },
   { label: 'Media', icon: Cloud, href: '/media', owns: /^\/media/ },
   { label: 'Pedal', icon: Footprints, href: '/pedal', owns: /^\/pedal/ },
   { label: 'Band', icon: Users, href: '/band', owns: /^\/band/ },

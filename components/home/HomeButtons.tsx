@@ -5,6 +5,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Play from 'lucide-react-native/icons/play';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +20,7 @@ import { HomeTile } from './HomeTile';
 export function HomeButtons(): ReactNode {
   const songCount = useLibrarySlice((library) => library.list('song').length);
   const setlistCount = useLibrarySlice((library) => library.list('setlist').length);
+  const pendingCount = useLibrarySlice((library) => library.pending().length);
   const { map } = usePedalDevice();
 
   return (
@@ -45,6 +47,16 @@ export function HomeButtons(): ReactNode {
           href="/edit-setlists"
         />
         <HomeTile icon={Folder} title="File Manager" detail="Songs, lyrics, cues" href="/files" />
+        <HomeTile
+          icon={RefreshCw}
+          title="Sync"
+          detail={
+            pendingCount > 0
+              ? `${pendingCount.toLocaleString('en-GB')} to upload`
+              : 'Get the latest'
+          }
+          href="/sync"
+        />
         <HomeTile
           icon={Cloud}
           title="Manage Account Media"

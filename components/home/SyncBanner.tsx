@@ -1,21 +1,43 @@
+import { router } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { useBand } from '@/contexts/AccountContext';
-import { useStoredValue } from '@/contexts/useStoredValue';
+import { useSync } from '@/contexts/SyncContext';
 import { useLibrarySlice } from '@/hooks/useRecords';
-import { bandKey } from '@/lib/storage/bandKey';
-import { describeSyncState, syncStateSchema } from '@/lib/sync/syncState';
+import { describeSyncFailure } from '@/lib/sync/syncMessages';
+import { describeSyncState } from '@/lib/sync/syncState';
 
+const openSyncScreen = (): void => router.navigate('/sync');
+
+/** The last sync time and the pending count, with an invitation on a newly signed-in device. */
 export function SyncBanner(): ReactNode {
-  const { lastSyncAt } = useStoredValue(bandKey(useBand().localId, 'sync'), syncStateSchema).value;
+  const { lastSyncAt, isLoaded, isSyncing, error, results } = useSync();
+  const { isCreatedOnDevice } = useBand();
   const pendingCount = useLibrarySlice((library) => library.pending().length);
+  const failure = describeSyncFailure(error, results);
+
   return (
-    <Banner
-      icon={RefreshCw}
-      status={pendingCount > 0 ? 'warning' : 'info'}
-      message={describeSyncState(lastSyncAt, pendingCount)}
-    />
+    <>
+      <Banner
+        icon={RefreshCw}
+        status={pendingCount > 0 || failure ? 'warning' : 'info'}
+        message={describeSyncState(lastSyncAt, pendingCount)}
+        detail={isSyncing ? 'Syncing…' : failure?.message}
+        onPress={openSyncScreen}
+      />
+      {isLoaded && !lastSyncAt && !isCreatedOnDevice && !isSyncing && (
+        <MenuRow
+          icon={CloudDownload}
+          title="Get your band’s songs"
+          detail="Bring the lyrics, setlists and tracks onto this device"
+          chevron
+          onPress={openSyncScreen}
+        />
+      )}
+    </>
   );
 }

@@ -16,6 +16,8 @@ export interface MenuRowProps extends AccessibilityProps {
   title: string;
   titleLines?: number;
   detail?: string;
+  /** 0 for no limit. */
+  detailLines?: number;
   detailTone?: Tone;
   icon?: LucideIcon;
   iconTone?: Tone;
@@ -27,6 +29,8 @@ export interface MenuRowProps extends AccessibilityProps {
   /** Controls of their own, which sit beside the row's pressable part. */
   before?: ReactNode;
   actions?: ReactNode;
+  /** Controls on a line of their own, below the rest of the row. */
+  footer?: ReactNode;
   /** The pedal's highlight: the solid near-black card. */
   highlighted?: boolean;
   onPress?: () => void;
@@ -38,6 +42,7 @@ export function MenuRow({
   title,
   titleLines = 2,
   detail,
+  detailLines = 3,
   detailTone = 'second',
   icon,
   iconTone,
@@ -46,6 +51,7 @@ export function MenuRow({
   chevron,
   before,
   actions,
+  footer,
   highlighted,
   onPress,
   disabled,
@@ -67,7 +73,7 @@ export function MenuRow({
           {title}
         </AppText>
         {!!detail && (
-          <AppText variant="detail" tone={detailTone} numberOfLines={3}>
+          <AppText variant="detail" tone={detailTone} numberOfLines={detailLines}>
             {detail}
           </AppText>
         )}
@@ -90,6 +96,7 @@ export function MenuRow({
         aria-current={highlighted || undefined}
         style={[
           styles.row,
+          !!footer && styles.wrapping,
           highlighted ? blackSurface : frostedSurface(palette),
           highlighted && surrounding === stagePalette && styles.outlined,
         ]}
@@ -105,6 +112,7 @@ export function MenuRow({
           </View>
         )}
         {!!actions && <View style={styles.actions}>{actions}</View>}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </PaletteContext>
   );
@@ -112,6 +120,8 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.row },
+  wrapping: { flexWrap: 'wrap' },
+  footer: { width: '100%', paddingHorizontal: 14, paddingBottom: spacing.inner },
   outlined: { borderColor: colors.crimsonOnBlack },
   body: {
     flex: 1,

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { RowList } from '@/components/ui/RowList';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { countOf } from '@/lib/format';
+import type { SyncResult } from '@/lib/sync/syncResult';
+
+import { SyncResultRow } from './SyncResultRow';
+
+// A first sync has thousands of results, which need the sheet's virtualized list.
+const maxInlineCount = 12;
+
+export function SyncResultList({ results }: { results: readonly SyncResult[] }): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (results.length === 0) return null;
+
+  return (
+    <Section title="Results">
+      {results.slice(0, maxInlineCount).map((result) => (
+        <SyncResultRow key={result.key} result={result} />
+      ))}
+      {results.length > maxInlineCount && (
+        <Button
+          kind="plain"
+          size="compact"
+          label={`Show all ${countOf(results.length, 'result')}`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <Sheet tall title="Results" onClose={() => setIsSheetOpen(false)}>
+          <RowList
+            rows={results.map((result) => ({ id: result.key, result }))}
+            renderRow={({ result }) => <SyncResultRow result={result} />}
+            empty={null}
+            columnStyle={{}}
+          />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
