@@ -1,15 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { newTestLogin } from '@/dev/logins';
+import { TestDevice } from '@/dev/testing/testDevice';
 
-import { createBand } from './support';
-import { blockSdkDownload } from './support/account';
-import { passwordField, signOut, submitLogin } from './support/signIn';
+import { blockSdkDownload, respondWithPortal } from './support/account';
+import { passwordField, submitLogin } from './support/signIn';
 
 test('a wrong password, an unknown band and a taken name are explained', async ({ page }) => {
-  const login = newTestLogin();
-  await createBand(page, login);
-  await signOut(page);
+  const { bandName, password } = (await TestDevice.createBand()).credentials;
+  const login = { username: bandName, password };
 
   for (const wrong of [{ ...login, password: newTestLogin().password }, newTestLogin()]) {
     await page.goto('/sign-in');
@@ -38,10 +37,13 @@ test('offline, the service cannot be reached; back online, a retry works', async
 });
 
 test('sign-in times out if the SDK download hangs', async ({ page }) => {
+  await page.clock.install();
   await blockSdkDownload(page);
   await page.goto('/sign-in');
   await submitLogin(page, newTestLogin());
-  await expect(page.getByRole('alert')).toContainText('cannot be reached', { timeout: 30_000 });
+  await expect(page.getByRole('button', { name: 'Create band account' })).toBeDisabled();
+  await page.clock.fastForward(10_000);
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
 });
 
 test('a device too full to keep the sign-in says so', async ({ page }) => {
@@ -55,30 +57,22 @@ test('a device too full to keep the sign-in says so', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('storage is full');
 });
 
-const answer = (status, json) => (route) => route.fulfill({ status, json });
-const webPage = (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Pub Wi-Fi</h1>' });
+// lib/account/authentication.test.ts covers the message for each HTTP status.
+test('behind a captive portal the form shows an error and keeps its text', async ({ page }) => {
+  const login = newTestLogin();
+  await page.route('**/auth/v1/**', respondWithPortal);
+  await page.goto('/create-account');
+  await submitLogin(page, login);
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
+  await expect(passwordField(page)).toHaveValue(login.password);
+  await expect(page.getByRole('button', { name: 'Create band account' })).toBeEnabled();
+});
 
-const faults = [
-  ['a network that never answers', () => undefined, 'cannot be reached'],
-  ['a captive portal', webPage, 'cannot be reached'],
-  ['an outage', answer(503, {}), 'cannot be reached'],
-  ['a rate limit', answer(429, { error_code: 'over_request_rate_limit' }), 'Too many tries'],
-  ['a paused project', answer(540, {}), 'The server is paused'],
-  ['a wrong key', answer(401, { message: 'Invalid API key' }), 'set up wrongly'],
-  ['closed sign-ups', answer(422, { error_code: 'signup_disabled' }), 'not taking new accounts'],
-  ['a stricter password rule', answer(422, { error_code: 'weak_password' }), 'too easy to guess'],
-  ['a refused address', answer(400, { error_code: 'email_address_invalid' }), 'Confirm email'],
-  ['a sign-up with no token', answer(200, { id: 'unconfirmed' }), 'Confirm email'],
-];
-
-for (const [fault, respond, message] of faults) {
-  test(`${fault} gets a plain message, and the form keeps its text`, async ({ page }) => {
-    const login = newTestLogin();
-    await page.route('**/auth/v1/**', respond);
-    await page.goto('/create-account');
-    await submitLogin(page, login);
-    await expect(page.getByRole('alert')).toContainText(message, { timeout: 30_000 });
-    await expect(passwordField(page)).toHaveValue(login.password);
-    await expect(page.getByRole('button', { name: 'Create band account' })).toBeEnabled();
-  });
-}
+test('a request that gets no response times out within 10 seconds', async ({ page }) => {
+  await page.clock.install();
+  await page.route('**/auth/v1/**', () => undefined);
+  await page.goto('/sign-in');
+  await Promise.all([page.waitForRequest('**/auth/v1/**'), submitLogin(page, newTestLogin())]);
+  await page.clock.fastForward(10_000);
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
+});

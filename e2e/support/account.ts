@@ -1,22 +1,35 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
-import { sessionKey } from '@/lib/account/accountPlatform';
+import type { TestLogin } from '@/dev/logins';
+import { TestDevice } from '@/dev/testing/testDevice';
+import { accountKey, sessionKey } from '@/lib/account/accountPlatform';
 
 import { test as signedInTest } from './band';
-import { passwordField, submitLogin } from './signIn';
+import { passwordField } from './signIn';
 
-/** Adds `secondDevice`: a separate browser context on Home, signed in to the same band as `page`. */
+/** Signs in from Node, which takes a fraction of the time of a page load. */
+export const signInTestDevice = ({ username, password }: TestLogin): Promise<TestDevice> =>
+  TestDevice.signIn({ bandName: username, password });
+
+/** Adds `secondDevice`: a blank page in a separate context, signed in to the same band as `page`. */
 export const test = signedInTest.extend<{ secondDevice: Page }>({
-  // Depending on `page` ensures that the band exists.
-  secondDevice: async ({ page: _page, browser, login }, provide) => {
-    const secondDevice = await browser.newPage();
-    await secondDevice.goto('/');
-    await submitLogin(secondDevice, login);
-    await expectHome(secondDevice);
+  secondDevice: async ({ page, browser, login }, provide) => {
+    const { storage } = await signInTestDevice(login);
+    const localStorage = await Promise.all(
+      [accountKey, sessionKey].map(async (name) => ({
+        name,
+        value: (await storage.getItem(name)) ?? '',
+      })),
+    );
+    const origins = [{ origin: new URL(page.url()).origin, localStorage }];
+    const secondDevice = await browser.newPage({ storageState: { cookies: [], origins } });
     await provide(secondDevice);
     await secondDevice.close();
   },
 });
+
+export const respondWithPortal = (route: Route): Promise<void> =>
+  route.fulfill({ contentType: 'text/html', body: '<h1>Pub Wi-Fi</h1>' });
 
 export const getButton = (scope: Page | Locator, name: string): Locator =>
   scope.getByRole('button', { name });
