@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { accountKey } from '@/lib/account/accountPlatform';
 import { AccountStore } from '@/lib/account/accountStore';
 import { getLocalBand } from '@/lib/account/localBands';
+import { hasOrphanedLibraryNotice } from '@/lib/account/orphanedLibraries';
 import { accountPlatform } from '@/services/accountPlatform';
 import { subscribeToOtherTabWrites } from '@/services/otherTabs';
 
@@ -24,7 +25,15 @@ export const [AccountProvider, useAccount] = createContextHook(() => {
     if (!account) return { isLoaded, accountStore, account, band: null };
     const { bandName, createdAt } = account;
     const { localId, recovery, isCreatedOnDevice } = getLocalBand(bands, account);
-    const band = { bandName, createdAt, localId, recovery, isCreatedOnDevice, hasSessionEnded };
+    const band = {
+      bandName,
+      createdAt,
+      localId,
+      recovery,
+      isCreatedOnDevice,
+      hasSessionEnded,
+      hasOrphanedLibrary: hasOrphanedLibraryNotice(value),
+    };
     return { isLoaded, accountStore, account, band };
   }, [isLoaded, value, accountStore]);
 });

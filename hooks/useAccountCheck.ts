@@ -12,8 +12,7 @@ const checkDelayMs = 1500;
 
 /**
  * Runs `checkAccount` while the screen is focused: on focus, on foreground and (web only) on
- * reconnect. Errors
- * are not displayed, and losing focus cancels the request.
+ * reconnect. Errors are not displayed, and losing focus cancels the request.
  */
 export function useAccountCheck(): void {
   const { accountStore, account } = useAccount();

@@ -1,3 +1,4 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -13,6 +14,7 @@ import type { ClosableProps } from './AccountSheet';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { NewCodeSheet } from './NewCodeSheet';
+import { OrphanedLibrarySheet } from './OrphanedLibrarySheet';
 import { SignOutOthersSheet } from './SignOutOthersSheet';
 import { SignOutSheet } from './SignOutSheet';
 
@@ -55,6 +57,13 @@ export function BandMenu(): ReactNode {
         />
       </Section>
       <Section title="Account">
+        <SheetRow
+          icon={ArchiveRestore}
+          title="Songs from a deleted account"
+          detail="If this device kept a copy"
+          sheet={OrphanedLibrarySheet}
+          {...sessionEndedProps}
+        />
         <SheetRow
           icon={Trash}
           iconTone="error"

@@ -12,7 +12,7 @@ import { RemoveDataSwitch } from './RemoveDataSwitch';
 const keepDataNotice = {
   status: 'info',
   message: 'This device will sign out and keep its copy',
-  detail: 'To open it again, create an account here with the same username.',
+  detail: 'This username and password can move it into a new account here.',
 } as const;
 
 const removeDataNotice = {

@@ -30,7 +30,7 @@ const statements = [
   {
     icon: Smartphone,
     title: 'On this device',
-    text: 'The band’s library, your stage and pedal settings, the sign-in, and a recovery code until you have saved it. Never the password.',
+    text: 'The band’s library, your stage and pedal settings, the sign-in, and a recovery code until you have saved it. A one-way hash of the password, never the password itself.',
   },
 ];
 

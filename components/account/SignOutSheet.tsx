@@ -18,14 +18,19 @@ export function SignOutSheet({ onClose }: ClosableProps): ReactNode {
   const pendingCount = useLibrarySlice((library) => library.pending().length);
   const unsynced = countOf(pendingCount, 'unsynced change');
 
-  async function signOut(): Promise<void> {
-    const losesChanges = removeData && pendingCount > 0;
-    const question = {
-      title: `Lose ${unsynced}?`,
-      message: 'What has not been synced exists only on this device. It cannot be brought back.',
+  /** Always asks: a track may not be uploaded yet, or the account may have been deleted. */
+  function confirmRemoval(): Promise<boolean> {
+    return confirm({
+      title: pendingCount > 0 ? `Lose ${unsynced}?` : 'Remove the band’s data?',
+      message: hasSessionEnded
+        ? 'If the account was deleted, this device may hold the only copy of the band’s songs. It cannot be brought back.'
+        : 'Any change or track that has not been synced exists only on this device. It cannot be brought back.',
       confirmLabel: 'Remove and sign out',
-    };
-    if (!losesChanges || (await confirm(question))) await accountStore.signOut({ removeData });
+    });
+  }
+
+  async function signOut(): Promise<void> {
+    if (!removeData || (await confirmRemoval())) await accountStore.signOut({ removeData });
   }
 
   return (

@@ -123,6 +123,14 @@ describe('deleteAccount', () => {
     await expect(submitDeletion()).rejects.toMatchObject({ code: 'tracksRemain' });
   });
 
+  it('reports an ended session, not a wrong password, on retry after a lost response', async () => {
+    injectFault('delete_account', dropResponse);
+    await expect(submitDeletion()).rejects.toThrow('may already be deleted');
+
+    clearFaults();
+    await expect(submitDeletion()).rejects.toMatchObject({ code: 'sessionEnded' });
+  });
+
   it('succeeds on retry after an interruption', async () => {
     await device.uploadTracks(1);
     injectFault('delete_account', dropRequest);

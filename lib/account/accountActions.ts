@@ -5,6 +5,7 @@ import { AccountError, getErrorCode } from './accountError';
 import type { AccountStore } from './accountStore';
 import type { PasswordChange } from './credentials';
 import { getLocalBand } from './localBands';
+import { refreshPasswordDigest } from './passwordDigest';
 import { reconcileRecoveryState, type RecoveryState } from './recoveryState';
 
 const didSucceed = (operation: Promise<unknown>): Promise<boolean> =>
@@ -30,8 +31,11 @@ async function reauthenticate(store: AccountStore, password: string): Promise<Ac
   const { api, settings } = await store.platform.loadServerApi();
   const signedIn = await api
     .signInBand(settings, { bandName: account.bandName, password })
-    .catch((error: unknown) => {
-      throw getErrorCode(error) === 'wrongCredentials' ? new AccountError('wrongPassword') : error;
+    .catch(async (error: unknown) => {
+      if (getErrorCode(error) !== 'wrongCredentials') throw error;
+      // Auth reports a deleted account as wrong credentials. This rejects with `sessionEnded` then.
+      await checkAccount(store);
+      throw new AccountError('wrongPassword');
     });
   await store.stored.load();
   if (signedIn.account.id !== account.id || store.record.account?.id !== account.id) {
@@ -88,6 +92,7 @@ export async function changePassword(
   await store.updateAccountState(account, () => ({ kind: 'needed' }));
   const areOthersSignedOut = await didSucceed(signOutOtherDevices(store));
   await didSucceed(issueCode(store, account));
+  await didSucceed(refreshPasswordDigest(store, change.password));
   return { areOthersSignedOut };
 }
 
@@ -96,6 +101,8 @@ export async function deleteAccount(
   { password, removeData }: { password: string; removeData: boolean },
 ): Promise<void> {
   const account = await reauthenticate(store, password);
+  // The kept library can be opened again only with a password that matches this digest.
+  if (!removeData) await refreshPasswordDigest(store, password);
   try {
     await store.callServer((band, api) => api.deleteBand(band));
   } catch (error) {

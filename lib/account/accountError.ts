@@ -22,6 +22,8 @@ const messages = {
   samePassword: 'Choose a password that differs from the current one.',
   reauthenticationRequired: 'That took too long. Try again, to confirm the password afresh.',
   nameUsedLocally: 'This device holds another band’s songs under that username. Choose another.',
+  noOrphanedLibrary:
+    'This device holds no deleted account’s songs with that username and password.',
   tracksRemain: 'Some tracks could not be removed from the server. Try again.',
 } as const;
 

@@ -182,6 +182,16 @@ describe('signOut', () => {
     expect(await device.storage.getItem(accountKey)).not.toContain(code);
   });
 
+  it('keeps the next session if the logout response arrives after a new sign-in', async () => {
+    const heldResponse = holdNextResponse('/logout');
+    await device.store.signOut({ removeData: false });
+    const deliverResponse = await heldResponse;
+    await signIn(device.store, credentials);
+    deliverResponse();
+    await fetchTrackCount(device);
+    expect(await device.storage.getItem(sessionKey)).toContain('refresh_token');
+  });
+
   it('is not undone by a token refresh in flight', async () => {
     await device.patchSession({ expires_at: 1 });
     const heldResponse = holdNextResponse(refreshUrl);

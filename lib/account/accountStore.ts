@@ -5,10 +5,16 @@ import type { SignIn } from '@/lib/supabase/bandAuth';
 import { type Account, type AccountRecord, accountRecordSchema } from './account';
 import { type AccountPlatform, accountKey, type ServerApi, sessionKey } from './accountPlatform';
 import { AccountError, getErrorCode } from './accountError';
-import { getLocalBand, setLocalBand, omitLocalBand } from './localBands';
+import { createOrphanedLibrary, getLocalBand, setLocalBand, omitLocalBand } from './localBands';
+import type { OwnershipProof } from './passwordDigest';
 import { type RecoveryState, redactRecoveryCode } from './recoveryState';
 
 type BandCall<Result> = (connection: BandConnection, api: ServerApi) => Promise<Result>;
+
+interface ActivationOptions extends OwnershipProof {
+  recovery?: RecoveryState;
+  isNewAccount?: boolean;
+}
 
 /** The device's authentication state. Reading it never requires the network. */
 export class AccountStore {
@@ -62,18 +68,29 @@ export class AccountStore {
     await this.stored.update({ ...change, bands }).catch(() => undefined);
   }
 
-  /** Persists a sign-in. If `isNewAccount`, any open library is transferred to `account`. */
+  /**
+   * Persists a sign-in. The library of another account id is transferred to `account` only if it is
+   * open on the device or `ownsPreviousLibrary` is set, because anyone can reuse a deleted username.
+   */
   async activateSignIn(
     { account, session }: SignIn,
-    { recovery, isNewAccount = false }: { recovery?: RecoveryState; isNewAccount?: boolean },
+    { recovery, isNewAccount = false, passwordDigest, ownsPreviousLibrary }: ActivationOptions,
   ): Promise<void> {
     await this.stored.load();
     const previousAccount = this.record.account;
+    const owner = isNewAccount && previousAccount ? previousAccount : account;
     const bands = previousAccount
       ? this.mapRecoveryState(previousAccount, redactRecoveryCode)
       : this.record.bands;
-    const owner = isNewAccount && previousAccount ? previousAccount : account;
-    const band = getLocalBand(bands, owner);
+    const otherBands = omitLocalBand(bands, owner);
+    const storedBand = getLocalBand(bands, owner, this.record.orphanedLibraries);
+    const canOpenStoredBand =
+      ownsPreviousLibrary || [account.id, previousAccount?.id].includes(storedBand.accountId);
+    const orphanedLibraries = [...this.record.orphanedLibraries];
+    if (!canOpenStoredBand) orphanedLibraries.push(createOrphanedLibrary(storedBand, owner));
+    const band = canOpenStoredBand
+      ? storedBand
+      : getLocalBand(otherBands, account, orphanedLibraries);
     const isSameAccount = band.accountId === account.id;
 
     if (!isSameAccount) await this.platform.resetSyncState(band.localId);
@@ -81,13 +98,23 @@ export class AccountStore {
     await this.stored.update({
       account,
       hasSessionEnded: false,
+      pendingSignUpAddress: null,
       pendingRecoveryAddress: null,
-      bands: setLocalBand(omitLocalBand(bands, owner), account, {
+      orphanedLibraries,
+      bands: setLocalBand(otherBands, account, {
         ...band,
+        passwordDigest: passwordDigest ?? (isSameAccount ? band.passwordDigest : null),
         isCreatedOnDevice: isNewAccount || (isSameAccount && band.isCreatedOnDevice),
         recovery: recovery ?? band.recovery,
       }),
     });
+  }
+
+  async setPasswordDigest(account: Account, passwordDigest: string): Promise<void> {
+    await this.stored.load();
+    if (this.record.account?.id !== account.id) return;
+    const band = { ...getLocalBand(this.record.bands, account), passwordDigest };
+    await this.stored.update({ bands: setLocalBand(this.record.bands, account, band) });
   }
 
   /**

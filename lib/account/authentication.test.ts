@@ -1,3 +1,4 @@
+import { newTestLogin } from '@/dev/logins';
 import { clearFaults, dropRequest, dropResponse, injectFault } from '@/dev/testing/networkFaults';
 import { createTestCredentials, TestDevice } from '@/dev/testing/testDevice';
 
@@ -9,7 +10,61 @@ const newPassword = createTestCredentials().password;
 
 afterEach(clearFaults);
 
+describe('signIn', () => {
+  it.each(['The Night Ferries', 'AC/DC', 'Guns N’ Roses', 'Motörhead', 'Кино'])(
+    'accepts %s in another case, spacing and Unicode form, and keeps the original spelling',
+    async (name) => {
+      const { username, password } = newTestLogin(name);
+      await createAccount(new TestDevice().store, { bandName: username, password });
+      const variant = username.toUpperCase().normalize('NFD').replace('’', "'").replace(' ', '  ');
+      const device = await TestDevice.signIn({ bandName: ` ${variant} `, password });
+      expect(device.store.record.account.bandName).toBe(username);
+    },
+  );
+});
+
 describe('createAccount', () => {
+  it.each([
+    [503, {}, 'cannot be reached'],
+    [429, { error_code: 'over_request_rate_limit' }, 'Too many tries'],
+    [540, {}, 'The server is paused'],
+    [401, { message: 'Invalid API key' }, 'set up wrongly'],
+    [422, { error_code: 'signup_disabled' }, 'not taking new accounts'],
+    [422, { error_code: 'weak_password' }, 'too easy to guess'],
+    [400, { error_code: 'email_address_invalid' }, 'Confirm email'],
+    [200, { id: 'user-without-session' }, 'Confirm email'],
+  ])('reports HTTP %d with %j as "%s"', async (status, body, expectedMessage) => {
+    injectFault('/signup', async () => Response.json(body, { status }));
+    await expect(TestDevice.createBand()).rejects.toThrow(expectedMessage);
+  });
+
+  it.each(['/signup', 'digest_password'])(
+    'transfers the open library on retry if the response to %s is lost',
+    async (urlPart) => {
+      const { device } = await TestDevice.createBand();
+      const originalLocalId = device.localId;
+      const credentials = createTestCredentials();
+      injectFault(urlPart, dropResponse);
+      await expect(createAccount(device.store, credentials)).rejects.toThrow('cannot be reached');
+
+      clearFaults();
+      await createAccount(device.store, credentials);
+      expect(device.store.record.account.bandName).toBe(credentials.bandName);
+      expect(device.localId).toBe(originalLocalId);
+    },
+  );
+
+  it('reports nameTaken on retry if the name belongs to another band', async () => {
+    const { bandName } = (await TestDevice.createBand()).credentials;
+    const { store } = new TestDevice();
+    const submitSignUp = () => createAccount(store, { bandName, password: newPassword });
+    injectFault('/signup', dropResponse);
+    await expect(submitSignUp()).rejects.toThrow('cannot be reached');
+
+    clearFaults();
+    await expect(submitSignUp()).rejects.toMatchObject({ code: 'nameTaken' });
+  });
+
   it('sets isCreatedOnDevice on the creating device only', async () => {
     const { device, credentials } = await TestDevice.createBand();
     const otherDevice = await TestDevice.signIn(credentials);
@@ -61,6 +116,15 @@ describe('recoverAccount', () => {
     ['inside the shared message', () => `Footlines recovery code for ${bandName}: ${code}`],
   ])('accepts the code %s', async (_name, formatCode) => {
     await submitRecovery({ code: formatCode() });
+    expect(device.store.record.account.bandName).toBe(bandName);
+  });
+
+  it.each([
+    ['an unknown name', { bandName: createTestCredentials().bandName }],
+    ['a wrong code', { code: '0'.repeat(20) }],
+  ])('rejects %s with wrongCode, and still accepts the right code', async (_name, overrides) => {
+    await expect(submitRecovery(overrides)).rejects.toMatchObject({ code: 'wrongCode' });
+    await submitRecovery();
     expect(device.store.record.account.bandName).toBe(bandName);
   });
 

@@ -4,6 +4,7 @@ import { AccountError, getErrorCode } from './accountError';
 import type { AccountStore } from './accountStore';
 import { bandAddress } from './bandAddress';
 import type { Credentials, Recovery } from './credentials';
+import { fetchOwnershipProof } from './passwordDigest';
 import type { RecoveryState } from './recoveryState';
 
 /** Never rejects: if the request fails, the `needed` state makes Home offer a new code. */
@@ -24,7 +25,28 @@ export async function signIn(store: AccountStore, credentials: Credentials): Pro
   const hasPendingRecovery =
     store.record.pendingRecoveryAddress === bandAddress(credentials.bandName);
   await store.activateSignIn(signedIn, {
+    ...(await fetchOwnershipProof(store, signedIn, credentials.password)),
     recovery: hasPendingRecovery ? { kind: 'needed' } : undefined,
+  });
+}
+
+/** An interrupted attempt may have created the account, so a retry signs in after `nameTaken`. */
+async function signUp(store: AccountStore, credentials: Credentials): Promise<SignIn> {
+  const { api, settings } = await store.platform.loadServerApi();
+  const address = bandAddress(credentials.bandName);
+  const isRetry = store.record.pendingSignUpAddress === address;
+  await store.stored.update({ pendingSignUpAddress: address });
+
+  try {
+    return await api.createBand(settings, credentials);
+  } catch (error) {
+    if (!isRetry && getErrorCode(error) !== 'signInUnreachable') {
+      await store.stored.update({ pendingSignUpAddress: null });
+    }
+    if (!isRetry || getErrorCode(error) !== 'nameTaken') throw error;
+  }
+  return api.signInBand(settings, credentials).catch((error: unknown) => {
+    throw getErrorCode(error) === 'wrongCredentials' ? new AccountError('nameTaken') : error;
   });
 }
 
@@ -35,10 +57,10 @@ export async function createAccount(store: AccountStore, credentials: Credential
   if (account && address !== bandAddress(account.bandName) && address in bands) {
     throw new AccountError('nameUsedLocally');
   }
-  const { api, settings } = await store.platform.loadServerApi();
-  const signedIn = await api.createBand(settings, credentials);
+  const signedIn = await signUp(store, credentials);
+  const proof = await fetchOwnershipProof(store, signedIn, credentials.password);
   const recovery = await issueInitialCode(store, signedIn);
-  await store.activateSignIn(signedIn, { recovery, isNewAccount: true });
+  await store.activateSignIn(signedIn, { ...proof, recovery, isNewAccount: true });
 }
 
 /**
@@ -62,6 +84,7 @@ export async function recoverAccount(store: AccountStore, recovery: Recovery): P
     throw getErrorCode(error) === 'wrongCredentials' ? new AccountError('wrongCode') : error;
   });
   await store.activateSignIn(signedIn, {
+    ...(await fetchOwnershipProof(store, signedIn, recovery.password)),
     recovery: code ? { kind: 'unsaved', ...code } : await issueInitialCode(store, signedIn),
   });
 }

@@ -1,21 +1,25 @@
-import type { Account, AccountRecord, LocalBand } from './account';
+import type { Account, AccountRecord, LocalBand, StoredLibrary } from './account';
 import { bandAddress } from './bandAddress';
 
 type LocalBands = AccountRecord['bands'];
 
-/**
- * The local data of `account`, looked up by `bandAddress` so that a deleted and recreated account
- * opens the same library. An unknown band gets an unused `localId`.
- */
-export function getLocalBand(bands: LocalBands, account: Account): LocalBand {
+/** The local data stored under the username of `account`, or else that of a new library. */
+export function getLocalBand(
+  bands: LocalBands,
+  account: Account,
+  orphanedLibraries: readonly StoredLibrary[] = [],
+): LocalBand {
   const existingBand = bands[bandAddress(account.bandName)];
   if (existingBand) return existingBand;
-  const usedIds = new Set(Object.values(bands).map(({ localId }) => localId));
+  const usedIds = new Set(
+    [...Object.values(bands), ...orphanedLibraries].map(({ localId }) => localId),
+  );
   let localId = account.id;
   for (let suffix = 2; usedIds.has(localId); suffix++) localId = `${account.id}-${suffix}`;
   return {
     localId,
     accountId: account.id,
+    passwordDigest: null,
     isCreatedOnDevice: false,
     recovery: { kind: 'acknowledged' },
   };
@@ -28,4 +32,12 @@ export function setLocalBand(bands: LocalBands, account: Account, band: LocalBan
 export function omitLocalBand(bands: LocalBands, account: Account): LocalBands {
   const address = bandAddress(account.bandName);
   return Object.fromEntries(Object.entries(bands).filter(([other]) => other !== address));
+}
+
+export function createOrphanedLibrary(
+  { localId, accountId, passwordDigest }: LocalBand,
+  account: Account,
+): AccountRecord['orphanedLibraries'][number] {
+  const address = bandAddress(account.bandName);
+  return { localId, accountId, passwordDigest, address, isNoticeDismissed: false };
 }

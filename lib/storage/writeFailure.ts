@@ -10,6 +10,7 @@ export function isDiskFull(error: unknown): boolean {
 
 /** Turns the device's refusal to store something into words for the band. */
 export function writeFailure(cause: unknown): Refusal {
+  if (cause instanceof Refusal) return cause;
   const message = isDiskFull(cause)
     ? 'Not saved: this device’s storage is full. Free some space, then try again.'
     : 'Not saved: this device’s storage could not be written. Check its free space, then try again.';

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type { StoredLibrary } from '@/lib/account/account';
 import { AccountError } from '@/lib/account/accountError';
 import { bandAddress } from '@/lib/account/bandAddress';
 import type { PasswordChange, Recovery } from '@/lib/account/credentials';
@@ -7,7 +8,7 @@ import { type RecoveryCode, recoveryCodeSchema } from '@/lib/account/recoverySta
 
 import type { BandConnection } from './bandClient';
 import { createMemoryStorage, withClient } from './client';
-import { unwrapResponse } from './serverError';
+import { ServerError, unwrapResponse } from './serverError';
 import type { ServerSettings } from './serverSettings';
 import { listStoredTracks, removeStoredTracks } from './storedTracks';
 
@@ -44,6 +45,29 @@ export async function setPassword(
   { currentPassword, password }: PasswordChange,
 ): Promise<void> {
   unwrapResponse(await client.auth.updateUser({ password, current_password: currentPassword }));
+}
+
+export async function fetchPasswordDigest(
+  { client }: BandConnection,
+  accountId: string,
+  password: string,
+): Promise<string> {
+  const response = await client.rpc('digest_password', { account_id: accountId, password });
+  return z.string().parse(unwrapResponse(response));
+}
+
+/** True if the account `accountId` is deleted and `password` matches `passwordDigest`. */
+export async function verifyDeletedPassword(
+  band: BandConnection,
+  { accountId, passwordDigest }: StoredLibrary,
+  password: string,
+): Promise<boolean> {
+  try {
+    return (await fetchPasswordDigest(band, accountId, password)) === passwordDigest;
+  } catch (error) {
+    if (error instanceof ServerError && error.code === 'PT409') return false;
+    throw error;
+  }
 }
 
 export async function signOutOtherDevices({ client }: BandConnection): Promise<void> {

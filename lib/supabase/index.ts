@@ -1,11 +1,13 @@
 // The single entry point to code that imports the SDK, so it is split into one lazily loaded chunk.
 export {
+  fetchPasswordDigest,
   fetchRecoveryCodeId,
   deleteBand,
   issueRecoveryCode,
   redeemRecoveryCode,
   setPassword,
   signOutOtherDevices,
+  verifyDeletedPassword,
 } from './accountApi';
 export { listStoredTracks, removeStoredTracks } from './storedTracks';
 export { fetchAudioRecords, fetchSongRecords, hasEarlierAudioVersion } from './trackRecords';
