@@ -51,6 +51,29 @@ function updateSetlistLinks(setlist: Draft<'setlist'>, getState: GetState): Draf
   };
 }
 
+function getRecordState(record: { deleted?: boolean } | undefined): RecordState {
+  if (!record) return 'absent';
+  return record.deleted ? 'deleted' : 'live';
+}
+
+function updateLinks(change: Change, getState: GetState): Change {
+  const { kind, record } = change;
+  if (kind === 'song') return { kind, record: updateSongLinks(record, getState) };
+  if (kind === 'setlist') return { kind, record: updateSetlistLinks(record, getState) };
+  return change;
+}
+
+/** Applies to the links of `version` each deletion and restore made since it was read. */
+export function refreshLinks<Kind extends RecordKind>(
+  library: Library,
+  kind: Kind,
+  version: Draft<Kind>,
+): Draft<Kind> {
+  const getState: GetState = (linkedKind, id) =>
+    getRecordState(library.getEntry(linkedKind, id)?.record);
+  return { ...version, ...updateLinks(createChange(kind, version), getState).record };
+}
+
 /** The live songs and setlists with a present or deleted link to one of `ids`. */
 function findReferrers(library: Library, ids: ReadonlySet<string | undefined>): Change[] {
   const songs = library
@@ -87,15 +110,10 @@ export function addLinkUpdates(library: Library, changes: readonly Change[]): Ch
     if (id === undefined) return 'absent';
     const version =
       changesByKey.get(getRowKey({ kind, record: { id } })) ?? library.getEntry(kind, id);
-    if (!version) return 'absent';
-    return version.record.deleted ? 'deleted' : 'live';
+    return getRecordState(version?.record);
   };
 
-  return [...changesByKey.values()].map((change) => {
-    const { kind, record } = change;
-    if (record.deleted) return change;
-    if (kind === 'song') return { kind, record: updateSongLinks(record, getState) };
-    if (kind === 'setlist') return { kind, record: updateSetlistLinks(record, getState) };
-    return change;
-  });
+  return [...changesByKey.values()].map((change) =>
+    change.record.deleted ? change : updateLinks(change, getState),
+  );
 }

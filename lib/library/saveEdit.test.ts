@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { createTestLibrary } from '@/dev/testing/createTestLibrary';
 import { memoryRecordStore } from '@/dev/testing/memoryRecordStore';
 
 import { createConflictCopy } from './conflictCopy';
+import { deleteRecord } from './deletion';
 import { openLibrary } from './library';
+import { restoreRecord } from './restore';
 import { saveEdit } from './saveEdit';
 
 /** Loads a song as an editor does, then applies `externalFields` as another tab would. */
@@ -58,4 +61,61 @@ test('rejects a new record with a duplicate name', async () => {
   const edit = { kind: 'song', base: undefined, edited: { id: randomUUID(), title: 'low tide' } };
   await expect(saveEdit(library, edit)).rejects.toThrow('You already have a song called');
   expect(library.list('song')).toHaveLength(1);
+});
+
+describe('when a linked record is deleted or restored while the editor is open', () => {
+  let library, ids;
+
+  beforeEach(async () => {
+    ({ library, ids } = await createTestLibrary({
+      songs: ['A', 'B', 'C'].map((title) => ({ title, pages: [title] })),
+      setlists: [{ name: 'Friday', songs: ['A', 'B', 'C'] }],
+    }));
+  });
+
+  const getSongIds = (titles) => titles.map((title) => ids.songs[title]);
+  const saveOrder = (base, titles) =>
+    saveEdit(library, {
+      kind: 'setlist',
+      base,
+      edited: { id: base.id, songIds: getSongIds(titles) },
+    });
+
+  test('a reordered setlist omits the deleted song, without a conflict copy', async () => {
+    const [base] = library.list('setlist');
+    await deleteRecord(library, 'song', ids.songs.B);
+    await saveOrder(base, ['C', 'B', 'A']);
+    expect(library.list('setlist')).toMatchObject([{ songIds: getSongIds(['C', 'A']) }]);
+  });
+
+  test('a later restore puts the song at its edited index', async () => {
+    const [base] = library.list('setlist');
+    await deleteRecord(library, 'song', ids.songs.A);
+    await saveOrder(base, ['C', 'A', 'B']);
+    await restoreRecord(library, 'song', ids.songs.A);
+    expect(library.list('setlist')).toMatchObject([{ songIds: getSongIds(['C', 'A', 'B']) }]);
+  });
+
+  test('a reordered setlist keeps the restored song', async () => {
+    await deleteRecord(library, 'song', ids.songs.B);
+    const [base] = library.list('setlist');
+    await restoreRecord(library, 'song', ids.songs.B);
+    await saveOrder(base, ['C', 'A']);
+    expect(library.list('setlist')).toMatchObject([{ songIds: getSongIds(['C', 'B', 'A']) }]);
+  });
+
+  test('a new setlist omits the deleted song', async () => {
+    await deleteRecord(library, 'song', ids.songs.B);
+    const edited = { id: randomUUID(), name: 'Saturday', songIds: getSongIds(['A', 'B']) };
+    await saveEdit(library, { kind: 'setlist', base: undefined, edited });
+    expect(library.get('setlist', edited.id).songIds).toEqual(getSongIds(['A']));
+  });
+
+  test('a song takes other lyrics without a conflict copy', async () => {
+    const base = library.get('song', ids.songs.A);
+    await deleteRecord(library, 'lyrics', ids.lyrics.A);
+    const edited = { id: base.id, lyricsId: ids.lyrics.B };
+    await saveEdit(library, { kind: 'song', base, edited });
+    expect(library.list('song')).toMatchObject([edited, { title: 'B' }, { title: 'C' }]);
+  });
 });

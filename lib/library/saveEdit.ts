@@ -3,6 +3,7 @@ import { Refusal } from '@/lib/refusal';
 import { createChange, type Change, type Draft } from './change';
 import { createConflictCopy } from './conflictCopy';
 import type { Library } from './library';
+import { refreshLinks } from './linkUpdates';
 import { mergeFields } from './merge';
 import { validateName, type NamedKind } from './nameRule';
 import { nameOf } from './names';
@@ -33,10 +34,12 @@ function planEdit<Kind extends NamedKind>(
   const baseVersion = base ?? current;
   // The schema rejects a new record that lacks a required field.
   const editedVersion = { ...baseVersion, ...edited } as Draft<Kind>;
+  // Deleting or restoring a linked record is not an edit, so it must not cause a conflict.
+  const refresh = (version: Draft<Kind>): Draft<Kind> => refreshLinks(library, kind, version);
   const { merged, conflictingFields } =
     baseVersion && current
-      ? mergeFields<Draft<Kind>>(baseVersion, editedVersion, current)
-      : { merged: editedVersion, conflictingFields: [] };
+      ? mergeFields(refresh(baseVersion), refresh(editedVersion), refresh(current))
+      : { merged: refresh(editedVersion), conflictingFields: [] };
 
   const nameError = validateName(library, kind, { id: edited.id, name: nameOf(kind, merged) });
   if (nameError) throw new Refusal(nameError.message);
@@ -61,13 +64,13 @@ function planEdit<Kind extends NamedKind>(
 export async function saveEdit<Kind extends NamedKind>(
   library: Library,
   edit: Edit<Kind>,
-  getRelatedChanges: () => readonly Change[] = () => [],
+  getRelatedChanges: (editChanges: readonly Change[]) => readonly Change[] = () => [],
 ): Promise<EditResult> {
   let conflictNotice: string | undefined;
   await library.update(() => {
     const plan = planEdit(library, edit);
     conflictNotice = plan.conflictNotice;
-    return [...plan.changes, ...getRelatedChanges()];
+    return [...plan.changes, ...getRelatedChanges(plan.changes)];
   });
   return { conflictNotice };
 }
