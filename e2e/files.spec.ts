@@ -85,6 +85,17 @@ test('the track of a deleted song is freed after 30 days', async ({ page }) => {
   await expect.poll(() => countStoredTracks(page)).toBe(0);
 });
 
+test('a track removed in the Song editor can be restored to its song', async ({ page }) => {
+  await openFileManager(page);
+  await chooseAction(page, 'Anchor', 'Edit');
+  await getButton(page, 'Remove track').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Recently deleted').click();
+  await getButton(page, 'Restore tone-8s.mp3').click();
+  await getButton(page, 'Back').click();
+  await expect(getRow(page, 'Anchor')).toContainText('Track · Lyrics · Cues');
+});
+
 test('Undo links deleted lyrics to their song again', async ({ page }) => {
   await openFileManager(page);
   await selectTab(page, 'Lyrics');

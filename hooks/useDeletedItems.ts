@@ -12,11 +12,12 @@ export function useDeletedItems(): readonly DeletedItem[] {
   const setlist = useLibrarySlice((library) => library.listDeletedEntries('setlist'));
   const autoturn = useLibrarySlice((library) => library.listDeletedEntries('autoturn'));
 
+  const audio = useLibrarySlice((library) => library.listDeletedEntries('audio'));
   const [nowMs, setNowMs] = useState(Date.now);
   useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
 
   return useMemo(
-    () => listDeletedItems({ song, lyrics, setlist, autoturn }, nowMs),
-    [song, lyrics, setlist, autoturn, nowMs],
+    () => listDeletedItems({ song, lyrics, setlist, autoturn, audio }, nowMs),
+    [song, lyrics, setlist, autoturn, audio, nowMs],
   );
 }

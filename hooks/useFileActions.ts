@@ -1,6 +1,7 @@
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useToast } from '@/contexts/ToastContext';
+import type { DeletedItem } from '@/lib/files/deletedItems';
 import { describeDeletion } from '@/lib/files/describeDeletion';
 import type { FileItem } from '@/lib/files/links';
 import { deleteRecord } from '@/lib/library/deletion';
@@ -11,7 +12,7 @@ import { explain } from '@/lib/refusal';
 interface FileActions {
   /** Asks for confirmation first. */
   deleteItem: (item: FileItem) => Promise<void>;
-  restoreItem: (item: FileItem) => Promise<void>;
+  restoreItem: (item: FileItem | DeletedItem) => Promise<void>;
 }
 
 /** Each action reports its result or its error in a toast. */
@@ -20,7 +21,7 @@ export function useFileActions(): FileActions {
   const confirm = useConfirm();
   const showToast = useToast();
 
-  async function restoreItem({ kind, id, name }: FileItem): Promise<void> {
+  async function restoreItem({ kind, id, name }: FileItem | DeletedItem): Promise<void> {
     try {
       await restoreRecord(library, kind, id);
       const record = library.get(kind, id);

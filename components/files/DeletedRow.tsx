@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { countOf } from '@/lib/format';
 import { fileKinds } from './fileKinds';
 
 const WARNING_DAYS = 3;
+const trackKind = { icon: AudioLines, itemLabel: 'Track' };
 
 interface DeletedRowProps {
   item: DeletedItem;
@@ -15,7 +17,7 @@ interface DeletedRowProps {
 }
 
 export function DeletedRow({ item, onRestore }: DeletedRowProps): ReactNode {
-  const { icon, itemLabel } = fileKinds[item.kind];
+  const { icon, itemLabel } = item.kind === 'audio' ? trackKind : fileKinds[item.kind];
   return (
     <MenuRow
       testID="deleted-row"

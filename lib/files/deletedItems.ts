@@ -1,25 +1,28 @@
+import type { RecordKind } from '@shared/records';
+
 import type { Entry } from '@/lib/library/entry';
-import type { NamedKind } from '@/lib/library/nameRule';
 import { nameOf } from '@/lib/library/names';
 import { getDeletionTimeMs, getRemainingDays, isExpired } from '@/lib/library/retention';
 
-import type { FileItem } from './links';
-
-export interface DeletedItem extends FileItem {
+export interface DeletedItem {
+  kind: RecordKind;
+  id: string;
+  name: string;
   remainingDays: number;
 }
 
-type DeletedEntries = { [Kind in NamedKind]: readonly Entry<Kind>[] };
+type DeletedEntries = { [Kind in RecordKind]: readonly Entry<Kind>[] };
 
-/** What can be restored, newest first. Cues are left out while their song is deleted too. */
+/** What can be restored, newest first. A deleted song stands for its cues and track. */
 export function listDeletedItems(
-  { song, lyrics, setlist, autoturn }: DeletedEntries,
+  { song, lyrics, setlist, autoturn, audio }: DeletedEntries,
   nowMs: number,
 ): DeletedItem[] {
   const deletedSongIds = new Set(song.map(({ record }) => record.id));
   const standaloneCues = autoturn.filter(({ record }) => !deletedSongIds.has(record.songId));
+  const detachedTracks = audio.filter(({ record }) => record.detachedFromSongId);
 
-  return [...song, ...lyrics, ...setlist, ...standaloneCues]
+  return [...song, ...lyrics, ...setlist, ...standaloneCues, ...detachedTracks]
     .filter((entry) => !isExpired(entry, nowMs))
     .sort((first, second) => getDeletionTimeMs(second) - getDeletionTimeMs(first))
     .map((entry) => ({

@@ -53,12 +53,12 @@ describe('listDeletedItems', () => {
     await deleteRecord(library, 'song', ids.songs.A);
     nowMs = 11 * DAY_MS;
     await deleteRecord(library, 'setlist', ids.setlists.Fri);
-    const kinds = ['song', 'lyrics', 'setlist', 'autoturn'];
+    const kinds = ['song', 'lyrics', 'setlist', 'autoturn', 'audio'];
     const entries = kinds.map((kind) => [kind, library.listDeletedEntries(kind)]);
     return listDeletedItems(Object.fromEntries(entries), day * DAY_MS);
   }
 
-  test('lists the newest first, without the cues of a deleted song', async () => {
+  test('lists the newest first, without the cues or track of a deleted song', async () => {
     expect(await listOnDay(11)).toMatchObject([
       { kind: 'setlist', name: 'Fri', remainingDays: 30 },
       { kind: 'song', name: 'A', remainingDays: 20 },

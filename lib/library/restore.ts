@@ -1,3 +1,5 @@
+import type { RecordKind } from '@shared/records';
+
 import { createChange, type Change, type Draft } from './change';
 import type { Library } from './library';
 import { addLinkUpdates } from './linkUpdates';
@@ -20,6 +22,22 @@ function createRestoreChange<Kind extends NamedKind>(
   return createChange(kind, restored);
 }
 
+export function createLiveAudio<Audio extends Draft<'audio'>>(audio: Audio): Audio {
+  return { ...audio, deleted: false, detachedFromSongId: undefined };
+}
+
+/** A detached track returns to its song, unless the song has been given another since. */
+function planTrackRestore(library: Library, audioId: string): Change[] {
+  const audio = library.getTombstone('audio', audioId);
+  if (!audio) return [];
+  const changes = [createChange('audio', createLiveAudio(audio))];
+  const song = library.get('song', audio.detachedFromSongId);
+  if (song && song.audioFileId === undefined) {
+    changes.push(createChange('song', { ...song, audioFileId: audioId }));
+  }
+  return changes;
+}
+
 function planCascadeRestore(library: Library, song: Draft<'song'>): Change[] {
   const changes = library
     .listTombstones('autoturn')
@@ -28,7 +46,7 @@ function planCascadeRestore(library: Library, song: Draft<'song'>): Change[] {
     .map((autoTurn) => createRestoreChange(library, 'autoturn', { ...autoTurn, songId: song.id }));
 
   const audio = library.getTombstone('audio', song.audioFileId);
-  if (audio) changes.push(createChange('audio', { ...audio, deleted: false }));
+  if (audio) changes.push(createChange('audio', createLiveAudio(audio)));
   return changes;
 }
 
@@ -44,8 +62,9 @@ export function planRestore<Kind extends NamedKind>(
 }
 
 /** Does nothing if the record is not a tombstone, as when another tab has restored it. */
-export function restoreRecord(library: Library, kind: NamedKind, id: string): Promise<void> {
+export function restoreRecord(library: Library, kind: RecordKind, id: string): Promise<void> {
   return library.update(() => {
+    if (kind === 'audio') return planTrackRestore(library, id);
     const tombstone = library.getTombstone(kind, id);
     return tombstone ? planRestore(library, kind, tombstone) : [];
   });

@@ -4,10 +4,12 @@ import type { NewTrack } from '@/lib/audio/newTrack';
 import type { TrackStore } from '@/lib/audio/trackStore';
 import type { Change, Draft } from '@/lib/library/change';
 import type { Library } from '@/lib/library/library';
+import { createLiveAudio } from '@/lib/library/restore';
 import { saveEdit, type EditResult } from '@/lib/library/saveEdit';
 import { createUploadRequest } from '@/lib/media/requestUpload';
 import { writeFailure } from '@/lib/storage/writeFailure';
 
+import { planTrackChanges } from './detachedTracks';
 import type { SongEdits } from './songForm';
 
 /** A new track with the record that a song will link to. */
@@ -18,7 +20,10 @@ export interface Attachment {
 
 /** Audio that the band already has keeps its one record, whatever the file is called now. */
 export function attachmentOf(library: Library, track: NewTrack, unusedId: string): Attachment {
-  const known = library.list('audio').find(({ hash }) => hash === track.facts.hash);
+  const detached = library.listTombstones('audio').filter((audio) => audio.detachedFromSongId);
+  const known = [...library.list('audio'), ...detached.map(createLiveAudio)].find(
+    ({ hash }) => hash === track.facts.hash,
+  );
   const stamp = { id: unusedId, updatedAt: new Date().toISOString(), deleted: false };
   return { track, audio: known ?? { ...track.facts, ...stamp } };
 }
@@ -38,10 +43,12 @@ export function saveSong(
   { id, base, edits, attachment }: SongEdit,
 ): Promise<EditResult> {
   const edit = { kind: 'song', base, edited: { id, ...edits } } as const;
-  if (!attachment) return saveEdit(library, edit);
-  return saveAttachment(library, trackStore, attachment, (getChanges) =>
-    saveEdit(library, edit, getChanges),
-  );
+  const save = (getAttachmentChanges: () => Change[]): Promise<EditResult> =>
+    saveEdit(library, edit, (editChanges) => [
+      ...planTrackChanges(library, id, editChanges),
+      ...getAttachmentChanges(),
+    ]);
+  return attachment ? saveAttachment(library, trackStore, attachment, save) : save(() => []);
 }
 
 /**
@@ -57,8 +64,12 @@ export async function saveAttachment<Result>(
   const isNewFile = await keepOnce(trackStore, track);
   try {
     return await save(() => {
-      const existing = library.get('audio', audio.id);
-      return [existing ? createUploadRequest(existing) : { kind: 'audio', record: audio }];
+      const existing = library.getEntry('audio', audio.id)?.record;
+      return [
+        existing
+          ? createUploadRequest(createLiveAudio(existing))
+          : { kind: 'audio', record: audio },
+      ];
     });
   } catch (error) {
     if (isNewFile) await trackStore.remove(audio.hash).catch(() => undefined);

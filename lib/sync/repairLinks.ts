@@ -2,6 +2,7 @@ import { createChange, type Change } from '@/lib/library/change';
 import type { Library } from '@/lib/library/library';
 import { addLinkUpdates, songLinks } from '@/lib/library/linkUpdates';
 import { isEqual } from '@/lib/library/merge';
+import { createLiveAudio } from '@/lib/library/restore';
 
 /** Restores the cues and tracks that were deleted with one song while another song uses them. */
 function planDependencyRepairs(library: Library): Change[] {
@@ -10,7 +11,7 @@ function planDependencyRepairs(library: Library): Change[] {
   const changes: Change[] = [];
   for (const song of songs) {
     const audio = library.getTombstone('audio', song.audioFileId);
-    if (audio) changes.push(createChange('audio', { ...audio, deleted: false }));
+    if (audio) changes.push(createChange('audio', createLiveAudio(audio)));
 
     const autoTurn = library.getEntry(
       'autoturn',

@@ -83,6 +83,8 @@ export const audioFileSchema = stamped.extend({
   hash: z.hash('sha256').toLowerCase(),
   /** Set when the user asks to upload the track again. A new value makes other devices retry it. */
   uploadRequestedAt: z.iso.datetime({ offset: true }).optional(),
+  /** On a tombstone: the song whose editor removed or replaced this track. */
+  detachedFromSongId: id.optional(),
 });
 
 export const recordSchemas = {
