@@ -8,7 +8,8 @@ import { ProgressCard } from '@/components/ui/ProgressCard';
 import { useBand } from '@/contexts/AccountContext';
 import type { MediaList } from '@/hooks/useMediaList';
 import type { MediaUploads } from '@/hooks/useMediaUploads';
-import { explain } from '@/lib/refusal';
+import { getErrorCode } from '@/lib/account/accountError';
+import { describeSyncFailure } from '@/lib/sync/syncMessages';
 
 import { UploadResults } from './UploadResults';
 import { UsageCard } from './UsageCard';
@@ -21,18 +22,12 @@ interface MediaControlsProps {
 export function MediaControls({ list, uploads }: MediaControlsProps): ReactNode {
   const { hasSessionEnded } = useBand();
   const { progress } = uploads;
+  const notice = getErrorCode(list.error) && describeSyncFailure(list.error, []);
 
   return (
     <>
       {hasSessionEnded && <ReauthenticationPrompt />}
-      {!hasSessionEnded && list.error && (
-        <Banner
-          status="warning"
-          message="Offline – changes saved locally"
-          detail={explain(list.error)}
-          onPress={list.usage && list.refetch}
-        />
-      )}
+      {!hasSessionEnded && notice && <Banner {...notice} onPress={list.usage && list.refetch} />}
       {list.usage && <UsageCard {...list.usage} />}
       {progress ? (
         <>

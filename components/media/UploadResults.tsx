@@ -46,6 +46,7 @@ export function UploadResults({ results, progress, clearResults }: MediaUploads)
           {...statusIcons[result.status]}
           title={result.name}
           detail={describeResult(result)}
+          detailLines={0}
           detailTone={result.status === 'rejected' ? 'error' : 'second'}
         />
       ))}

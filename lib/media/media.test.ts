@@ -6,8 +6,7 @@ import {
   addSongWithTrack,
   createRandomTrack,
   createTrackDevices,
-  syncDevice,
-} from '@/dev/testing/trackDevice';
+} from '@/dev/testing/trackFixtures';
 import { findStoredHashes } from '@/lib/audio/storedHashes';
 import { deleteRecord } from '@/lib/library/deletion';
 import { attachmentOf } from '@/lib/song/saveSong';
@@ -48,7 +47,7 @@ describe('listing', () => {
     const track = createRandomTrack('Tide.mp3', 4321);
     await addSongWithTrack(laptop, 'Low Tide', track);
     await addSongWithTrack(laptop, 'High Tide', track);
-    await syncDevice(laptop);
+    await laptop.sync();
 
     expect(await listTracks(phone)).toMatchObject([
       { name: 'Tide.mp3', sizeBytes: 4321, songs: [{ title: 'High Tide' }, { title: 'Low Tide' }] },
@@ -59,13 +58,13 @@ describe('listing', () => {
     const track = createRandomTrack('Tide.mp3');
     await addSongWithTrack(laptop, 'A', track);
     await addSongWithTrack(phone, 'B', track);
-    await syncDevice(laptop);
+    await laptop.sync();
     expect(await listTracks(phone)).toMatchObject([{ songs: [{ title: 'A' }, { title: 'B' }] }]);
   });
 
   test('an unsynced local change overrides the server’s record', async () => {
     const { songId } = await addSongWithTrack(laptop, 'A');
-    await syncDevice(laptop);
+    await laptop.sync();
     await deleteRecord(laptop.library, 'song', songId);
 
     const [track] = await listTracks(laptop);
@@ -73,11 +72,10 @@ describe('listing', () => {
   });
 
   test('lists more than 100 objects, including those without a record', async () => {
-    const uploader = new TestDevice(laptop.storage);
-    await uploader.store.stored.load();
-    await uploader.uploadTracks(101);
+    const { device } = await TestDevice.createBand();
+    await device.uploadTracks(101);
 
-    const names = (await listTracks(phone)).map(({ name }) => name);
+    const names = (await listTracks({ ...phone, account: device.store })).map(({ name }) => name);
     expect(names).toEqual(Array(101).fill(expect.stringMatching(/^Unnamed track/)));
   });
 });
@@ -103,7 +101,7 @@ describe('upload', () => {
     expect(await listStatuses(laptop)).toEqual(['A.mp3: pending', 'B.mp3: stored']);
 
     clearFaults();
-    await syncDevice(laptop);
+    await laptop.sync();
     expect(await listStatuses(phone)).toEqual(['A.mp3: stored', 'B.mp3: stored']);
   });
 
@@ -135,59 +133,59 @@ describe('delete', () => {
 
   test('a device that holds the file keeps it and does not upload it again', async () => {
     await addSongWithTrack(laptop, 'A');
-    await syncDevice(laptop);
-    await syncDevice(phone);
+    await laptop.sync();
+    await phone.sync();
     await deleteFirstTrack(phone);
 
-    await syncDevice(phone);
-    await syncDevice(laptop);
+    await phone.sync();
+    await laptop.sync();
     expect(await listStatuses(laptop)).toEqual(['A.mp3: deviceOnly']);
   });
 
   test('a track whose record was still pending is not uploaded again', async () => {
     await addSongWithTrack(laptop, 'A');
     injectFault('save_records', dropRequest);
-    await expect(syncDevice(laptop)).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(laptop.sync()).rejects.toMatchObject({ code: 'unreachable' });
     clearFaults();
     await deleteFirstTrack(laptop);
 
-    await syncDevice(laptop);
+    await laptop.sync();
     expect(await listStatuses(laptop)).toEqual(['A.mp3: deviceOnly']);
   });
 
   test('an unused track leaves the library of every device', async () => {
     await runJobs([createFileJob('A.mp3')]);
-    await syncDevice(phone);
+    await phone.sync();
     await deleteFirstTrack(laptop);
 
-    await syncDevice(phone);
+    await phone.sync();
     expect(phone.library.list('audio')).toEqual([]);
   });
 
   test('a song that attached the track on another device keeps it', async () => {
     await runJobs([createFileJob('A.mp3')]);
-    await syncDevice(phone);
+    await phone.sync();
     const [{ id: audioFileId }] = phone.library.list('audio');
     await phone.library.save([
       { kind: 'song', record: { id: randomUUID(), title: 'A', audioFileId } },
     ]);
     await deleteFirstTrack(laptop);
 
-    await syncDevice(phone);
+    await phone.sync();
     expect(await listStatuses(phone)).toEqual(['A.mp3: deviceOnly']);
   });
 
   test('uploading on request restores the track for a device that found it missing', async () => {
     const { audio } = await addSongWithTrack(laptop, 'A');
-    await syncDevice(laptop);
+    await laptop.sync();
     await deleteFirstTrack(laptop);
-    await syncDevice(phone);
+    await phone.sync();
 
     const [track] = await listTracks(laptop);
     await runJobs([
       { name: 'A.mp3', run: (uploader) => uploadDeviceTrack(laptop, uploader, track) },
     ]);
-    await syncDevice(phone);
+    await phone.sync();
     expect(await phone.trackStore.has(audio.hash)).toBe(true);
   });
 });

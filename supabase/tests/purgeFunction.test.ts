@@ -1,6 +1,6 @@
-import { connectDatabase } from '@/dev/testing/database';
-import { addSongWithTrack, createTrackDevices, syncDevice } from '@/dev/testing/trackDevice';
 import { runningEmulator } from '@/dev/emulator';
+import { connectDatabase } from '@/dev/testing/database';
+import { addSongWithTrack, createTrackDevices } from '@/dev/testing/trackFixtures';
 import { deleteRecord } from '@/lib/library/deletion';
 import { fetchRemoteMedia } from '@/lib/media/remoteMedia';
 
@@ -29,9 +29,9 @@ async function createBandWithTombstone(dayCount) {
   const [device] = await createTrackDevices();
   await addSongWithTrack(device, 'Live');
   const { songId, audio } = await addSongWithTrack(device, 'Deleted');
-  await syncDevice(device);
+  await device.sync();
   await deleteRecord(device.library, 'song', songId);
-  await syncDevice(device);
+  await device.sync();
   await advanceDays(device, dayCount);
   return { device, deletedAudio: audio };
 }

@@ -4,8 +4,7 @@ import {
   addSongWithTrack,
   createRandomTrack,
   createTrackDevices,
-  syncDevice,
-} from '@/dev/testing/trackDevice';
+} from '@/dev/testing/trackFixtures';
 import { deleteRecord } from '@/lib/library/deletion';
 import { restoreRecord } from '@/lib/library/restore';
 
@@ -47,8 +46,8 @@ describe('upload', () => {
   test('a track reaches another device byte for byte', async () => {
     const track = createRandomTrack('Low Tide #2?.mp3', 300_000);
     await addSongWithTrack(laptop, 'Low Tide', track);
-    await syncDevice(laptop);
-    await syncDevice(phone);
+    await laptop.sync();
+    await phone.sync();
 
     const readBase64 = async (uri) =>
       Buffer.from(await (await fetch(uri)).arrayBuffer()).toString('base64');
@@ -60,7 +59,7 @@ describe('upload', () => {
     const [failing] = await addTracks('A', 'B');
     injectFault(failing.hash, dropRequest);
 
-    expect(getFailures(await syncDevice(laptop))).toEqual([expect.stringMatching(/^A.*interrupt/)]);
+    expect(getFailures(await laptop.sync())).toEqual([expect.stringMatching(/^A.*interrupt/)]);
     expect(listPendingIds(laptop)).toEqual([failing.id]);
     expect(await countStoredTracks()).toBe(1);
   });
@@ -71,11 +70,11 @@ describe('upload', () => {
   ])('the next sync completes an upload whose %s was lost', async (_, fault) => {
     const tracks = await addTracks('A');
     injectFault(tracks[0].hash, fault);
-    await syncDevice(laptop);
+    await laptop.sync();
     clearFaults();
 
-    expect(getFailures(await syncDevice(laptop))).toEqual([]);
-    await syncDevice(phone);
+    expect(getFailures(await laptop.sync())).toEqual([]);
+    await phone.sync();
     expect(await hasFiles(phone, tracks)).toEqual([true]);
   });
 
@@ -83,7 +82,7 @@ describe('upload', () => {
     await addTracks('A', 'B');
     const onProgress = jest.fn(({ name }) => name && injectFault('http', dropRequest));
 
-    await expect(syncDevice(laptop, { onProgress })).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(laptop.sync({ onProgress })).rejects.toMatchObject({ code: 'unreachable' });
     expect(onProgress.mock.calls.map(([{ name }]) => name)).toEqual(['A.mp3']);
   });
 
@@ -92,7 +91,7 @@ describe('upload', () => {
     await addTracks('B');
     await setQuota(2000);
 
-    expect(getFailures(await syncDevice(laptop))).toEqual([
+    expect(getFailures(await laptop.sync())).toEqual([
       expect.stringMatching(/^A.*storage is full/),
     ]);
     expect(listPendingIds(laptop)).toEqual([audio.id]);
@@ -103,23 +102,23 @@ describe('upload', () => {
     await setQuota(0);
     const uploadRequests = recordRequests('/object/audio/');
 
-    expect(getFailures(await syncDevice(laptop))).toHaveLength(3);
+    expect(getFailures(await laptop.sync())).toHaveLength(3);
     expect(uploadRequests).toHaveLength(1);
   });
 
   test('a record whose file is not on the device is uploaded without it', async () => {
     const [audio] = await addTracks('A');
     await laptop.trackStore.remove(audio.hash);
-    await syncDevice(laptop);
+    await laptop.sync();
     expect(listPendingIds(laptop)).toEqual([]);
   });
 
   test('restoring a song that was deleted before its first sync uploads its track', async () => {
     const { songId } = await addSongWithTrack(laptop, 'A');
     await deleteRecord(laptop.library, 'song', songId);
-    await syncDevice(laptop);
+    await laptop.sync();
     await restoreRecord(laptop.library, 'song', songId);
-    await syncDevice(laptop);
+    await laptop.sync();
     expect(await countStoredTracks()).toBe(1);
   });
 });
@@ -129,7 +128,7 @@ describe('download', () => {
 
   beforeEach(async () => {
     tracks = await addTracks('A', 'B');
-    await syncDevice(laptop);
+    await laptop.sync();
   });
 
   const corruptBody = async () => new Response(new Uint8Array(1000));
@@ -145,17 +144,17 @@ describe('download', () => {
     ['a server error', failOnServer, /^A.*interrupted/],
   ])('%s fails one file, which the next sync retries', async (_, fault, expectedFailure) => {
     injectFault(tracks[0].hash, fault);
-    expect(getFailures(await syncDevice(phone))).toEqual([expect.stringMatching(expectedFailure)]);
+    expect(getFailures(await phone.sync())).toEqual([expect.stringMatching(expectedFailure)]);
     expect(await hasFiles(phone, tracks)).toEqual([false, true]);
 
     clearFaults();
-    await syncDevice(phone);
+    await phone.sync();
     expect(await hasFiles(phone, tracks)).toEqual([true, true]);
   });
 
   test('a full device is named as the cause', async () => {
     jest.spyOn(phone.trackStore, 'keep').mockRejectedValueOnce(new Error('ENOSPC'));
-    expect(getFailures(await syncDevice(phone))).toEqual([
+    expect(getFailures(await phone.sync())).toEqual([
       expect.stringMatching(/^A.*device’s storage is full/),
     ]);
   });
@@ -167,7 +166,7 @@ describe('download', () => {
       return forward();
     });
 
-    await expect(syncDevice(phone, controller)).rejects.toMatchObject({ code: 'cancelled' });
+    await expect(phone.sync(controller)).rejects.toMatchObject({ code: 'cancelled' });
     expect(await hasFiles(phone, tracks)).toEqual([true, false]);
   });
 
@@ -176,7 +175,7 @@ describe('download', () => {
       await laptop.account.callServer((band, api) => api.signOutOtherDevices(band));
       return forward();
     });
-    await expect(syncDevice(phone)).rejects.toMatchObject({ code: 'sessionEnded' });
+    await expect(phone.sync()).rejects.toMatchObject({ code: 'sessionEnded' });
   });
 });
 
@@ -186,36 +185,36 @@ describe('after a remote delete', () => {
   beforeEach(async () => {
     track = createRandomTrack('A.mp3');
     ({ songId, audio } = await addSongWithTrack(laptop, 'A', track));
-    await syncDevice(laptop);
+    await laptop.sync();
     await removeStoredTrack(audio);
   });
 
   test('a new device reports the track once', async () => {
-    expect(getFailures(await syncDevice(phone))).toEqual([expect.stringMatching(/lyrics only/)]);
-    expect(await syncDevice(phone)).toEqual([]);
+    expect(getFailures(await phone.sync())).toEqual([expect.stringMatching(/lyrics only/)]);
+    expect(await phone.sync()).toEqual([]);
   });
 
   test('a sync with nothing changed is 1 request on each device', async () => {
-    await syncDevice(phone);
+    await phone.sync();
     const requests = recordRequests();
-    await syncDevice(laptop);
-    await syncDevice(phone);
+    await laptop.sync();
+    await phone.sync();
     expect(requests).toHaveLength(2);
   });
 
   test('deleting and restoring the song does not upload the track again', async () => {
     await deleteRecord(laptop.library, 'song', songId);
-    await syncDevice(laptop);
+    await laptop.sync();
     await restoreRecord(laptop.library, 'song', songId);
-    await syncDevice(laptop);
+    await laptop.sync();
     expect(await countStoredTracks()).toBe(0);
   });
 
   test('attaching the file again uploads it, and other devices retry it', async () => {
-    await syncDevice(phone);
+    await phone.sync();
     await addSongWithTrack(laptop, 'Reprise', track);
-    await syncDevice(laptop);
-    await syncDevice(phone);
+    await laptop.sync();
+    await phone.sync();
     expect(await hasFiles(phone, [audio])).toEqual([true]);
   });
 });
