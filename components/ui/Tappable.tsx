@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -13,11 +14,14 @@ import { usePalette } from '@/contexts/PaletteContext';
 import { useCanTakeKeyFocus } from '@/contexts/PedalAreaContext';
 import { useHapticPress } from '@/hooks/useHapticPress';
 
+import { getSpaceKeyProps } from './getSpaceKeyProps';
+
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   /** For controls that turn pages, which give no haptics. */
   quiet?: boolean;
+  ref?: Ref<View>;
 }
 
 /** What every control is made of: a role, and pressed, hovered and disabled looks. */
@@ -39,6 +43,7 @@ export function Tappable({ onPress, style, quiet, disabled, ...rest }: TappableP
         hovered && hoveredLook,
         pressed && pressedLook,
       ]}
+      {...(!disabled && getSpaceKeyProps(rest.role, press))}
       {...rest}
     />
   );
