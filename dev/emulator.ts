@@ -17,10 +17,20 @@ export function hasSupabaseCli(): boolean {
   return which.sync('supabase', { nothrow: true }) !== null;
 }
 
-export function runningEmulator(): ServerSettings | undefined {
+/** The variables that `supabase status` prints; empty if the emulator is not running. */
+function readEmulatorStatus(): NodeJS.Dict<string> {
   const { status, stdout } = spawn.sync('supabase', ['status', '-o', 'env'], { encoding: 'utf8' });
-  if (status !== 0) return undefined;
-  const { API_URL, PUBLISHABLE_KEY, ANON_KEY } = parseEnv(stdout) as NodeJS.Dict<string>;
+  return status === 0 ? (parseEnv(stdout) as NodeJS.Dict<string>) : {};
+}
+
+/** The CLI's Docker stack has Studio and GraphQL. An emulator without Docker has neither. */
+export function isEmulatorInDocker(): boolean {
+  const { STUDIO_URL, GRAPHQL_URL } = readEmulatorStatus();
+  return Boolean(STUDIO_URL ?? GRAPHQL_URL);
+}
+
+export function runningEmulator(): ServerSettings | undefined {
+  const { API_URL, PUBLISHABLE_KEY, ANON_KEY } = readEmulatorStatus();
   const key = PUBLISHABLE_KEY ?? ANON_KEY;
   if (!API_URL || !key) return undefined;
   return { EXPO_PUBLIC_SUPABASE_URL: API_URL, EXPO_PUBLIC_SUPABASE_ANON_KEY: key };

@@ -1,4 +1,4 @@
-import type { LyricColor } from '@shared/lyricsDocument';
+import type { LyricColor, LyricsBlock } from '@shared/lyricsDocument';
 
 /** Tentap pairs the two halves of a bridge, one in the app and one in the page, by this name. */
 export const lyricsBridgeName = 'lyrics';
@@ -9,6 +9,7 @@ export type MessageToEditor =
   | { type: 'lyrics-page-break' }
   | { type: 'lyrics-split-at-verses' }
   | { type: 'lyrics-duplicate-page' }
+  | { type: 'lyrics-append-pages'; payload: { blocks: LyricsBlock[] } }
   | { type: 'lyrics-turn-page'; payload: { offset: 1 | -1 } }
   | { type: 'lyrics-color'; payload: { name?: LyricColor } };
 

@@ -10,6 +10,8 @@ interface LyricsEdit {
   base: Draft<'lyrics'>;
   title: string;
   body: string;
+  /** Defaults to that of `base`. */
+  sourceUrl?: string;
   /** The song to link the lyrics to. */
   songId?: string;
 }
@@ -25,7 +27,7 @@ interface SaveLyricsResult extends EditResult {
  */
 export async function saveLyrics(
   library: Library,
-  { base, title, body, songId }: LyricsEdit,
+  { base, title, body, sourceUrl = base.sourceUrl, songId }: LyricsEdit,
 ): Promise<SaveLyricsResult> {
   const lyricsId = base.id;
   const pageCount = pagesOf(body).length;
@@ -41,7 +43,7 @@ export async function saveLyrics(
     return song ? [...changes, { kind: 'song', record: { ...song, lyricsId } }] : changes;
   }
 
-  const edited = { id: lyricsId, title, body };
+  const edited = { id: lyricsId, title, body, sourceUrl };
   const result = await saveEdit(library, { kind: 'lyrics', base, edited }, getRelatedChanges);
   return { ...result, timingProblem };
 }

@@ -17,6 +17,7 @@ export {
   readTrackObject,
   writeTrackObject,
 } from './trackTransfer';
+export { fetchWebPage } from './fetchLyricsApi';
 export { withBandClient } from './bandClient';
 export { createSignInCaller, createBand, revokeSession, signInBand } from './bandAuth';
 export { readChanges, readRecords, saveRecords } from './records';

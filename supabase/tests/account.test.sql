@@ -42,11 +42,13 @@ call tests.act_as('foxes', 'laptop');
 call tests.save_each_kind('tide');
 call tests.upload(tests.track_key('foxes', 'tide'));
 select renew_track(tests.sha('tide')) \gset
+select claim_page_fetch() \gset
 select lives_ok('select issue_recovery_code()', 'another band is still signed in');
 
 call tests.act_as('owls', 'phone');
 call tests.save_each_kind('tide');
 call tests.upload(tests.track_key('owls', 'tide'), 0);
+select claim_page_fetch() \gset
 select throws_ok('select delete_account()', 'PT409', null, 'a track, even an empty one, stops it');
 select is(tests.rows_of('owls', 'manifest'), 5, 'and nothing is deleted');
 delete from storage.objects;
