@@ -8,7 +8,12 @@ import type { CaretState, MessageFromEditor, MessageToEditor } from '@/lib/lyric
 import { lineEditing } from './lineEditing';
 import { lyricColorMark } from './lyricColorMark';
 import { insertPageBreak, pageBreakNode } from './pageBreakNode';
-import { duplicateCaretPage, splitDocumentAtVerses, turnPage } from './pageCommands';
+import {
+  appendDocumentPages,
+  duplicateCaretPage,
+  splitDocumentAtVerses,
+  turnPage,
+} from './pageCommands';
 import { caretPageIndex } from './pageNumbers';
 
 // Unset until the lyrics arrive, so that the empty page is never reported in their place.
@@ -45,6 +50,9 @@ function obey(editor: Editor, message: MessageToEditor): boolean {
     case 'lyrics-duplicate-page':
       duplicateCaretPage(editor);
       return editor.commands.focus();
+    case 'lyrics-append-pages':
+      appendDocumentPages(editor, message.payload.blocks);
+      return true;
     case 'lyrics-turn-page':
       turnPage(editor, message.payload.offset);
       return true;

@@ -3,6 +3,7 @@ import { pageRanges } from '@shared/pageRanges';
 import type { Editor } from '@tiptap/core';
 import { closeHistory } from '@tiptap/pm/history';
 
+import { appendPages } from '@/lib/lyrics/appendPages';
 import { duplicatePage } from '@/lib/lyrics/duplicatePage';
 import { splitAtVerses } from '@/lib/lyrics/splitAtVerses';
 
@@ -41,6 +42,13 @@ export function turnPage(editor: Editor, offset: number): void {
 export function splitDocumentAtVerses(editor: Editor): void {
   replaceBlocks(editor, splitAtVerses(getBlocks(editor)));
   selectPage(editor, 0);
+}
+
+/** Appends `addedBlocks` as new pages and moves the caret to the first of them. */
+export function appendDocumentPages(editor: Editor, addedBlocks: readonly LyricsBlock[]): void {
+  const blocks = getBlocks(editor);
+  replaceBlocks(editor, appendPages(blocks, addedBlocks));
+  selectPage(editor, pageRanges(blocks).length);
 }
 
 /** Duplicates the page at the caret and moves the caret to the copy. */

@@ -1,7 +1,8 @@
 import { useBridgeState, useKeyboard } from '@10play/tentap-editor';
+import type { LyricsBlock } from '@shared/lyricsDocument';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CornerZone } from '@/components/pedal/CornerZone';
@@ -17,6 +18,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useLyricsEditor } from '@/hooks/useLyricsEditor';
 import { useLyricsPreview } from '@/hooks/useLyricsPreview';
+import { useLyricsSourceUrl } from '@/hooks/useLyricsSourceUrl';
 import { useLyricsTitleForm } from '@/hooks/useLyricsTitleForm';
 import type { Draft } from '@/lib/library/change';
 import { saveLyrics } from '@/lib/lyrics/saveLyrics';
@@ -26,6 +28,8 @@ import { EditorCover } from './EditorCover';
 import { LyricsPaper } from './LyricsPaper';
 import { LyricsToolbar } from './LyricsToolbar';
 import { StagePreview } from './StagePreview';
+import { WebImportBar } from './WebImportBar';
+import { WebImportSheet } from './WebImportSheet';
 
 // Above a keyboard the words come first: the title gives way, and then the toolbar.
 const roomFor = { title: 240, toolbar: 140 };
@@ -60,10 +64,34 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
   const preview = useLyricsPreview({ editor, body: editedBody, caretPageIndex, isTyping });
   const isEditorCovered = preview.isOpen && !isWide;
 
+  const { sourceUrl, recordImport } = useLyricsSourceUrl(draft.sourceUrl, editedBody);
+  const [isImportOpen, setIsImportOpen] = useState(false);
+  const isEmpty = preview.pages.every((page) => page.length === 0);
+  const isImportBarShown =
+    body !== undefined && room >= roomFor.title && (isEmpty || !isKeyboardUp);
+
+  function openImport(): void {
+    editor.blur();
+    Keyboard.dismiss();
+    setIsImportOpen(true);
+  }
+
+  function insertImport(blocks: LyricsBlock[], url: string): void {
+    setIsImportOpen(false);
+    recordImport(url);
+    editor.tell({ type: 'lyrics-append-pages', payload: { blocks } });
+  }
+
   async function save(): Promise<boolean> {
     preview.closePreview();
     if (!(await form.trigger('title', { shouldFocus: true }))) return false;
-    const edit = { base: draft, title: form.getValues('title'), body: await readBody(), songId };
+    const edit = {
+      base: draft,
+      title: form.getValues('title'),
+      body: await readBody(),
+      sourceUrl,
+      songId,
+    };
     const { conflictNotice, timingProblem } = await saveLyrics(library, edit);
     const message =
       conflictNotice ?? (timingProblem && `Saved, but check timing. ${timingProblem}`);
@@ -133,6 +161,9 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
                   editor={editor}
                   isOpen={body !== undefined}
                   isFocused={state.isFocused}
+                  footer={
+                    isImportBarShown && <WebImportBar sourceUrl={sourceUrl} onImport={openImport} />
+                  }
                 >
                   {room >= roomFor.toolbar && (
                     <LyricsToolbar
@@ -149,6 +180,13 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
           />
         </View>
       </EditorScreen>
+      {isImportOpen && (
+        <WebImportSheet
+          editorBody={editedBody}
+          onInsert={insertImport}
+          onClose={() => setIsImportOpen(false)}
+        />
+      )}
     </PedalArea>
   );
 }

@@ -9,13 +9,20 @@ interface LyricsPaperProps extends PropsWithChildren {
   editor: EditorBridge;
   isOpen: boolean;
   isFocused: boolean;
+  footer?: ReactNode;
 }
 
 // On the web the WebView is an iframe, which screen readers announce by its title.
 const frameProps = { title: 'Lyrics editor' };
 
 /** The white card that holds the editor's page, under the toolbar given as its child. */
-export function LyricsPaper({ editor, isOpen, isFocused, children }: LyricsPaperProps): ReactNode {
+export function LyricsPaper({
+  editor,
+  isOpen,
+  isFocused,
+  footer,
+  children,
+}: LyricsPaperProps): ReactNode {
   // A phone short of memory ends the WebView's process. A new one asks for the text again.
   const [restarts, restart] = useReducer((count: number) => count + 1, 0);
 
@@ -38,6 +45,7 @@ export function LyricsPaper({ editor, isOpen, isFocused, children }: LyricsPaper
           />
         )}
       </View>
+      {footer}
     </View>
   );
 }
