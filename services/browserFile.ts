@@ -11,8 +11,16 @@ export function wrapBrowserFile(file: File, { shouldCopy } = { shouldCopy: true 
     sizeBytes: file.size,
     async read() {
       const bytes = new Uint8Array(await file.arrayBuffer());
-      objectUrl ??= URL.createObjectURL(shouldCopy ? new Blob([bytes], { type: file.type }) : file);
-      return { bytes, uri: objectUrl };
+      return {
+        bytes,
+        // Lazy, because each URL is a blocking call to the browser process and lyrics need none.
+        get uri(): string {
+          objectUrl ??= URL.createObjectURL(
+            shouldCopy ? new Blob([bytes], { type: file.type }) : file,
+          );
+          return objectUrl;
+        },
+      };
     },
     release() {
       if (objectUrl) URL.revokeObjectURL(objectUrl);

@@ -9,11 +9,10 @@ import type { ReactNode } from 'react';
 import type { Tone } from '@/components/ui/AppText';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { describeAction, getCueWarning, listFileNames } from '@/lib/import/describeImport';
-import { isPaired, type ImportItem } from '@/lib/import/importItem';
+import { isPaired, isRejected, type ImportItem } from '@/lib/import/importItem';
 
 function getIcon(item: ImportItem): { icon: LucideIcon; iconTone: Tone } {
-  const isRejected = !item.lyrics && !item.track;
-  if (isRejected || getCueWarning(item)) return { icon: TriangleAlert, iconTone: 'warning' };
+  if (isRejected(item) || getCueWarning(item)) return { icon: TriangleAlert, iconTone: 'warning' };
   if (item.action.type === 'skip') return { icon: CircleSlash, iconTone: 'second' };
   if (isPaired(item)) return { icon: Link, iconTone: 'accent' };
   return { icon: item.lyrics ? FileText : AudioLines, iconTone: 'accent' };
@@ -27,7 +26,7 @@ export function ImportItemRow({
   onEdit: () => void;
 }): ReactNode {
   const cueWarning = getCueWarning(item);
-  const isEditable = !!(item.lyrics ?? item.track);
+  const isEditable = !isRejected(item);
   return (
     <MenuRow
       testID="import-row"

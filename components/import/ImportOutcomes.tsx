@@ -14,6 +14,7 @@ import { useColumnStyle } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
 import type { FileImport } from '@/hooks/useFileImport';
 import { describeOutcome, summarizeOutcomes } from '@/lib/import/describeImport';
+import { isRejected } from '@/lib/import/importItem';
 import type { ItemOutcome } from '@/lib/import/runImport';
 
 import { ImportLayout } from './ImportLayout';
@@ -34,6 +35,10 @@ interface ImportOutcomesProps {
 export function ImportOutcomes({ fileImport, outcomes }: ImportOutcomesProps): ReactNode {
   const columnStyle = useColumnStyle();
   const summary = summarizeOutcomes(outcomes);
+  const isSuccess = summary.status === 'success';
+  const canRetry = outcomes.some(
+    (outcome) => outcome.status !== 'imported' && !isRejected(outcome),
+  );
   const rows = Object.keys(iconsByStatus).flatMap((status) =>
     outcomes.filter((outcome) => outcome.status === status),
   );
@@ -50,14 +55,16 @@ export function ImportOutcomes({ fileImport, outcomes }: ImportOutcomesProps): R
         header={
           <View style={[columnStyle, styles.header]}>
             <View style={styles.buttons}>
-              {summary.status === 'success' ? (
+              {isSuccess && (
                 <Button
                   label="Show songs"
                   style={styles.button}
                   onPress={() => router.dismissTo('/songs')}
                 />
-              ) : (
+              )}
+              {canRetry && (
                 <Button
+                  kind={isSuccess ? 'outline' : 'primary'}
                   label="Back to the list"
                   style={styles.button}
                   onPress={fileImport.dismissOutcomes}

@@ -52,3 +52,8 @@ export function applyEdit(edits: ItemEdits, itemId: string, edit: ItemEdit): Ite
 export function isPaired({ action, lyrics, track }: ImportItem): boolean {
   return action.type === 'update' || (action.type === 'create' && !!lyrics && !!track);
 }
+
+/** True for a file that yielded neither lyrics nor a track. */
+export function isRejected({ lyrics, track }: ImportItem): boolean {
+  return !lyrics && !track;
+}
