@@ -2,6 +2,8 @@ import { createStore, entries, getMany, promisifyRequest } from 'idb-keyval';
 
 import type { SharedStorage, StorageWrite } from '@/lib/library/journaledRecordStore';
 
+import { requestPersistentStorage } from './persistentStorage';
+
 function applyWrites(objectStore: IDBObjectStore, writes: readonly StorageWrite[]): Promise<void> {
   for (const [key, text] of writes) {
     if (text === undefined) objectStore.delete(key);
@@ -24,6 +26,7 @@ export function openIndexedDbStorage(databaseName: string, storeName: string): S
       const channel = new BroadcastChannel(databaseName);
       channel.postMessage('write');
       channel.close();
+      requestPersistentStorage();
     },
 
     subscribeToWrites(listener) {
