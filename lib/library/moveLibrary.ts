@@ -23,7 +23,7 @@ function planChanges(entry: Entry, target: Library): Change[] {
   if (record.deleted || existing.hash === entry.hash) return [];
   const isSuperseded =
     !isPending(entry) && Date.parse(record.updatedAt) < Date.parse(existing.record.updatedAt);
-  return isSuperseded ? [] : [createChange(kind, createConflictCopy(kind, record))];
+  return isSuperseded ? [] : [createChange(kind, createConflictCopy(kind, record, target.entries))];
 }
 
 async function moveTrack(audio: AudioFile, source: TrackStore, target: TrackStore): Promise<void> {
