@@ -4,13 +4,11 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { listContents, NO_COMPRESSION, unzip, zip } from 'react-native-zip-archive';
 
+import { createYielder } from '@/lib/package/createYielder';
 import type { ZipEntry, ZipFile, ZipInput, ZipPlatform } from '@/lib/package/zipFile';
 import { Refusal } from '@/lib/refusal';
 
 import { createCacheDirectory, deleteCacheItem } from './packageCache';
-
-// `File.write` is synchronous, so staging yields to the event loop after this many inputs.
-const inputsPerYield = 50;
 
 /** react-native-zip-archive takes plain paths: it does not percent-decode a `file://` URI. */
 function getNativePath({ uri }: File | Directory): string {
@@ -108,14 +106,12 @@ async function createTemporaryZip(writeZip: (file: File) => Promise<void>): Prom
 }
 
 async function stageInputs(inputs: Iterable<ZipInput>, directory: Directory): Promise<void> {
-  let inputCount = 0;
+  const yieldIfDue = createYielder();
   for (const input of inputs) {
     if (input.type === 'directory') new Directory(directory, input.path).create();
     else if (input.type === 'text') new File(directory, input.path).write(input.text);
     else await new File(input.uri).copy(new File(directory, input.path));
-
-    inputCount += 1;
-    if (inputCount % inputsPerYield === 0) await new Promise((resolve) => setTimeout(resolve));
+    await yieldIfDue();
   }
 }
 

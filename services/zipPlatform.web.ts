@@ -2,7 +2,7 @@
 import {
   BlobReader,
   BlobWriter,
-  TextReader,
+  Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
@@ -10,7 +10,10 @@ import {
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
 import type { TrackAddress } from '@/lib/audio/trackStore';
+import { createYielder } from '@/lib/package/createYielder';
 import type { ZipEntry, ZipFile, ZipInput, ZipPlatform } from '@/lib/package/zipFile';
+
+import { CachedBlobReader } from './zipBlobReader';
 
 const zipMimeType = 'application/zip';
 // Safari reads the URL only after the user has confirmed the download.
@@ -22,7 +25,7 @@ function createBlobAddress(bytes: Uint8Array<ArrayBuffer>): TrackAddress {
 }
 
 async function listEntries(blob: Blob, signal: AbortSignal): Promise<ZipEntry[]> {
-  const reader = new ZipReader(new BlobReader(blob), {
+  const reader = new ZipReader(new CachedBlobReader(blob), {
     checkCrc32: true,
     useWebWorkers: false,
     // `listPackageFiles` validates paths, with the same errors on every platform.
@@ -69,7 +72,7 @@ async function addInput(writer: ZipWriter<Blob>, input: ZipInput): Promise<unkno
     case 'directory':
       return writer.add(input.path, undefined, { directory: true });
     case 'text':
-      return writer.add(input.path, new TextReader(input.text));
+      return writer.add(input.path, new Uint8ArrayReader(new TextEncoder().encode(input.text)));
     case 'file':
       return writer.add(input.path, new BlobReader(await (await fetch(input.uri)).blob()));
   }
@@ -80,7 +83,11 @@ export const zipPlatform: ZipPlatform = {
   async createZip(inputs, signal) {
     const options = { level: 0, useWebWorkers: false, signal };
     const writer = new ZipWriter(new BlobWriter(zipMimeType), options);
-    for (const input of inputs) await addInput(writer, input);
+    const yieldIfDue = createYielder();
+    for (const input of inputs) {
+      await addInput(writer, input);
+      await yieldIfDue();
+    }
     return openZipBlob(await writer.close());
   },
 

@@ -68,6 +68,6 @@ export function FileSheet({ item, actions, onClose }: FileSheetProps): ReactNode
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.row },
-  action: { flexGrow: 1, minWidth: 84, borderRadius: radii.row },
+  action: { flexGrow: 1, minWidth: 72, borderRadius: radii.row },
   actionCard: { alignItems: 'center', gap: spacing.row, padding: spacing.inner },
 });

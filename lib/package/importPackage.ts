@@ -47,16 +47,16 @@ async function parsePackage(
   unparsed: readonly UnparsedRecord[],
   trackImporter: TrackImporter,
 ): Promise<PackageRecord[]> {
-  const songs = parseRecords('song', unparsed);
+  const songs = await parseRecords('song', unparsed);
   const titlesById = new Map(songs.map(({ record }) => [record.id, record.title]));
   const records: PackageRecord[] = [
     ...songs,
-    ...parseRecords('lyrics', unparsed),
-    ...parseRecords('setlist', unparsed),
-    ...parseRecords('autoturn', unparsed, (fields) => {
+    ...(await parseRecords('lyrics', unparsed)),
+    ...(await parseRecords('setlist', unparsed)),
+    ...(await parseRecords('autoturn', unparsed, (fields) => {
       const songId = String(fields.songId).toLowerCase();
       return { name: titlesById.get(songId) ?? library.get('song', songId)?.title ?? 'Auto-turn' };
-    }),
+    })),
   ];
 
   const audioIds = new Set<string | undefined>();

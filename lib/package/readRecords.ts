@@ -2,6 +2,7 @@ import { recordKinds, type RecordKind, type RecordOf } from '@shared/records';
 
 import { getRowKey } from '@/lib/library/entry';
 
+import { createYielder } from './createYielder';
 import type { PackageFile, RecordFile } from './listPackageFiles';
 import { PackageFileError, throwUnreadableZip } from './packageError';
 import { throwIfCancelled, type PackageTask } from './packageTask';
@@ -46,6 +47,7 @@ export async function readRecordFiles(
 ): Promise<UnparsedRecord[]> {
   const orderedFiles = recordKinds.flatMap((kind) => files.filter((file) => file.kind === kind));
   const records: UnparsedRecord[] = [];
+  const yieldIfDue = createYielder();
   for (let start = 0; start < orderedFiles.length; start += concurrentReadCount) {
     const batch = orderedFiles
       .slice(start, start + concurrentReadCount)
@@ -53,22 +55,25 @@ export async function readRecordFiles(
     for (const { kind, path, bytes } of await Promise.all(batch)) {
       records.push({ kind, path, fields: omitUnsetFields(kind, parseJsonObject(path, bytes)) });
     }
+    await yieldIfDue();
   }
   return records;
 }
 
 /** Parses the records of `kind`. `getDefaults` supplies values for the fields that a file omits. */
-export function parseRecords<Kind extends RecordKind>(
+export async function parseRecords<Kind extends RecordKind>(
   kind: Kind,
   records: readonly UnparsedRecord[],
   getDefaults?: (fields: JsonObject) => JsonObject,
-): PackageRecord<Kind>[] {
-  return records
-    .filter((record) => record.kind === kind)
-    .map(({ path, fields }) => {
-      const record = parseRecord(kind, path, { ...getDefaults?.(fields), ...fields });
-      return { kind, path, record };
-    });
+): Promise<PackageRecord<Kind>[]> {
+  const parsedRecords: PackageRecord<Kind>[] = [];
+  const yieldIfDue = createYielder();
+  for (const { path, fields } of records.filter((record) => record.kind === kind)) {
+    const record = parseRecord(kind, path, { ...getDefaults?.(fields), ...fields });
+    parsedRecords.push({ kind, path, record });
+    await yieldIfDue();
+  }
+  return parsedRecords;
 }
 
 export function assertUniqueIds(records: readonly PackageRecord[]): void {
