@@ -136,7 +136,9 @@ async function createOrDeleteUneditedSong(context: ActionContext): Promise<void>
     await deleteRecord(library, 'song', id);
     context.oracle.deletedSongIds.add(id);
   } else {
-    const lyricsId = pickRecord(context, 'lyrics')?.id;
+    // Adopting a conflict copy edits the songs that link to it.
+    const originals = library.list('lyrics').filter(({ conflictOf }) => !conflictOf);
+    const lyricsId = pickRecord(context, 'lyrics', originals)?.id;
     await library.save([
       { kind: 'song', record: { id: context.random.nextUuid(), title, lyricsId } },
     ]);

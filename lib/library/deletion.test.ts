@@ -57,7 +57,7 @@ describe('deleting a song', () => {
 
   test('transfers its cues to a conflict copy that uses them', async () => {
     const { library, ids } = await createTestLibrary(outline);
-    const copy = createConflictCopy('song', library.get('song', ids.songs.A));
+    const copy = createConflictCopy('song', library.get('song', ids.songs.A), library.entries);
     await library.save([{ kind: 'song', record: copy }]);
     await deleteRecord(library, 'song', ids.songs.A);
     expect(library.get('autoturn', ids.autoTurns.A).songId).toBe(copy.id);

@@ -13,14 +13,29 @@ import {
 import { resolveVersion, type Resolution } from './resolveVersion';
 import type { SyncResult } from './syncResult';
 
-const maxConcurrentRequests = 4;
+const maxConcurrentRequests = 6;
 
 export interface PulledBatch extends Omit<FetchedVersions, 'versions'> {
   recordCount: number;
   results: SyncResult[];
 }
 
-/** Calls `onFetched` for each batch of `remotes` in dependency order, requesting ahead of it. */
+interface BatchRequest {
+  response: Promise<FetchedVersions>;
+  isFulfilled: boolean;
+}
+
+function observeRequest(response: Promise<FetchedVersions>): BatchRequest {
+  const request = { response, isFulfilled: false };
+  // A rejection is thrown when `response` is awaited, and must not count as unhandled until then.
+  response.then(
+    () => (request.isFulfilled = true),
+    () => undefined,
+  );
+  return request;
+}
+
+/** Passes the versions of `remotes` to `onFetched` in dependency order, requesting ahead of it. */
 export async function fetchInBatches(
   server: RecordServer,
   remotes: readonly ManifestEntry[],
@@ -31,17 +46,26 @@ export async function fetchInBatches(
   const ordered = [...remotes].sort((first, second) => getRank(first) - getRank(second));
   const batches = splitIntoBatches(ordered, maxDownloadBatchCount, ({ sizeBytes }) => sizeBytes);
 
-  const requests: Promise<FetchedVersions>[] = [];
-  for (;;) {
+  const requests: BatchRequest[] = [];
+  const fillWindow = (): void => {
     for (const batch of batches.splice(0, maxConcurrentRequests - requests.length)) {
-      const request = fetchVersions(server, batch, includeHistory);
-      // A rejection is thrown when the request is awaited, and is not unhandled until then.
-      request.catch(() => undefined);
-      requests.push(request);
+      requests.push(observeRequest(fetchVersions(server, batch, includeHistory)));
     }
-    const nextRequest = requests.shift();
-    if (!nextRequest) return;
-    await onFetched(await nextRequest);
+  };
+
+  fillWindow();
+  while (requests[0]) {
+    await requests[0].response;
+    // Batches that have already arrived are passed on together, so they share one transaction.
+    const pendingIndex = requests.findIndex(({ isFulfilled }) => !isFulfilled);
+    const fulfilled = requests.splice(0, pendingIndex === -1 ? requests.length : pendingIndex);
+    fillWindow();
+    const responses = await Promise.all(fulfilled.map(({ response }) => response));
+    await onFetched({
+      versions: responses.flatMap(({ versions }) => versions),
+      unreadable: responses.flatMap(({ unreadable }) => unreadable),
+      isOutdated: responses.some(({ isOutdated }) => isOutdated),
+    });
   }
 }
 
