@@ -13,8 +13,9 @@ const formatTitles = (songs: readonly Song[], maxCount: number): string =>
     maxCount,
   );
 
-function describeSongs({ songs, deletedSongs }: TrackSummary): string {
+function describeSongs({ audio, songs, deletedSongs }: TrackSummary): string {
   if (songs.length > 0) return formatTitles(songs, 3);
+  if (audio?.deleted && audio.detachedFromSongId) return 'Removed from its song';
   return deletedSongs.length > 0 ? 'Its song was deleted' : 'No song yet';
 }
 
