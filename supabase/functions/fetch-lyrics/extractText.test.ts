@@ -40,6 +40,7 @@ describe('plain text', () => {
 
   test.each([
     ['deep nesting', '<div>'.repeat(2000)],
+    ['too many elements', '<img>'.repeat(200_001)],
     ['too many lines', 'a<br>'.repeat(100_001)],
   ])('rejects %s', (_, html) => {
     expect(() => getText(html)).toThrow(expect.objectContaining({ code: 'tooLarge' }));

@@ -50,7 +50,8 @@ const BOILERPLATE_TAGS = createTagSet(
 const MIN_VERSE_LINE_COUNT = 4;
 const MAX_MEAN_VERSE_LINE_LENGTH = 50;
 
-// The parser's cost per tag grows with the depth, and the app lays out every line.
+// The parser's cost per tag grows with unclosed elements, and the app lays out every line.
+const MAX_ELEMENT_COUNT = 200_000;
 const MAX_DEPTH = 1024;
 const MAX_LINE_COUNT = 100_000;
 
@@ -67,6 +68,7 @@ class LineCollector {
     isBoilerplate: false,
     linkLineIndex: undefined,
   };
+  private elementCount = 0;
   private pendingText = '';
   private hasVisibleText = false;
   private hasPendingLink = false;
@@ -76,6 +78,10 @@ class LineCollector {
   onopentag(name: string, attributes: Record<string, string> = {}): void {
     if (this.ancestors.length >= MAX_DEPTH) {
       throw new PageError('tooLarge', `Elements are nested more than ${MAX_DEPTH} deep.`);
+    }
+    this.elementCount++;
+    if (this.elementCount > MAX_ELEMENT_COUNT) {
+      throw new PageError('tooLarge', `The page has more than ${MAX_ELEMENT_COUNT} elements.`);
     }
     const parent = this.element;
     const isBlock = BLOCK_TAGS.has(name) && !parent.isSkipped;
