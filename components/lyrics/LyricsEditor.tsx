@@ -31,8 +31,8 @@ import { StagePreview } from './StagePreview';
 import { WebImportBar } from './WebImportBar';
 import { WebImportSheet } from './WebImportSheet';
 
-// Above a keyboard the words come first: the title gives way, and then the toolbar.
-const roomFor = { title: 240, toolbar: 140 };
+// The height below which each part is hidden, to keep the lyrics visible above a keyboard.
+const minHeights = { importBar: 440, title: 240, toolbar: 140 };
 
 interface LyricsEditorProps {
   draft: Draft<'lyrics'>;
@@ -52,10 +52,10 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
   const column = useColumnStyle(true);
   const { bottom } = useSafeAreaInsets();
   const { isKeyboardUp } = useKeyboard();
-  const [room, setRoom] = useState(Infinity);
+  const [height, setHeight] = useState(Infinity);
   const [isTitleFocused, setIsTitleFocused] = useState(false);
   const isTitleInUse = isTitleFocused || !!form.formState.errors.title;
-  const isTitleHidden = (isKeyboardUp || room < roomFor.title) && !isTitleInUse;
+  const isTitleHidden = (isKeyboardUp || height < minHeights.title) && !isTitleInUse;
   const paddingBottom = Math.max(isKeyboardUp ? 0 : bottom, spacing.gutter);
 
   const isTyping = !!state.isFocused || isTitleFocused;
@@ -67,8 +67,9 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
   const { sourceUrl, recordImport } = useLyricsSourceUrl(draft.sourceUrl, editedBody);
   const [isImportOpen, setIsImportOpen] = useState(false);
   const isEmpty = preview.pages.every((page) => page.length === 0);
-  const isImportBarShown =
-    body !== undefined && room >= roomFor.title && (isEmpty || !isKeyboardUp);
+  // New lyrics open with the keyboard up, which is when an import is most likely.
+  const minImportBarHeight = isEmpty ? minHeights.title : minHeights.importBar;
+  const isImportBarShown = body !== undefined && (!isTyping || height >= minImportBarHeight);
 
   function openImport(): void {
     editor.blur();
@@ -138,7 +139,7 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
       >
         <View
           style={[column, styles.fill, { paddingBottom }]}
-          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
           <TwoPanes
             fill
@@ -165,7 +166,7 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
                     isImportBarShown && <WebImportBar sourceUrl={sourceUrl} onImport={openImport} />
                   }
                 >
-                  {room >= roomFor.toolbar && (
+                  {height >= minHeights.toolbar && (
                     <LyricsToolbar
                       editor={editor}
                       state={state}

@@ -1,3 +1,4 @@
+import { PortalHost } from '@rn-primitives/portal';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
@@ -6,6 +7,7 @@ import { PedalProvider } from '@/contexts/PedalContext';
 import { memoryRecordStore } from '@/dev/testing/memoryRecordStore';
 import { keyView, press } from '@/dev/testing/nativeKeys';
 import { sampleLibrary } from '@/dev/testing/sampleLibrary';
+import { AccountError } from '@/lib/account/accountError';
 import { openLibrary } from '@/lib/library/library';
 import { bodyFromPlainText } from '@/lib/lyrics/plainText';
 
@@ -14,8 +16,15 @@ import { LyricsScreen } from './LyricsScreen';
 const mockPosted = [];
 const mockLeave = jest.fn();
 const mockShowToast = jest.fn();
+const mockCallServer = jest.fn();
 let mockLibrary;
 
+jest.mock('@/contexts/AccountContext', () => ({
+  useAccount: () => ({ accountStore: { callServer: mockCallServer } }),
+}));
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
 jest.mock('@/contexts/LibraryContext', () => ({ useLibrary: () => mockLibrary }));
 jest.mock('@/hooks/useLeaveGuard', () => ({ useLeaveGuard: () => mockLeave }));
 jest.mock('@/services/newId', () => ({
@@ -63,6 +72,7 @@ async function open(props) {
     <QueryClientProvider client={client}>
       <PedalProvider>
         <LyricsScreen {...props} />
+        <PortalHost />
       </PedalProvider>
     </QueryClientProvider>,
   );
@@ -206,4 +216,63 @@ it('explains Split at verses when there is nothing to split', async () => {
   pageStarts();
   fireEvent.press(screen.getByLabelText('Split at verses'));
   expect(mockShowToast).toHaveBeenCalledWith({ message: expect.stringMatching('No verses') });
+});
+
+describe('Import from web', () => {
+  const page = {
+    url: 'https://lyrics.example/song',
+    text: 'Menu\n\nOne\n\nTwo',
+    lyricLineIndexes: [2, 4],
+  };
+
+  async function submitAddress(address = 'lyrics.example/song') {
+    await open({ id: lyrics.id });
+    pageStarts();
+    fireEvent.press(screen.getByRole('button', { name: 'Import from web' }));
+    fireEvent.changeText(screen.getByLabelText('Web address'), address);
+    fireEvent.press(screen.getByLabelText('Find lyrics'));
+    await act(() => jest.advanceTimersByTimeAsync(10));
+  }
+
+  beforeEach(() => {
+    mockCallServer.mockReset().mockResolvedValue(page);
+  });
+
+  it('sends only the selected lines to the editor', async () => {
+    await submitAddress();
+    fireEvent.press(screen.getByRole('checkbox', { name: 'One' }));
+    fireEvent.press(screen.getByLabelText('Insert 1 line as 1 page'));
+    expect(lastPosted('lyrics-append-pages').payload.blocks).toEqual([
+      { type: 'paragraph', content: [{ type: 'text', text: 'Two' }] },
+    ]);
+  });
+
+  it('saves sourceUrl', async () => {
+    await submitAddress();
+    fireEvent.press(screen.getByLabelText('Insert 2 lines as 2 pages'));
+    pageReports('One');
+    await saveWhilePageHolds('One');
+    expect(mockLibrary.get('lyrics', lyrics.id).sourceUrl).toBe(page.url);
+  });
+
+  it('rejects a song title without calling the server', async () => {
+    await submitAddress('Rowing Home');
+    expect(screen.getByText(/Enter a web address/)).toBeOnTheScreen();
+    expect(mockCallServer).not.toHaveBeenCalled();
+  });
+
+  it('suggests pasting when the session has ended', async () => {
+    mockCallServer.mockRejectedValue(new AccountError('sessionEnded'));
+    await submitAddress();
+    expect(screen.getByText(/To import, sign in again/)).toBeOnTheScreen();
+    expect(screen.getByText(/paste them/)).toBeOnTheScreen();
+  });
+
+  it('aborts the request when the sheet closes', async () => {
+    mockCallServer.mockReturnValue(new Promise(() => {}));
+    await submitAddress();
+    fireEvent.press(screen.getByLabelText('Close'));
+    const [, signal] = mockCallServer.mock.lastCall;
+    expect(signal.aborted).toBe(true);
+  });
 });

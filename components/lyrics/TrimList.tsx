@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -24,21 +24,24 @@ export interface LineRange {
   lastIndex: number;
 }
 
-interface TrimListProps extends PropsWithChildren {
+interface TrimListProps {
   lines: readonly string[];
   /** Defaults to all of `lines`. */
   visibleRange?: LineRange;
   selection: LineSelection;
   onSelectionChange: (selection: LineSelection) => void;
+  header: ReactNode;
+  footer: ReactNode;
 }
 
-/** A virtualised list of selectable lines. `children` scroll with it, above the first line. */
+/** A virtualised list of selectable lines. `header` and `footer` scroll with it. */
 export function TrimList({
   lines,
   visibleRange,
   selection,
   onSelectionChange,
-  children,
+  header,
+  footer,
 }: TrimListProps): ReactNode {
   const frameRef = useRowTabOrder();
   const [activeLineIndex, setActiveLineIndex] = useState<number>();
@@ -67,13 +70,14 @@ export function TrimList({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={styles.header}>
-            {children}
+          <View style={styles.inset}>
+            {header}
             <AppText variant="detail" tone="second">
               Tap a line to keep it or leave it out, or to start or end the song there.
             </AppText>
           </View>
         }
+        ListFooterComponent={footer ? <View style={styles.inset}>{footer}</View> : null}
         renderItem={({ item: lineIndex, index: rowIndex }) => (
           <TrimRow
             text={lines[lineIndex] ?? ''}
@@ -103,5 +107,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   content: { paddingBottom: spacing.inner },
-  header: { gap: spacing.row, padding: spacing.inner },
+  inset: { gap: spacing.row, padding: spacing.inner },
 });

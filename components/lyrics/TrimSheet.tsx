@@ -90,10 +90,9 @@ export function TrimSheet({ page, editorBody, onInsert, onClose }: TrimSheetProp
         visibleRange={visibleRange}
         selection={selection}
         onSelectionChange={setSelection}
-      >
-        {!areOptionsFixed && tabs}
-        {!areOptionsFixed && splitSwitch}
-      </TrimList>
+        header={!areOptionsFixed && tabs}
+        footer={!areOptionsFixed && splitSwitch}
+      />
     </Sheet>
   );
 }

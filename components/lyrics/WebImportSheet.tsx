@@ -61,7 +61,7 @@ export function WebImportSheet({ editorBody, onInsert, onClose }: WebImportSheet
       )}
       {!error && !page && (
         <AppText tone="second">
-          Enter the address of a page with the lyrics. You choose the lines to keep next.
+          Enter the address of a lyrics page, then choose the lines to keep.
         </AppText>
       )}
       <FormField
