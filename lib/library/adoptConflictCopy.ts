@@ -41,7 +41,12 @@ function planAdoption<Kind extends NamedKind>(
   const replacedName = appendNameSuffix(kind, nameOf(kind, original), 'conflict');
   const replaced = replaceName(kind, original, replacedName);
   return addLinkUpdates(library, [
-    createChange(kind, { ...adopted, id: original.id, conflictOf: original.conflictOf }),
+    createChange(kind, {
+      ...adopted,
+      id: original.id,
+      conflictOf: original.conflictOf,
+      adoptedCopyId: copy.id,
+    }),
     createChange(kind, { ...replaced, id: copy.id, conflictOf: original.id, deleted: true }),
     ...planRelink(library, kind, copy.id, original.id),
   ]);

@@ -31,6 +31,7 @@ export function getEditableFields(
   const fields: Record<string, unknown> = { ...record };
   delete fields.updatedAt;
   delete fields.deleted;
+  delete fields.adoptedCopyId;
 
   if (kind === 'song') {
     for (const { field, deletedField } of songLinks) {

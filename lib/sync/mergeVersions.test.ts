@@ -57,6 +57,15 @@ test('the losing version differs from the merged one only in the conflicting fie
   expect(losingVersion).toMatchObject({ ...sharedFields, note: 'Older' });
 });
 
+test('an adopted version survives a concurrent edit, even if it equals the base', () => {
+  const { losingVersion } = mergeVersions('song', {
+    base: createVersion(1, { note: 'Chosen' }),
+    local: createVersion(2, { note: 'Chosen', adoptedCopyId: 'copy' }),
+    remote: createVersion(3, { note: 'Other' }),
+  });
+  expect(losingVersion.note).toBe('Chosen');
+});
+
 test('a newer link update does not undo a deletion', () => {
   const remote = createVersion(2, { lyricsId: 'words', deleted: true });
   const versions = {

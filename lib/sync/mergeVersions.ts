@@ -57,17 +57,36 @@ function isNewer(first: Version, second: Version): boolean {
   return differenceMs === 0 ? serializeContent(first) > serializeContent(second) : differenceMs > 0;
 }
 
+function hasEdits(kind: RecordKind, base: Version, version: Version): boolean {
+  return version.adoptedCopyId !== base.adoptedCopyId || !hasSameEdits(kind, base, version);
+}
+
+/** Adopting a conflict copy chooses every field, so it is not merged by field with another edit. */
+function getFieldMergeBase(
+  kind: RecordKind,
+  { base, local, remote }: Versions,
+): Version | undefined {
+  if (!base) return undefined;
+  const hasAdoption = [local, remote].some(
+    (version) => version.adoptedCopyId !== base.adoptedCopyId,
+  );
+  return hasAdoption && hasEdits(kind, base, local) && hasEdits(kind, base, remote)
+    ? undefined
+    : base;
+}
+
 function isLocalWinner(kind: RecordKind, { base, local, remote }: Versions): boolean {
   if (base && !base.deleted && local.deleted !== remote.deleted) {
     // A link update is not an edit, so it does not undo a deletion however new it is.
-    if (hasSameEdits(kind, base, local.deleted ? remote : local)) return local.deleted;
+    if (!hasEdits(kind, base, local.deleted ? remote : local)) return local.deleted;
   }
   return isNewer(local, remote);
 }
 
 /** Merges a record that changed both locally and on the server. */
 export function mergeVersions(kind: RecordKind, versions: Versions): MergedVersions {
-  const { base, local, remote } = versions;
+  const { local, remote } = versions;
+  const base = getFieldMergeBase(kind, versions);
   const [winner, loser] = isLocalWinner(kind, versions) ? [local, remote] : [remote, local];
   const merged = winner.deleted ? winner : combineEdits(kind, base, winner, loser);
   // Two versions of an audio record describe one file, so a copy would preserve nothing.

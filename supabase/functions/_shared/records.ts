@@ -27,6 +27,8 @@ const stamped = z.looseObject({
   deleted: z.boolean().default(false),
   /** On a "<name> (conflict)" copy: the record whose other version it holds. */
   conflictOf: id.optional(),
+  /** The conflict copy whose contents this record last took through "Use this one". */
+  adoptedCopyId: id.optional(),
 });
 
 export const songSchema = stamped.extend({
