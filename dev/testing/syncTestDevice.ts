@@ -51,9 +51,14 @@ export class SyncTestDevice {
     const others = await Promise.all(
       Array.from({ length: deviceCount - 1 }, () => TestDevice.signIn(credentials)),
     );
-    const devices = [first, ...others].map((testDevice) => new SyncTestDevice(testDevice));
-    for (const device of devices) await device.restart();
-    return devices;
+    return Promise.all([first, ...others].map(SyncTestDevice.open));
+  }
+
+  /** Opens an empty library for the band that `testDevice` is signed in to. */
+  static async open(testDevice: TestDevice): Promise<SyncTestDevice> {
+    const device = new SyncTestDevice(testDevice);
+    await device.restart();
+    return device;
   }
 
   get account(): AccountStore {
