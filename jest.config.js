@@ -2,7 +2,8 @@ const { moduleNameMapper, transformIgnorePatterns } = require('jest-expo/jest-pr
 const { transform: nodeTransform } = require('jest-expo/node/jest-preset');
 
 // Packages that ship only ES modules or TypeScript, so Babel must read them too.
-const UNCOMPILED_PACKAGES = '@exodus|@nkzw|@noble|@10play|@rn-primitives|linebreak|unicode-trie';
+const UNCOMPILED_PACKAGES =
+  '@exodus|@nkzw|@noble|@10play|@rn-primitives|ensure-string|linebreak|unicode-trie';
 
 const shared = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

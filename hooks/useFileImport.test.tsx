@@ -15,6 +15,7 @@ import { createTestLibrary } from '@/dev/testing/createTestLibrary';
 import { fakePlayer } from '@/dev/testing/fakePlayer';
 import { planImport } from '@/lib/import/planImport';
 import { newId } from '@/services/newId';
+import '@/services/textDecoderPolyfill';
 import { openPlayerAt } from '@/services/trackPlayer';
 import { openTrackStore } from '@/services/trackStore';
 import { readTrackTags } from '@/services/trackTags';

@@ -4,6 +4,8 @@ import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 
 import { getSongFilePath, songFileNames } from '@/dev/fixtures/songFiles';
 import { lineText, pagesOf } from '@/lib/lyrics/pages';
+// Node 20 decodes Windows-1252 as ISO-8859-1, so these tests use the decoder that phones use.
+import '@/services/textDecoderPolyfill';
 
 import { readLyricsFile } from './readLyricsFile';
 

@@ -1,9 +1,9 @@
 import { limits } from '@shared/limits';
+import { ensureString } from 'ensure-string';
 
 import { appendNameSuffix } from '@/lib/library/names';
 import { explain } from '@/lib/refusal';
 
-import { decodeText } from './decodeText';
 import type { ParsedSong } from './formats/parsedSong';
 import { parseSongText } from './formats/parseSongText';
 import type { LyricsSource, RejectedSource } from './importSource';
@@ -37,7 +37,7 @@ export function readLyricsFile(
     reason,
   });
 
-  const text = decodeText(bytes);
+  const text = ensureString(bytes);
   if (BINARY_CONTENT.test(text) || DOCUMENT_SIGNATURE.test(text)) {
     return [
       reject('This is not plain text, despite its name. Save it again as plain text (UTF-8).'),

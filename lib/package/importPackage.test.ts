@@ -160,6 +160,16 @@ test.each([
       'songs/kite.json': `\uFEFF${JSON.stringify(handWrittenPackage['songs/kite.json'])}\r\n`,
     },
   ],
+  [
+    'UTF-16',
+    {
+      ...handWrittenPackage,
+      'songs/kite.json': Buffer.from(
+        `\uFEFF${JSON.stringify(handWrittenPackage['songs/kite.json'])}`,
+        'utf16le',
+      ),
+    },
+  ],
 ])('the variant "%s" imports like the clean package', async (_, files) => {
   const expected = await createImportedDevice();
   const actual = await createImportedDevice(files);
@@ -224,10 +234,6 @@ describe('a rejected package changes nothing', () => {
     ['Apple Lossless', addFile('audio/Night Ferry.mp3', readFileSync(LOSSLESS_TRACK_PATH))],
     ['songs/kite.json: This file is not valid JSON', addFile('songs/kite.json', '{"title": }')],
     ['songs/kite.json: This file must hold one item', addFile('songs/kite.json', '[]')],
-    [
-      'songs/kite.json: This file is not UTF-8',
-      addFile('songs/kite.json', Buffer.from('"é"', 'latin1')),
-    ],
     [
       'field “gigDate”: This must be a date such as',
       patchFile('setlists/friday.json', { gigDate: '01/02/2027' }),

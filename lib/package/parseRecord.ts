@@ -1,5 +1,6 @@
 import { lyricsBodyProblem } from '@shared/lyricsDocument';
 import { recordSchemas, type RecordKind, type RecordOf } from '@shared/records';
+import { ensureString } from 'ensure-string';
 import * as z from 'zod';
 
 import { formatSize } from '@/lib/audio/formatSize';
@@ -41,16 +42,8 @@ function describeIssue(issue: z.core.$ZodIssue): string {
   return formatLabel ? `This must be ${formatLabel}.` : issue.message;
 }
 
-function decodeText(path: string, bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new PackageFileError(path, 'This file is not UTF-8 text. Save it again as UTF-8.');
-  }
-}
-
 export function parseJsonObject(path: string, bytes: Uint8Array): JsonObject {
-  const text = decodeText(path, bytes);
+  const text = ensureString(bytes);
   try {
     return jsonObjectSchema.parse(JSON.parse(text));
   } catch (error) {
