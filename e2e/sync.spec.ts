@@ -52,6 +52,7 @@ test('a newly signed-in device is invited to sync, and gets songs with their tra
   await seedSong(page, { track: 'tone-3s.mp3' });
   await syncPages(page);
 
+  await secondDevice.goto('/');
   await getButton(secondDevice, 'Get your band’s songs').click();
   await expectCounts(secondDevice, { download: 3 });
   await pressSyncNow(secondDevice);
