@@ -5,7 +5,11 @@ import type { ExpoConfig } from 'expo/config';
 
 import { colors } from './constants/colors';
 import { description, version } from './package.json';
+import { withAccentColor } from './plugins/withAccentColor';
+import { withLargeHeap } from './plugins/withLargeHeap';
 import { withLargeLibrary } from './plugins/withLargeLibrary';
+import { withLeftToRightLayout } from './plugins/withLeftToRightLayout';
+import { withoutUnusedPermissions } from './plugins/withoutUnusedPermissions';
 import { withPedalConnection } from './plugins/withPedalConnection';
 
 const APP_ID = 'app.footlines';
@@ -56,4 +60,13 @@ const config: ExpoConfig = {
   },
 };
 
-export default withLargeLibrary(withPedalConnection(config));
+const androidPlugins = [
+  withAccentColor,
+  withLargeHeap,
+  withLargeLibrary,
+  withLeftToRightLayout,
+  withoutUnusedPermissions,
+  withPedalConnection,
+];
+
+export default androidPlugins.reduce((result, applyPlugin) => applyPlugin(result), config);

@@ -1,4 +1,6 @@
 import { execSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 // Introspection runs every config plugin, as `expo prebuild` does, and writes nothing.
 const config = JSON.parse(
@@ -17,7 +19,33 @@ const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 const [application] = manifest.application;
 const activity = application.activity[0].$;
-const permissions = manifest['uses-permission'].map(({ $ }) => $['android:name']);
+
+function runAutolinking(command) {
+  const commandLine = `npx expo-modules-autolinking ${command} --platform android --json`;
+  return JSON.parse(execSync(commandLine, { encoding: 'utf8' }));
+}
+
+function listLibraryPermissions() {
+  const expoModules = runAutolinking('resolve').modules.flatMap(({ projects }) => projects);
+  const { dependencies } = runAutolinking('react-native-config');
+  const reactNativeModules = Object.values(dependencies).map(({ platforms }) => platforms.android);
+  return [...expoModules, ...reactNativeModules]
+    .map(({ sourceDir }) => path.join(sourceDir, 'src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .map((manifestPath) => readFileSync(manifestPath, 'utf8'))
+    .flatMap((xml) => [...xml.matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)])
+    .map(([, name]) => name);
+}
+
+/** The permissions of a release build, after Gradle has merged the libraries' manifests. */
+function listMergedPermissions() {
+  const names = new Set(listLibraryPermissions());
+  for (const { $: attributes } of manifest['uses-permission']) {
+    if (attributes['tools:node'] === 'remove') names.delete(attributes['android:name']);
+    else names.add(attributes['android:name']);
+  }
+  return [...names].sort();
+}
 
 test('the Supabase settings reach the app', () => {
   expect(config.extra).toMatchObject({
@@ -45,14 +73,36 @@ test('Android has room for a large library', () => {
 
 test('a track may play in the background', () => {
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio']);
-  expect(permissions).toContain('android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK');
   const services = application.service.map(({ $ }) => $['android:foregroundServiceType']);
   expect(services).toEqual(['mediaPlayback']);
 });
 
-test('the app never asks for the microphone', () => {
-  expect(ios.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
-  expect(permissions.join()).not.toMatch(/RECORD_AUDIO|MICROPHONE/);
+test('Android requests only the permissions for playback, the network and haptics', () => {
+  expect(listMergedPermissions()).toEqual([
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    'android.permission.INTERNET',
+    'android.permission.MODIFY_AUDIO_SETTINGS',
+    'android.permission.VIBRATE',
+  ]);
+});
+
+test('iOS requests only the local network, which development builds use to find Metro', () => {
+  const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(usageKeys).toEqual(['NSLocalNetworkUsageDescription']);
+});
+
+test('Android has enough heap to hash the largest track', () => {
+  expect(application.$['android:largeHeap']).toBe('true');
+});
+
+test('a right-to-left system language does not mirror the layout on Android', () => {
+  expect(application.$['android:supportsRtl']).toBe('false');
+});
+
+test('Android’s own controls use the primary colour', () => {
+  const theme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+  expect(theme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorPrimary' });
 });
 
 test('phones and tablets turn both ways', () => {
