@@ -86,6 +86,26 @@ test.each([
   expect(heard).toEqual(['next']);
 });
 
+test.each([
+  ['a field blurs', () => fireEvent(screen.getByLabelText('Search'), 'blur')],
+  ['the app returns', () => AppState.addEventListener.mock.lastCall[1]('active')],
+])('a WebView that is being typed in keeps the focus when %s', async (_, triggerEvent) => {
+  await mount({ enabled: false });
+  wait(1000);
+  keyView.hasFocus = false;
+  triggerEvent();
+  wait(100);
+  expect(keyView.hasFocus).toBe(false);
+});
+
+// An iPad reports a floating keyboard as hidden. On Android, the Back button hid it.
+test('a hidden keyboard takes the focus from a WebView only on Android', async () => {
+  await mount({ enabled: false });
+  keyView.hasFocus = false;
+  DeviceEventEmitter.emit('keyboardDidHide');
+  expect(keyView.hasFocus).toBe(Platform.OS === 'android');
+});
+
 test('moving from one field to another leaves the keys with the second', async () => {
   await mount();
   wait(1000);

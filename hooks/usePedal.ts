@@ -33,9 +33,17 @@ export function usePedal(
   }: PedalOptions = {},
 ): void {
   const { pedal, keys, map } = usePedalDevice();
-  const isListening = useIsFocused() && enabled;
+  const isFocused = useIsFocused();
+  const isListening = isFocused && enabled;
+  const isTyping = isFocused && !enabled;
   const press = useEffectEvent(onAction);
   const hold = useEffectEvent((action: PedalAction): void => onHold?.(action));
+
+  useLayoutEffect(() => {
+    if (!isTyping) return undefined;
+    keys.setIsTyping(true);
+    return () => keys.setIsTyping(false);
+  }, [keys, isTyping]);
 
   // A layout effect, so that a screen hears the pedal from its first frame.
   useLayoutEffect(() => {

@@ -10,6 +10,8 @@ export interface PedalKeys {
   reclaim(): void;
   /** To be told whenever a view in the app loses focus. */
   noteBlur(): void;
+  /** Reports typing that `TextInput.State` cannot detect, such as in a WebView. */
+  setIsTyping(isTyping: boolean): void;
 }
 
 type UseKeyEvents = (
@@ -57,6 +59,7 @@ const useKeyEvents: UseKeyEvents = requireOptionalNativeModule('ExpoKeyEvent')
  */
 export function usePedalKeys(pedal: Pedal): PedalKeys {
   const restartedAt = useRef(0);
+  const isTyping = useRef(false);
   const lastDown = useRef({ key: '', at: 0 });
 
   const { startListening, stopListening } = useKeyEvents(onKeyEvent, {
@@ -73,10 +76,20 @@ export function usePedalKeys(pedal: Pedal): PedalKeys {
     startListening();
   }, [pedal, startListening, stopListening]);
 
+  // With a hardware or floating keyboard, `Keyboard.isVisible()` is false during typing.
+  const reclaimUnlessTyping = useCallback((): void => {
+    if (!isTyping.current) reclaim();
+  }, [reclaim]);
+
+  const setIsTyping = useCallback((value: boolean): void => {
+    isTyping.current = value;
+  }, []);
+
   const noteBlur = useCallback((): void => {
     // On Android a restart passes focus through another view, whose blur must not restart again.
-    if (Date.now() - restartedAt.current > FOCUS_SETTLE_MS) setTimeout(reclaim, FOCUS_SETTLE_MS);
-  }, [reclaim]);
+    if (Date.now() - restartedAt.current <= FOCUS_SETTLE_MS) return;
+    setTimeout(reclaimUnlessTyping, FOCUS_SETTLE_MS);
+  }, [reclaimUnlessTyping]);
 
   /** On iOS `repeat` only says that no release was seen, which is also so after a cancelled press. */
   function isRepeat(key: string, repeat = false): boolean {
@@ -98,16 +111,17 @@ export function usePedalKeys(pedal: Pedal): PedalKeys {
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener('keyboardDidHide', () => {
+        if (Platform.OS === 'ios') return reclaimUnlessTyping();
         // Android's Back button hides the keyboard but leaves the field holding the keys.
-        if (Platform.OS === 'android') Keyboard.dismiss();
+        Keyboard.dismiss();
         reclaim();
       }),
       AppState.addEventListener('change', (state) =>
-        state === 'active' ? reclaim() : pedal.doubtRelease(),
+        state === 'active' ? reclaimUnlessTyping() : pedal.doubtRelease(),
       ),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [pedal, reclaim]);
+  }, [pedal, reclaim, reclaimUnlessTyping]);
 
-  return useMemo(() => ({ reclaim, noteBlur }), [reclaim, noteBlur]);
+  return useMemo(() => ({ reclaim, noteBlur, setIsTyping }), [reclaim, noteBlur, setIsTyping]);
 }

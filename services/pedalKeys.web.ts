@@ -11,7 +11,7 @@ const ARROW_CONTROLS = '[role="slider"], [role="spinbutton"]';
 const CARET_REST_MS = 1000;
 
 /** The window hears every key wherever the focus is, so there is never anything to take back. */
-const windowKeys: PedalKeys = { reclaim(): void {}, noteBlur(): void {} };
+const windowKeys: PedalKeys = { reclaim(): void {}, noteBlur(): void {}, setIsTyping(): void {} };
 
 /** The names that phones use: `Enter` for both Enter keys, `Space` and `KeyA` for characters. */
 function keyNameOf(event: KeyboardEvent): string {
