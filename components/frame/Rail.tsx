@@ -24,7 +24,10 @@ export function Rail(): ReactNode {
   if (useBreakpoint() !== 'wide' || isOnStage) return null;
 
   return (
-    <View role="navigation" style={[styles.rail, { paddingTop: insets.top }]}>
+    <View
+      role="navigation"
+      style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
       <DarkSurface>
         <PedalArea>
           <ScrollView contentContainerStyle={styles.content}>

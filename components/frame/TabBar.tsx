@@ -22,9 +22,14 @@ export function TabBar(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const insets = useSafeAreaInsets();
   if (useBreakpoint() === 'wide') return null;
+  const safeArea = {
+    paddingBottom: Math.max(insets.bottom, 4),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
+    <View role="navigation" style={[styles.bar, safeArea]}>
       <DarkSurface>
         <PedalArea>
           <View style={styles.half}>{tabs.slice(0, 2)}</View>

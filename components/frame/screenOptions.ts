@@ -13,5 +13,7 @@ export const stageScreenOptions: NativeStackNavigationOptions = {
   animation: 'fade',
   gestureEnabled: false,
   autoHideHomeIndicator: true,
+  // Android's Back and Recents buttons would otherwise overlap the page-turn zone.
+  navigationBarHidden: true,
   contentStyle: { backgroundColor: colors.stage },
 };

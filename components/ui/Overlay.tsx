@@ -1,6 +1,7 @@
 import { Portal } from '@rn-primitives/portal';
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -15,6 +16,7 @@ import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { PaletteContext, usePalette } from '@/contexts/PaletteContext';
 import { PedalArea } from '@/contexts/PedalAreaContext';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useModalLayer } from '@/hooks/useOverlays';
 
 interface OverlayProps extends PropsWithChildren {
@@ -52,6 +54,14 @@ function OverlayLayer({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isBottom = placement === 'bottom';
+  const isKeyboardOpen = useIsKeyboardOpen();
+  // An open keyboard already covers the home indicator or navigation bar.
+  const bottomInset = isKeyboardOpen ? 0 : insets.bottom;
+  const sheetPadding = {
+    paddingBottom: bottomInset,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   const drop = useSharedValue(isBottom ? 160 : 24);
   useEffect(() => drop.set(withSpring(0, { duration: 220, dampingRatio: 1 })), [drop]);
@@ -63,7 +73,8 @@ function OverlayLayer({
         aria-hidden
         tabIndex={-1}
         focusable={false}
-        onPress={onClose}
+        // A tap that is meant to hide the keyboard must not discard the typed text.
+        onPress={isKeyboardOpen ? Keyboard.dismiss : onClose}
         style={styles.scrim}
       />
       <KeyboardAvoidingView
@@ -78,8 +89,8 @@ function OverlayLayer({
             styles.panel,
             { backgroundColor: palette.page, borderColor: palette.rule },
             isBottom
-              ? [styles.sheet, { paddingBottom: insets.bottom }]
-              : [styles.dialog, { marginBottom: insets.bottom + spacing.gutter }],
+              ? [styles.sheet, sheetPadding]
+              : [styles.dialog, { marginBottom: bottomInset + spacing.gutter }],
             style,
             rising,
           ]}

@@ -1,13 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+
+/** Below this window height, as on a phone in landscape, the keyboard leaves about 150 points. */
+const minHeightWithKeyboard = 500;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -21,6 +25,8 @@ interface SheetProps extends PropsWithChildren {
 /** A bottom sheet on phones and a dialog on larger screens. It is open while it is rendered. */
 export function Sheet({ title, onClose, tall, footer, children }: SheetProps): ReactNode {
   const placement = useBreakpoint() === 'phone' ? 'bottom' : 'centre';
+  const { height } = useWindowDimensions();
+  const isContentOnly = useIsKeyboardOpen() && height < minHeightWithKeyboard;
   return (
     <Overlay
       role="dialog"
@@ -29,7 +35,7 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
       onClose={onClose}
       style={tall && styles.tall}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, isContentOnly && styles.hidden]}>
         <AppText
           role="heading"
           aria-level={2}
@@ -49,9 +55,12 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
           contentContainerStyle={[styles.content, !footer && styles.last]}
         >
           {children}
+          {isContentOnly && footer}
         </ScrollView>
       )}
-      {!!footer && <View style={[styles.content, styles.footer, styles.last]}>{footer}</View>}
+      {!!footer && !isContentOnly && (
+        <View style={[styles.content, styles.footer, styles.last]}>{footer}</View>
+      )}
     </Overlay>
   );
 }
@@ -59,6 +68,7 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
 const styles = StyleSheet.create({
   tall: { height: 720 },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

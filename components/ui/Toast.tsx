@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/layout';
 import { useOpenToast } from '@/contexts/ToastContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { AppText } from './AppText';
@@ -21,6 +22,7 @@ export function Toast(): ReactNode {
     ? { left: sizes.rail + spacing.section, bottom: insets.bottom + spacing.section }
     : { left: insets.left + spacing.gutter, bottom: insets.bottom + aboveTabBar };
   const action = toast?.action;
+  useAnnouncement(toast?.message);
 
   return (
     <View aria-live="polite" style={[styles.place, place]}>
