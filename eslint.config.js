@@ -2,6 +2,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
+const { missingGlobals, missingProperties } = require('./dev/hermes/missingApis');
+
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
 // What each folder may import besides itself. None of them may import dev/ or e2e/.
@@ -36,6 +38,8 @@ const FRAMEWORKS = {
   regex: '^(react|expo)($|[-/])|^@(react-native|expo)',
   message: 'Rules run in plain Node: declare an interface here and implement it in services/.',
 };
+
+const HERMES_MESSAGE = 'Hermes and Expo’s polyfills lack it, so it throws on iOS and Android.';
 
 const COLOUR = String.raw`/^#[\da-f]{3,4}$|#[\da-f]{6}([\da-f]{2})?\b|\b(rgb|hsl)a?\(/i`;
 
@@ -80,6 +84,24 @@ module.exports = defineConfig([
           selector: `Literal[value=${COLOUR}], TemplateElement[value.raw=${COLOUR}]`,
           message: 'Colours belong in constants/.',
         },
+      ],
+    },
+  },
+  {
+    files: [
+      '{app,components,constants,contexts,hooks,lib,services}/**/*.{ts,tsx}',
+      'supabase/functions/_shared/*.ts',
+    ],
+    // The two named services are imported only by `.web` files.
+    ignores: [...TESTS, '**/*.web.*', 'services/{indexedDbStorage,persistentStorage}.ts'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...missingGlobals.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingProperties.map((api) => ({ ...api, message: HERMES_MESSAGE })),
       ],
     },
   },
