@@ -153,6 +153,8 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
                     getSuggestion={(title) => validateTitle(title)?.suggestion}
                     autoCapitalize="words"
                     enterKeyHint="next"
+                    // A blur would hide Android's keyboard, which returns the focus to the pedal.
+                    submitBehavior="submit"
                     onFocus={() => setIsTitleFocused(true)}
                     onBlur={() => setIsTitleFocused(false)}
                     onSubmitEditing={() => editor.focus()}
