@@ -51,13 +51,16 @@ function downloadBlob(blob: Blob, fileName: string): void {
   setTimeout(() => URL.revokeObjectURL(link.href), downloadUrlLifetimeMs);
 }
 
-export function openZipBlob(blob: Blob): ZipFile {
+export function openZipBlob(source: Blob): ZipFile {
+  let blob = source;
   return {
     sizeBytes: blob.size,
     listEntries: (signal) => listEntries(blob, signal),
     saveAs: async (fileName) => downloadBlob(blob, fileName),
-    // A Blob is freed by garbage collection.
-    release: () => undefined,
+    // Drops the reference, so the Blob is collected even while something retains this object.
+    release() {
+      blob = new Blob();
+    },
   };
 }
 

@@ -37,7 +37,7 @@ export function ManualSyncSection({ disabled }: { disabled: boolean }): ReactNod
           <MenuRow
             icon={PackageOpen}
             title="Extract into the app"
-            detail="Changes that you have not synced are kept"
+            detail="Your unsynced changes are kept"
             chevron
             onPress={() => startAction({ type: 'importFromAccount' })}
           />

@@ -28,6 +28,8 @@ export async function createPackageDevice(
   const captureSave = (zipFile: ZipFile): ZipFile => ({
     ...zipFile,
     saveAs: async (fileName) => void savedZips.push({ fileName, zipFile }),
+    // A saved zip must stay readable.
+    release: () => undefined,
   });
   const task: PackageTask = {
     library: (await createTestLibrary({})).library,

@@ -19,7 +19,7 @@ interface DownloadedPart {
 }
 
 // Small parts need less temporary storage, and finish within a hosted function's time limit.
-const importPartBytes = 20_000_000;
+const importPartBytes = 25_000_000;
 
 async function receivePart(
   body: ReadableStream<Uint8Array>,
