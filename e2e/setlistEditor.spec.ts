@@ -118,6 +118,15 @@ test('the corner zone selects the next song, and a hold picks it up', async ({ p
   await expect(page.getByTestId('setlist-song').filter({ hasText: 'Anchor' })).toContainText('2');
 });
 
+test('a long press of the corner zone picks up the selected song', async ({ page }) => {
+  await editFriday(page);
+  await page.mouse.click(380, 830);
+
+  await page.mouse.down();
+
+  await expect(page.getByText('Moving “Anchor”')).toBeVisible();
+});
+
 test('a copy made in the editor has the songs on screen', async ({ page }) => {
   await editFriday(page);
   await page.getByTestId('setlist-song').first().click();

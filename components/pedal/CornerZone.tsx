@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { cornerZonePercent } from '@/constants/layout';
+import { HOLD_MS } from '@/lib/pedal/pressTiming';
 
 interface CornerZoneProps {
   onTap: () => void;
+  /** Called after `onTap`, once the same touch has lasted `HOLD_MS`. */
+  onLongPress?: () => void;
   /** What a screen reader calls the zone. */
   label?: string;
 }
@@ -14,17 +17,25 @@ interface CornerZoneProps {
  * The invisible page-turn zone: the lower-right 15% × 15% of its parent. Like the pedal it acts on
  * the way down, so a tap that slides, lingers or follows close on another still counts, once.
  */
-export function CornerZone({ onTap, label = 'Next page' }: CornerZoneProps): ReactElement {
-  const touch = useMemo(
-    () =>
-      Gesture.Tap()
-        .runOnJS(true)
-        .onBegin(() => onTap()),
-    [onTap],
-  );
+export function CornerZone({
+  onTap,
+  onLongPress,
+  label = 'Next page',
+}: CornerZoneProps): ReactElement {
+  const gesture = useMemo(() => {
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .onBegin(() => onTap());
+    if (!onLongPress) return tap;
+    const longPress = Gesture.LongPress()
+      .runOnJS(true)
+      .minDuration(HOLD_MS)
+      .onStart(() => onLongPress());
+    return Gesture.Simultaneous(tap, longPress);
+  }, [onTap, onLongPress]);
 
   return (
-    <GestureDetector gesture={touch}>
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="button"

@@ -6,12 +6,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { countOf } from '@/lib/format';
 
 interface AddSongsSheetProps {
+  setlistSongIds: readonly string[];
   /** Gets the songs in the order they were ticked. */
   onAdd: (songIds: readonly string[]) => void;
   onClose: () => void;
 }
 
-export function AddSongsSheet({ onAdd, onClose }: AddSongsSheetProps): ReactNode {
+export function AddSongsSheet({ setlistSongIds, onAdd, onClose }: AddSongsSheetProps): ReactNode {
   const [tickedIds, setTickedIds] = useState<readonly string[]>([]);
 
   function toggle(id: string): void {
@@ -32,7 +33,11 @@ export function AddSongsSheet({ onAdd, onClose }: AddSongsSheetProps): ReactNode
       onClose={onClose}
       footer={<Button label={label} disabled={isEmpty} onPress={add} />}
     >
-      <SongChooser selectedIds={tickedIds} onChoose={(song) => toggle(song.id)} />
+      <SongChooser
+        setlistSongIds={setlistSongIds}
+        selectedIds={tickedIds}
+        onChoose={(song) => toggle(song.id)}
+      />
     </Sheet>
   );
 }

@@ -35,7 +35,8 @@ export function SelectedSongBar({ arranger }: { arranger: Arranger }): ReactNode
     <BlackCard role="status" style={[styles.bar, place]}>
       <Footprints color={stagePalette.accent} size={20} />
       <AppText variant="note" numberOfLines={3} style={styles.message}>
-        Moving “{title}”. To put it down, {map.isTwoSwitch ? describeLongPress(map) : 'press play'}.
+        Moving “{title}”. To put it down, {map.isTwoSwitch ? describeLongPress(map) : 'press play'},
+        or hold the corner.
       </AppText>
     </BlackCard>
   ) : (

@@ -48,7 +48,11 @@ export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): Re
         overlay={
           <>
             <SelectedSongBar arranger={arranger} />
-            <CornerZone label="Next song" onTap={() => arranger.step(1)} />
+            <CornerZone
+              label="Next song"
+              onTap={() => arranger.step(1)}
+              onLongPress={() => arranger.dispatch({ type: 'hold' })}
+            />
           </>
         }
       >
@@ -79,7 +83,14 @@ export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): Re
                 <EditorGigCheck arranger={arranger} />
               </SlotList>
             }
-            second={isWide && <LibraryPane onAdd={(songId) => arranger.add([songId])} />}
+            second={
+              isWide && (
+                <LibraryPane
+                  setlistSongIds={arranger.songIds}
+                  onAdd={(songId) => arranger.add([songId])}
+                />
+              )
+            }
           />
         </View>
       </EditorScreen>

@@ -32,7 +32,13 @@ export function SongsHeading({ arranger }: { arranger: Arranger }): ReactNode {
         label="Add songs"
         onPress={() => setIsAdding(true)}
       />
-      {isAdding && <AddSongsSheet onAdd={arranger.add} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <AddSongsSheet
+          setlistSongIds={arranger.songIds}
+          onAdd={arranger.add}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import Music from 'lucide-react-native/icons/music';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowList } from '@/components/ui/RowList';
 import { spacing } from '@/constants/layout';
@@ -18,6 +19,8 @@ interface SongChooserProps {
   onChoose: (song: Song) => void;
   /** Makes each row a checkbox, ticked for these songs. */
   selectedIds?: readonly string[];
+  /** The songs that get an "In set" badge. They can still be chosen. */
+  setlistSongIds?: readonly string[];
 }
 
 function Tick({ isTicked }: { isTicked: boolean }): ReactNode {
@@ -30,16 +33,26 @@ function Tick({ isTicked }: { isTicked: boolean }): ReactNode {
 }
 
 /** The library's songs under a search field, for a tall sheet or a pane with a height. */
-export function SongChooser({ onChoose, selectedIds }: SongChooserProps): ReactNode {
+export function SongChooser({
+  onChoose,
+  selectedIds,
+  setlistSongIds,
+}: SongChooserProps): ReactNode {
   const [query, setQuery] = useState('');
   const songs = useSongSearch(query);
 
   function renderRow(song: Song): ReactNode {
     const row = { song, query, onPress: () => onChoose(song) };
-    if (!selectedIds) return <SongRow {...row} />;
+    const badge = setlistSongIds?.includes(song.id) && <Badge label="In set" tone="success" />;
+    if (!selectedIds) return badge ? <SongRow {...row} trailing={badge} /> : <SongRow {...row} />;
     const isTicked = selectedIds.includes(song.id);
-    const tick = <Tick isTicked={isTicked} />;
-    return <SongRow {...row} role="checkbox" aria-checked={isTicked} trailing={tick} />;
+    const trailing = (
+      <View style={styles.trailing}>
+        {badge}
+        <Tick isTicked={isTicked} />
+      </View>
+    );
+    return <SongRow {...row} role="checkbox" aria-checked={isTicked} trailing={trailing} />;
   }
 
   return (
@@ -72,5 +85,6 @@ const styles = StyleSheet.create({
   chooser: { flex: 1, gap: spacing.inner },
   // Wider than its rows, so that their shadows are not clipped.
   list: { flex: 1, marginHorizontal: -spacing.inner },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
   column: { paddingHorizontal: spacing.inner },
 });
