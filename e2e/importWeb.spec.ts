@@ -103,10 +103,7 @@ test('an imported <script> stays text in the editor and on stage', async ({ page
   await expect(page.getByTestId('stage-lyrics')).toContainText('<script>');
 });
 
-test('acceptance 12: each failure has its own message and leaves the text unchanged', async ({
-  page,
-  context,
-}) => {
+test('acceptance 12: web import failure', async ({ page, context }) => {
   await openImportSheet(page);
   const failures = [
     { path: '/dropped', message: 'That site cannot be reached' },

@@ -87,10 +87,7 @@ test('a dropped track can be attached to a song on another device', async ({
   await expectTrackPlays(secondDevice, songs[song.title]);
 });
 
-test('acceptance 11: after a remote delete, a fresh device plays lyrics only', async ({
-  page,
-  secondDevice,
-}) => {
+test('acceptance 11: missing track, removed from the account', async ({ page, secondDevice }) => {
   const { songs } = await seedLibrary(page, { songs: [song] });
   await syncPages(page);
   await deleteSongTrack(page);

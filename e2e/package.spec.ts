@@ -9,9 +9,7 @@ import { unzipFiles, zipFiles } from '@/dev/testing/zipFiles';
 import { expect, test } from './support';
 import { captureDownload, choosePackage, importZip, startImport } from './support/package';
 
-test('acceptance 9: a package of two songs imports with their lyrics, track and cues', async ({
-  page,
-}) => {
+test('acceptance 9: zip import of a valid package with two songs', async ({ page }) => {
   await page.goto('/files');
   const dialog = await startImport(page, await zipFiles(handWrittenPackage));
   await expect(dialog.getByRole('tab')).toHaveText(['Added 7', 'Updated 0', 'Skipped 0']);
@@ -27,7 +25,7 @@ test('acceptance 9: a package of two songs imports with their lyrics, track and 
   await expect(page.getByTestId('page-indicator')).toHaveText('2/2');
 });
 
-test('acceptance 9: a package without songs/ is rejected', async ({ page }) => {
+test('acceptance 9: zip import rejects a package without songs/', async ({ page }) => {
   const files = mapPaths(handWrittenPackage, (path) =>
     path.startsWith('songs/') ? undefined : path,
   );

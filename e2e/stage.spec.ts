@@ -12,9 +12,7 @@ async function openSong(page, song = {}) {
   await expectPlace(page, 'Night Ferry', '1/3');
 }
 
-test('acceptance 2: the corner turns the page, and a tap elsewhere does nothing', async ({
-  page,
-}) => {
+test('acceptance 2: corner zone turns the page', async ({ page }) => {
   await openSong(page);
   await tapCorner(page);
   await expectPlace(page, 'Night Ferry', '2/3');
@@ -36,7 +34,7 @@ test('acceptance 2: the corner turns the page, and a tap elsewhere does nothing'
   await expectPlace(page, 'Night Ferry', '2/3');
 });
 
-test('acceptance 3: next twice and previous once reads 2/3', async ({ page }) => {
+test('acceptance 3: pedal turns the page', async ({ page }) => {
   await openSong(page);
   await press(page, 'PageDown', 'ArrowRight', 'PageUp');
   await expectPlace(page, 'Night Ferry', '2/3');
@@ -49,9 +47,7 @@ test('acceptance 3: next twice and previous once reads 2/3', async ({ page }) =>
   expect(beforeTheNextFrame).toContain('Morning');
 });
 
-test('acceptance 4: after 21 s of the track, cues at 10 s and 20 s show page 3', async ({
-  page,
-}) => {
+test('acceptance 4: auto-turn follows the cues', async ({ page }) => {
   await openSong(page, { track: 'tone-25s.mp3', cuesMs: [10_000, 20_000] });
   await page.getByTestId('page-indicator').evaluate((indicator) => {
     window.turns = [];
@@ -75,9 +71,7 @@ test('acceptance 4: after 21 s of the track, cues at 10 s and 20 s show page 3',
   await expectPlace(page, 'Night Ferry', '3/3');
 });
 
-test('acceptance 11: a song whose file is gone says so, and its lyrics still turn', async ({
-  page,
-}) => {
+test('acceptance 11: missing track, removed from the device', async ({ page }) => {
   await openSong(page, { track: 'tone-8s.mp3', trackMissing: true });
   await expect(page.getByText(MISSING)).toBeVisible();
   await press(page, 'Enter', 'PageDown');
