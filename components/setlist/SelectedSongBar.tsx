@@ -33,7 +33,7 @@ export function SelectedSongBar({ arranger }: { arranger: Arranger }): ReactNode
 
   return order.isCarrying ? (
     <BlackCard role="status" style={[styles.bar, place]}>
-      <Footprints color={stagePalette.accent} size={20} />
+      <Footprints color={stagePalette.accent} size={20} style={styles.icon} />
       <AppText variant="note" numberOfLines={3} style={styles.message}>
         Moving “{title}”. To put it down, {map.isTwoSwitch ? describeLongPress(map) : 'press play'},
         or hold the corner.
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     padding: spacing.inner,
   },
   tight: { gap: spacing.row, padding: spacing.row },
+  icon: { flexShrink: 0 },
   message: { flexShrink: 1 },
 });

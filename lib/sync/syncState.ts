@@ -22,8 +22,12 @@ export async function loadCursor(state: StoredValue<SyncState>): Promise<number>
   return Number(state.snapshot().value.remoteManifestEtag) || 0;
 }
 
+function formatSyncTime(lastSyncAt: string): string {
+  return dayjs().diff(lastSyncAt, 'minute') === 0 ? 'just now' : dayjs(lastSyncAt).fromNow();
+}
+
 /** "Synced 2 hours ago · 2 changes pending" */
 export function describeSyncState(lastSyncAt: string | undefined, pendingCount: number): string {
-  const when = lastSyncAt ? `Synced ${dayjs(lastSyncAt).fromNow()}` : 'Not synced yet';
+  const when = lastSyncAt ? `Synced ${formatSyncTime(lastSyncAt)}` : 'Not synced yet';
   return `${when} · ${countOf(pendingCount, 'change')} pending`;
 }
