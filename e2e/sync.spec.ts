@@ -18,10 +18,7 @@ async function replaceWordsAndSave(page, words) {
   await expect(page).not.toHaveURL(/lyrics/);
 }
 
-test('acceptance 10: offline edit, then sync', async ({
-  page,
-  secondDevice,
-}) => {
+test('acceptance 10: offline edit, then sync', async ({ page, secondDevice }) => {
   const ids = await seedSong(page);
   await syncPages(page, secondDevice);
 
@@ -59,7 +56,9 @@ test('a newly signed-in device is invited to sync, and gets songs with their tra
 
   await expect(secondDevice.getByText('Track downloaded')).toBeVisible();
   await getButton(secondDevice, 'Back').click();
-  await expect(getButton(secondDevice, '0 changes pending')).toHaveText(/^Synced (just now|.+ ago)/);
+  await expect(getButton(secondDevice, '0 changes pending')).toHaveText(
+    /^Synced (just now|.+ ago)/,
+  );
   await expect(getButton(secondDevice, 'Get your band’s songs')).toHaveCount(0);
 });
 
