@@ -14,6 +14,8 @@ export const sizes = { target: 44, control: 52, rail: 232 } as const;
 
 export const breakpoints = { tablet: 700, wide: 1024 } as const;
 
+export const landscapePhone = { minWidth: 560, maxHeight: 500 } as const;
+
 export const contentWidths = { column: 720, wide: 1100 } as const;
 
 /** The page-turn zone's share of the screen's width and of its height. */

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ComponentType, type ReactNode, useState } from 'react';
 
 import { MenuRow, type MenuRowProps } from '@/components/ui/MenuRow';
@@ -65,7 +65,7 @@ export function BandMenu(): ReactNode {
           {...sessionEndedProps}
         />
         <SheetRow
-          icon={Trash}
+          icon={Trash2}
           iconTone="error"
           title="Delete the account"
           detail="Removes everything from the server"

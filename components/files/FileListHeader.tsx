@@ -4,12 +4,19 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
+const pillProps = {
+  kind: 'tinted',
+  size: 'pill',
+  style: { paddingHorizontal: spacing.inner },
+} as const;
 
 interface FileListHeaderProps {
   countLabel: string;
@@ -19,54 +26,53 @@ interface FileListHeaderProps {
 
 /** The row count, with the actions that concern the whole library. */
 export function FileListHeader({ countLabel, onImport, onExport }: FileListHeaderProps): ReactNode {
+  const isPhone = useBreakpoint() === 'phone';
   return (
-    <View style={[useColumnStyle(), styles.header]}>
-      <View style={styles.row}>
+    <View style={[useColumnStyle(), styles.header, !isPhone && styles.singleRow]}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.buttons}
+      >
         <Button
-          kind="tinted"
-          size="pill"
+          {...pillProps}
           icon={FolderInput}
           label="Import files"
           onPress={() => router.navigate('/import')}
-          style={styles.grow}
         />
         <Button
-          kind="tinted"
-          size="pill"
+          {...pillProps}
           icon={PackageOpen}
           label="Import package (.zip)"
           onPress={onImport}
-          style={styles.grow}
         />
-      </View>
-      <View style={styles.row}>
-        <AppText variant="groupLabel" tone="second" aria-live="polite" style={styles.count}>
-          {countLabel}
-        </AppText>
         <Button
-          kind="tinted"
-          size="pill"
+          {...pillProps}
           icon={Share}
           label="Export"
           aria-label="Export library"
           onPress={onExport}
         />
         <Button
-          kind="tinted"
-          size="pill"
+          {...pillProps}
           icon={ArchiveRestore}
           label="Recently deleted"
           onPress={() => router.navigate('/recently-deleted')}
         />
-      </View>
+      </ScrollView>
+      <AppText variant="groupLabel" tone="second" aria-live="polite">
+        {countLabel}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.row, paddingBottom: spacing.inner },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.row },
-  grow: { flexGrow: 1 },
-  // On a phone the label wraps before the buttons do.
-  count: { flexGrow: 1, flexBasis: 64 },
+  header: { gap: spacing.row, paddingBottom: spacing.row },
+  singleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
+  // Extends over the gutters, so that overflowing buttons are clipped at the screen's edge.
+  scrollView: { marginHorizontal: -spacing.gutter },
+  // The vertical padding keeps the focus outline inside the scroll view.
+  buttons: { gap: spacing.row, paddingHorizontal: spacing.gutter, paddingVertical: 4 },
 });

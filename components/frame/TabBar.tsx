@@ -5,10 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, tint } from '@/constants/colors';
-import { contentWidths, radii } from '@/constants/layout';
+import { contentWidths, radii, sizes } from '@/constants/layout';
 import { DarkSurface } from '@/contexts/PaletteContext';
 import { PedalArea } from '@/contexts/PedalAreaContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 
 import { DestinationLink } from './DestinationLink';
 import { tabDestinations } from './destinations';
@@ -21,6 +22,7 @@ const tabs = tabDestinations.map((destination) => (
 export function TabBar(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const insets = useSafeAreaInsets();
+  const isLandscapePhone = useIsLandscapePhone();
   if (useBreakpoint() === 'wide') return null;
   const safeArea = {
     paddingBottom: Math.max(insets.bottom, 4),
@@ -33,7 +35,11 @@ export function TabBar(): ReactNode {
       <DarkSurface>
         <PedalArea>
           <View style={styles.half}>{tabs.slice(0, 2)}</View>
-          <Tappable aria-label="New" onPress={() => setIsAdding(true)} style={styles.plus}>
+          <Tappable
+            aria-label="New"
+            onPress={() => setIsAdding(true)}
+            style={[styles.plus, isLandscapePhone ? styles.inlinePlus : styles.raisedPlus]}
+          >
             <Plus color={colors.onCrimson} size={28} />
           </Tappable>
           <View style={styles.half}>{tabs.slice(2)}</View>
@@ -48,14 +54,17 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.stage },
   half: { flex: 1, maxWidth: contentWidths.column / 2, flexDirection: 'row' },
   plus: {
-    width: 62,
-    height: 62,
-    marginTop: -20,
     marginHorizontal: 8,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.crimson,
+  },
+  inlinePlus: { width: sizes.target, height: sizes.target, alignSelf: 'center', marginTop: 4 },
+  raisedPlus: {
+    width: 62,
+    height: 62,
+    marginTop: -20,
     boxShadow: `0 0 0 5px ${tint(colors.crimson, 0.25)}, 0 4px 16px ${tint(colors.crimson, 0.4)}`,
   },
 });

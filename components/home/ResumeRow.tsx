@@ -27,6 +27,7 @@ export function ResumeRow(): ReactNode {
       icon={RotateCcw}
       title="Resume"
       detail={detail}
+      detailLines={2}
       onPress={() => resume(point)}
       actions={
         <IconButton

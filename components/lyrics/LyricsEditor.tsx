@@ -127,7 +127,7 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
       <EditorScreen
         wide
         scroll={false}
-        title={draft.title ? `${draft.title} · Lyrics` : 'New lyrics'}
+        title={draft.title ? `${draft.title} · Lyrics` : 'New Lyrics'}
         hasUnsavedChanges={form.formState.isDirty || editedBody !== draft.body}
         onSave={save}
         overlay={
@@ -150,6 +150,7 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
                     control={form.control}
                     name="title"
                     label="Title"
+                    placeholder="What the band calls it"
                     getSuggestion={(title) => validateTitle(title)?.suggestion}
                     autoCapitalize="words"
                     enterKeyHint="next"

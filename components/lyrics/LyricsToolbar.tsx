@@ -13,7 +13,7 @@ import SeparatorHorizontal from 'lucide-react-native/icons/separator-horizontal'
 import Underline from 'lucide-react-native/icons/underline';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, paperPalette, tint } from '@/constants/colors';
@@ -56,6 +56,7 @@ export function LyricsToolbar({ editor, state, body, onPreview }: LyricsToolbarP
   const { toggleBold, toggleItalic, toggleUnderline, undo, redo, tell } = editor;
   const [areColorsOpen, setAreColorsOpen] = useState(false);
   const showToast = useToast();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
 
   function splitVerses(): void {
     const blocks = documentOf(body)?.content ?? [];
@@ -95,7 +96,7 @@ export function LyricsToolbar({ editor, state, body, onPreview }: LyricsToolbarP
           <IconButton kind="bare" icon={Undo} label="Undo" disabled={!canUndo} onPress={undo} />
           <IconButton kind="bare" icon={Redo} label="Redo" disabled={!canRedo} onPress={redo} />
         </View>
-        <View style={[styles.group, styles.actions]}>
+        <View style={[styles.group, styles.actions, !hasLargeText && styles.singleRow]}>
           <ToolbarAction
             icon={SeparatorHorizontal}
             label="Page break"
@@ -121,4 +122,5 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   on: { backgroundColor: tint(colors.crimson, 0.1) },
   actions: { flexGrow: 1 },
+  singleRow: { flexWrap: 'nowrap' },
 });

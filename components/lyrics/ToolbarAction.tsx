@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { paperPalette } from '@/constants/colors';
-import { radii, sizes, spacing } from '@/constants/layout';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { radii, sizes } from '@/constants/layout';
 
 interface ToolbarActionProps {
   icon: LucideIcon;
@@ -14,17 +13,12 @@ interface ToolbarActionProps {
   onPress: () => void;
 }
 
-/** A labelled toolbar button. On phones the label is below the icon, so that four fit in a row. */
+/** A labelled toolbar button. The label is below the icon, and wraps on a narrow screen. */
 export function ToolbarAction({ icon: Icon, label, onPress }: ToolbarActionProps): ReactNode {
-  const isStacked = useBreakpoint() === 'phone';
   return (
-    <Tappable
-      aria-label={label}
-      style={[styles.action, isStacked ? styles.stacked : styles.inline]}
-      onPress={onPress}
-    >
+    <Tappable aria-label={label} style={styles.action} onPress={onPress}>
       <Icon color={paperPalette.accent} size={16} />
-      <AppText variant={isStacked ? 'tab' : 'control'} tone="accent">
+      <AppText variant="tab" tone="accent" style={styles.label}>
         {label}
       </AppText>
     </Tappable>
@@ -33,12 +27,14 @@ export function ToolbarAction({ icon: Icon, label, onPress }: ToolbarActionProps
 
 const styles = StyleSheet.create({
   action: {
-    minWidth: sizes.target,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 60,
     minHeight: sizes.target,
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: 2,
+    padding: 6,
     borderRadius: radii.control,
   },
-  stacked: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
-  inline: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.inner },
+  label: { textAlign: 'center' },
 });

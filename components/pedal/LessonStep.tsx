@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import type { Lesson, LessonEvent } from '@/lib/pedal/lesson';
 import { pedalActions, type PedalAction } from '@/lib/pedal/pedalMap';
 
@@ -31,6 +32,7 @@ interface LessonStepProps {
 }
 
 export function LessonStep({ lesson, wanted, dispatch }: LessonStepProps): ReactNode {
+  const isLandscapePhone = useIsLandscapePhone();
   const shown = lesson.isTestingHold ? 'next' : wanted;
   const { ask, hint } = prompts[lesson.isTestingHold ? 'holding' : wanted];
   useAnnouncement(`${ask}. ${hint}`);
@@ -43,7 +45,11 @@ export function LessonStep({ lesson, wanted, dispatch }: LessonStepProps): React
   return (
     <>
       <ListeningCard title={`Press ${pedalActions.indexOf(shown) + 1} of ${pedalActions.length}`}>
-        <View role="status" aria-live="polite" style={styles.prompt}>
+        <View
+          role="status"
+          aria-live="polite"
+          style={[styles.prompt, !isLandscapePhone && styles.wrappedPrompt]}
+        >
           <AppText variant="heading">{ask}</AppText>
           <AppText variant="note" tone="second">
             {hint}
@@ -63,6 +69,8 @@ export function LessonStep({ lesson, wanted, dispatch }: LessonStepProps): React
 }
 
 const styles = StyleSheet.create({
-  prompt: { minHeight: 98, gap: 6 },
+  prompt: { gap: 6 },
+  // Reserves the height of the longest prompt, so that the layout is stable between steps.
+  wrappedPrompt: { minHeight: 98 },
   capPlace: { minHeight: 26 },
 });

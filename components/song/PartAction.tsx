@@ -10,5 +10,5 @@ export function PartAction(props: ComponentProps<typeof Button>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexBasis: 120, paddingHorizontal: spacing.row },
+  action: { flexGrow: 1, flexBasis: 140, paddingHorizontal: spacing.row },
 });

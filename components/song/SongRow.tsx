@@ -25,8 +25,10 @@ export function SongRow({ song, query = '', ...row }: SongRowProps): ReactNode {
   return (
     <MenuRow
       icon={audio ? AudioLines : FileText}
+      iconTone={audio ? 'accent' : 'second'}
       title={song.title}
       detail={foundLine ? `“${foundLine}”` : song.artist}
+      detailLines={foundLine ? 2 : 1}
       trailing={audio ? length : withoutTrack}
       {...row}
     />

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 
@@ -17,8 +17,8 @@ const outcomeIcons: Record<SyncOutcome, { icon: LucideIcon; iconTone: Tone }> = 
   downloaded: { icon: Check, iconTone: 'success' },
   uploaded: { icon: Check, iconTone: 'success' },
   merged: { icon: Check, iconTone: 'success' },
-  deletedLocally: { icon: Trash, iconTone: 'second' },
-  deletedRemotely: { icon: Trash, iconTone: 'second' },
+  deletedLocally: { icon: Trash2, iconTone: 'second' },
+  deletedRemotely: { icon: Trash2, iconTone: 'second' },
   conflict: { icon: TriangleAlert, iconTone: 'warning' },
   rejected: { icon: CircleAlert, iconTone: 'error' },
   failed: { icon: CircleAlert, iconTone: 'error' },

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useOpenQuestion } from '@/contexts/ConfirmContext';
 import { PaletteContext } from '@/contexts/PaletteContext';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 
-/** Shows the question that `useConfirm` asked. */
+/** Shows the question that `useConfirm` asked. Long text scrolls; the buttons stay visible. */
 export function ConfirmDialog(): ReactNode {
   const { question, answer } = useOpenQuestion();
+  const isLandscapePhone = useIsLandscapePhone();
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', palette } = question;
+  const buttonStyle = isLandscapePhone && styles.fill;
 
   return (
     <PaletteContext value={palette}>
@@ -22,25 +25,32 @@ export function ConfirmDialog(): ReactNode {
         label={title}
         placement="centre"
         onClose={() => answer(false)}
-        style={styles.dialog}
+        style={!isLandscapePhone && styles.narrowDialog}
       >
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" aria-level={2} variant="heading">
             {title}
           </AppText>
-          <AppText tone="second" style={styles.message}>
-            {message}
-          </AppText>
-          <Button label={confirmLabel} onPress={() => answer(true)} />
-          <Button kind="outline" label={cancelLabel} onPress={() => answer(false)} />
+          <AppText tone="second">{message}</AppText>
         </ScrollView>
+        <View style={[styles.buttons, isLandscapePhone && styles.buttonRow]}>
+          <Button label={confirmLabel} onPress={() => answer(true)} style={buttonStyle} />
+          <Button
+            kind="outline"
+            label={cancelLabel}
+            onPress={() => answer(false)}
+            style={buttonStyle}
+          />
+        </View>
       </Overlay>
     </PaletteContext>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxWidth: 380 },
-  content: { gap: spacing.row, padding: spacing.section },
-  message: { marginBottom: spacing.inner },
+  narrowDialog: { maxWidth: 380 },
+  content: { gap: spacing.row, padding: spacing.section, paddingBottom: 0 },
+  buttons: { gap: spacing.row, padding: spacing.section, paddingTop: 20 },
+  buttonRow: { flexDirection: 'row' },
+  fill: { flex: 1 },
 });

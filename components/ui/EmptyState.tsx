@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { tint } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
@@ -8,6 +8,9 @@ import { usePalette } from '@/contexts/PaletteContext';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+
+/** Below this window height, the icon would push the action out of view. */
+const minHeightWithIcon = 600;
 
 export interface EmptyStateProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -24,18 +27,21 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const { accent } = usePalette();
+  const isCompact = useWindowDimensions().height < minHeightWithIcon;
   return (
-    <View style={styles.state}>
-      <View style={[styles.halo, { backgroundColor: tint(accent, 0.06) }]}>
-        <View style={[styles.disc, { backgroundColor: tint(accent, 0.1) }]}>
-          <Icon color={accent} size={30} />
+    <View style={[styles.state, isCompact && styles.compactState]}>
+      {!isCompact && (
+        <View style={[styles.halo, { backgroundColor: tint(accent, 0.06) }]}>
+          <View style={[styles.disc, { backgroundColor: tint(accent, 0.1) }]}>
+            <Icon color={accent} size={30} />
+          </View>
         </View>
-      </View>
-      <AppText role="heading" aria-level={2} variant="barTitle" style={styles.centred}>
+      )}
+      <AppText role="heading" aria-level={2} variant="barTitle" style={styles.title}>
         {title}
       </AppText>
       {!!hint && (
-        <AppText tone="second" style={styles.centred}>
+        <AppText tone="second" style={styles.hint}>
           {hint}
         </AppText>
       )}
@@ -53,8 +59,10 @@ const styles = StyleSheet.create({
     gap: spacing.row,
     padding: spacing.section,
   },
+  compactState: { paddingVertical: spacing.row },
   halo: { padding: 10, marginBottom: spacing.row, borderRadius: radii.pill },
   disc: { padding: 20, borderRadius: radii.pill },
-  centred: { maxWidth: 380, textAlign: 'center' },
-  action: { marginTop: spacing.inner, paddingHorizontal: spacing.section },
+  title: { maxWidth: 310, textAlign: 'center' },
+  hint: { maxWidth: 340, textAlign: 'center' },
+  action: { minWidth: 160, marginTop: spacing.inner, paddingHorizontal: spacing.section },
 });

@@ -48,7 +48,7 @@ export function Field({
         placeholderTextColor={palette.muted}
         cursorColor={palette.accent}
         maxFontSizeMultiplier={2}
-        style={[styles.input, { color: palette.text }, style]}
+        style={[styles.input, { color: input.readOnly ? palette.muted : palette.text }, style]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, shadows, tint } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -18,6 +19,7 @@ interface HeroButtonProps {
 
 /** A screen's main action, as a crimson card. */
 export function HeroButton({ icon: Icon, title, detail, onPress }: HeroButtonProps): ReactNode {
+  const isLandscapePhone = useIsLandscapePhone();
   return (
     <Tappable onPress={onPress} style={styles.hero}>
       <LinearGradient
@@ -27,7 +29,7 @@ export function HeroButton({ icon: Icon, title, detail, onPress }: HeroButtonPro
         style={styles.face}
       >
         <View style={[styles.ring, styles.outer]}>
-          <View style={[styles.ring, styles.inner]}>
+          <View style={[styles.ring, styles.inner, isLandscapePhone && styles.compactInner]}>
             <Icon color={colors.onCrimson} size={32} />
           </View>
         </View>
@@ -61,6 +63,7 @@ const styles = StyleSheet.create({
   ring: { borderRadius: radii.pill, backgroundColor: tint(colors.onCrimson, 0.1) },
   outer: { padding: 7 },
   inner: { padding: 23 },
+  compactInner: { padding: 7 },
   text: { flex: 1, gap: 2 },
   ink: { color: colors.onCrimson },
 });

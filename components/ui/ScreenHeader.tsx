@@ -2,8 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/layout';
+import { sizes, spacing } from '@/constants/layout';
 import { goBack } from '@/hooks/goBack';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -15,10 +16,12 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, tab, action }: ScreenHeaderProps): ReactNode {
+  const isLandscapePhone = useIsLandscapePhone();
+  const sideStyle = [styles.side, !!action && styles.actionWidth];
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLandscapePhone && styles.compactHeader]}>
       {!tab && (
-        <View style={styles.side}>
+        <View style={sideStyle}>
           <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
         </View>
       )}
@@ -30,15 +33,17 @@ export function ScreenHeader({ title, tab, action }: ScreenHeaderProps): ReactNo
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.end]}>{action}</View>
+      <View style={[sideStyle, styles.end]}>{action}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.row, minHeight: 72 },
+  compactHeader: { minHeight: 56 },
+  side: { minWidth: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.row },
   // Both sides are as wide as "Save", which keeps the title centred.
-  side: { minWidth: 68, flexDirection: 'row', alignItems: 'center', gap: spacing.row },
+  actionWidth: { minWidth: 68 },
   end: { justifyContent: 'flex-end' },
   // On the web a text is otherwise never narrower than its longest word.
   title: { flex: 1, minWidth: 0 },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 
 interface TwoPanesProps {
   first: ReactNode;
@@ -11,13 +12,15 @@ interface TwoPanesProps {
   fill?: boolean;
 }
 
-/** Side by side on a wide screen, else one over the other. Resizing remounts neither. */
+/** Side by side on a wide screen or a landscape phone, else stacked. Resizing remounts neither. */
 export function TwoPanes({ first, second, fill }: TwoPanesProps): ReactNode {
-  const isWide = useBreakpoint() === 'wide';
+  const breakpoint = useBreakpoint();
+  const isLandscapePhone = useIsLandscapePhone();
+  const isSideBySide = breakpoint === 'wide' || (breakpoint === 'tablet' && isLandscapePhone);
   return (
-    <View style={[styles.stack, isWide && styles.sideBySide, fill && styles.fill]}>
-      <View style={[styles.stack, (isWide || fill) && styles.larger]}>{first}</View>
-      {!!second && <View style={[styles.stack, isWide && styles.fill]}>{second}</View>}
+    <View style={[styles.stack, isSideBySide && styles.sideBySide, fill && styles.fill]}>
+      <View style={[styles.stack, (isSideBySide || fill) && styles.larger]}>{first}</View>
+      {!!second && <View style={[styles.stack, isSideBySide && styles.fill]}>{second}</View>}
     </View>
   );
 }

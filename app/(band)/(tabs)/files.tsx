@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { fileKinds, openEditor } from '@/components/files/fileKinds';
 import { FileList } from '@/components/files/FileList';
@@ -8,6 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { spacing } from '@/constants/layout';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import type { NamedKind } from '@/lib/library/nameRule';
 
 const kinds = Object.keys(fileKinds) as NamedKind[];
@@ -18,6 +21,8 @@ export default function FileManagerScreen(): ReactNode {
   const kind = kinds.find((candidate) => candidate === tab) ?? 'song';
   const { createLabel, searchPlaceholder } = fileKinds[kind];
   const [query, setQuery] = useState('');
+  const isLandscapePhone = useIsLandscapePhone();
+  const filterStyle = isLandscapePhone && styles.fill;
 
   return (
     <Screen
@@ -33,18 +38,28 @@ export default function FileManagerScreen(): ReactNode {
         />
       }
       pinned={
-        <>
-          <SegmentedTabs
-            label="File type"
-            segments={segments}
-            value={kind}
-            onChange={(value) => router.setParams({ tab: value })}
-          />
-          <SearchPill value={query} onChangeText={setQuery} placeholder={searchPlaceholder} />
-        </>
+        <View style={[styles.filters, isLandscapePhone && styles.filterRow]}>
+          <View style={filterStyle}>
+            <SegmentedTabs
+              label="File type"
+              segments={segments}
+              value={kind}
+              onChange={(value) => router.setParams({ tab: value })}
+            />
+          </View>
+          <View style={filterStyle}>
+            <SearchPill value={query} onChangeText={setQuery} placeholder={searchPlaceholder} />
+          </View>
+        </View>
       }
     >
       <FileList kind={kind} query={query} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.inner },
+  filterRow: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+});

@@ -6,6 +6,7 @@ import { HomeHeader } from '@/components/home/HomeHeader';
 import { PedalInvitation } from '@/components/home/PedalInvitation';
 import { ResumeRow } from '@/components/home/ResumeRow';
 import { SetlistToolbar } from '@/components/home/SetlistToolbar';
+import { StartPlaybackButton } from '@/components/home/StartPlaybackButton';
 import { SyncBanner } from '@/components/home/SyncBanner';
 import { UnreadableBanner } from '@/components/home/UnreadableBanner';
 import { UpdateBanner } from '@/components/home/UpdateBanner';
@@ -18,11 +19,12 @@ export default function HomeRoute(): ReactNode {
       <SetlistToolbar />
       <ResumeRow />
       <SyncBanner />
+      <StartPlaybackButton />
       <AccountNotices />
       <UnreadableBanner />
       <UpdateBanner />
-      <PedalInvitation />
       <HomeButtons />
+      <PedalInvitation />
     </Screen>
   );
 }

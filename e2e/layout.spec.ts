@@ -1,0 +1,46 @@
+import type { Locator } from '@playwright/test';
+import { limits } from '@shared/limits';
+
+import { expect, seedLibrary, test } from './support';
+import { getButton } from './support/account';
+
+const longTitle = 'Night Ferry '.repeat(20).slice(0, limits.titleLength).trim();
+const viewports = [
+  { width: 320, height: 568 },
+  { width: 844, height: 390 },
+];
+
+async function expectFullyVisibleOnSmallScreens(locator: Locator): Promise<void> {
+  for (const viewport of viewports) {
+    await locator.page().setViewportSize(viewport);
+    await expect(locator, `viewport width ${viewport.width}`).toBeInViewport({ ratio: 1 });
+  }
+}
+
+test('Start Playback is visible without scrolling on a new account', async ({ page }) => {
+  await expect(page.getByTestId('recovery-code')).toBeVisible();
+
+  await expectFullyVisibleOnSmallScreens(page.getByRole('button', { name: 'Start Playback' }));
+});
+
+test('the action of an empty list is visible without scrolling', async ({ page }) => {
+  await page.goto('/setlists');
+
+  await expectFullyVisibleOnSmallScreens(getButton(page, 'New setlist'));
+});
+
+test('the first row of File Manager is visible without scrolling', async ({ page }) => {
+  await page.goto('/files');
+  await seedLibrary(page, { songs: [{ title: longTitle }] });
+
+  await expectFullyVisibleOnSmallScreens(page.getByTestId('file-row'));
+});
+
+test('Cancel stays visible in a confirmation with a long title', async ({ page }) => {
+  await page.goto('/files');
+  await seedLibrary(page, { songs: [{ title: longTitle, pages: ['One'], track: 'tone-3s.mp3' }] });
+  await getButton(page, `Actions for ${longTitle}`).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expectFullyVisibleOnSmallScreens(getButton(page.getByRole('alertdialog'), 'Cancel'));
+});
