@@ -4,17 +4,26 @@ import { titleOfFile } from '@/lib/song/titleOfFile';
 import type { ItemEdit } from './importItem';
 import type { LyricsSource, TrackSource } from './importSource';
 import { getNameKey } from './nameKey';
-import { parseFileName, type SongName } from './parseFileName';
+import {
+  parseFileName,
+  removeBareNumber,
+  removeVersionSuffix,
+  type SongName,
+} from './parseFileName';
 
 type SongSource = LyricsSource | TrackSource;
 
 export interface CandidateName {
   titleKey: string;
   artist?: string;
+  /** An alternative reading of a file name, which does not show that a song is a duplicate. */
+  isGuess?: boolean;
 }
 
-function toCandidateName({ title, artist }: SongName): CandidateName {
-  return { titleKey: getNameKey(title), artist };
+type TrackName = SongName & Pick<CandidateName, 'isGuess'>;
+
+function toCandidateName({ title, artist, isGuess }: TrackName): CandidateName {
+  return { titleKey: getNameKey(title), artist, isGuess };
 }
 
 /** The key of the file name without its extension. */
@@ -22,18 +31,19 @@ export const getStemKey = memoizeByRecord(({ fileName }: SongSource) =>
   getNameKey(titleOfFile(fileName)),
 );
 
-function listTrackNames({ title, fileName }: TrackSource): SongName[] {
+function listTrackNames({ title, fileName }: TrackSource): TrackName[] {
   const parsed = parseFileName(fileName);
   // A backing track's artist tag often names its producer, so only the file name's artist counts.
   const { artist } = parsed;
-  const withoutTrackNumber = { title: parsed.title.replace(/^\d{1,3} /, ''), artist };
+  const withoutTrackNumber = { title: removeBareNumber(parsed.title), artist };
   const swapped = artist ? [{ title: artist, artist: parsed.title }] : [];
+  const guesses = [{ title: removeVersionSuffix(parsed.title), artist }, ...swapped];
   return [
     { title, artist },
     parsed,
     { title: titleOfFile(fileName) },
     withoutTrackNumber,
-    ...swapped,
+    ...guesses.map((name) => ({ ...name, isGuess: true })),
   ];
 }
 

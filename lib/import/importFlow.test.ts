@@ -60,6 +60,8 @@ describe('pairing', () => {
     'dont_go.mp3',
     '03 - The Gulls - Don’t Go.mp3',
     '12 Dont Go.mp3',
+    'Dont Go - Live.mp3',
+    'Dont Go (no vocals).mp3',
     "Don't Go - The Gulls.mp3",
     "DON'T GO (backing track).mp3",
   ])('%s joins its lyrics', async (fileName) => {
@@ -85,6 +87,19 @@ describe('pairing', () => {
     expect(device.listPairs()).toEqual([
       ['Home', '02 - Gulls - Home.mp3'],
       ['Home (Marsh)', '01 - Marsh - Home.mp3'],
+    ]);
+  });
+
+  test('a song named after its artist gets its own track', async () => {
+    const device = await createDevice();
+    await device.importFiles({
+      'Gulls.txt': 'Row',
+      'Gulls - Away.mp3': 'ID3a',
+      'Gulls - Gulls.mp3': 'ID3b',
+    });
+    expect(device.listPairs()).toEqual([
+      ['Away', 'Gulls - Away.mp3'],
+      ['Gulls', 'Gulls - Gulls.mp3'],
     ]);
   });
 
@@ -121,6 +136,22 @@ describe('pairing', () => {
       ['B', 'A.mp3'],
     ]);
   });
+});
+
+test('a leading number is removed only if it continues a zero-padded sequence', async () => {
+  const device = await createDevice();
+  await device.importFiles({
+    '09 Away.txt': 'Row',
+    '10 Home.txt': 'Sail',
+    '11_Kite.mp3': 'ID3a',
+    '99 Steps.txt': 'Climb',
+  });
+  expect(
+    device.library
+      .list('song')
+      .map(({ title }) => title)
+      .sort(),
+  ).toEqual(['99 Steps', 'Away', 'Home', 'Kite']);
 });
 
 describe('cues', () => {

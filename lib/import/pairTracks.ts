@@ -1,4 +1,4 @@
-import { getCandidateNames, getStemKey } from './candidateNames';
+import { getCandidateNames, getStemKey, type CandidateName } from './candidateNames';
 import type { ItemEdits } from './importItem';
 import type { LyricsSource, TrackSource } from './importSource';
 import { MultiMap } from './multiMap';
@@ -31,12 +31,10 @@ export function pairTracks(
     return lyricsByStem.get(getStemKey(track)).find(isUnpaired);
   }
 
-  function findByTitle(track: TrackSource): LyricsSource | undefined {
-    return getCandidateNames(track, edits.get(track.id))
-      .flatMap(({ titleKey, artist }) =>
-        lyricsByTitle.get(titleKey).filter((lyrics) => !isDifferentArtist(lyrics.artist, artist)),
-      )
-      .find(isUnpaired);
+  function findByName({ titleKey, artist }: CandidateName): LyricsSource | undefined {
+    return lyricsByTitle
+      .get(titleKey)
+      .find((lyrics) => isUnpaired(lyrics) && !isDifferentArtist(lyrics.artist, artist));
   }
 
   for (const lyrics of allLyrics) {
@@ -46,11 +44,19 @@ export function pairTracks(
     lyricsByStem.add(getStemKey(lyrics), lyrics);
     lyricsByTitle.add(getNameKey(name.title), lyrics);
   }
-  for (const findLyrics of [findByStem, findByTitle]) {
-    for (const track of unpairedTracks.values()) {
-      const { songId, isExcluded } = edits.get(track.id) ?? {};
-      if (songId === undefined && !isExcluded) addPair(findLyrics(track), track);
-    }
-  }
+
+  const pairableTracks = [...unpairedTracks.values()].filter((track) => {
+    const { songId, isExcluded } = edits.get(track.id) ?? {};
+    return songId === undefined && !isExcluded;
+  });
+  for (const track of pairableTracks) addPair(findByStem(track), track);
+
+  // By rank, so that one track's unlikely name does not take the lyrics of another's likely name.
+  const candidates = pairableTracks
+    .flatMap((track) =>
+      getCandidateNames(track, edits.get(track.id)).map((name, rank) => ({ track, name, rank })),
+    )
+    .sort((first, second) => first.rank - second.rank);
+  for (const { track, name } of candidates) addPair(findByName(name), unpairedTracks.get(track.id));
   return tracksByLyricsId;
 }

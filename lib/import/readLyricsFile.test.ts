@@ -71,6 +71,7 @@ describe('plain text', () => {
     'A B C',
     'Time: the thief of Sundays',
     'Key to my heart',
+    'Capo I said to him',
     'Bridge over the Ouse',
     'And she said:',
     'End',
@@ -88,6 +89,7 @@ describe('plain text', () => {
     ['Low Tide - The Gulls\n\nRow\nRow', 'low_tide.txt', 'The Gulls'],
     ['Low Tide\nby The Gulls\n\nRow\nRow', 'Low Tide.txt', 'The Gulls'],
     ['Title: Low Tide\nArtist: The Gulls\n\nRow\nRow', 'x.txt', 'The Gulls'],
+    ['Low Tide\n\nRow\nRow', '12 Low Tide.txt', undefined],
     ['Title: Low Tide\nRow\nRow\n', 'x.txt', undefined],
   ])('the heading of %j names the song', (text, fileName, artist) => {
     expect(readSong(text, fileName)).toMatchObject({
@@ -96,6 +98,52 @@ describe('plain text', () => {
       pages: [['Row', 'Row']],
     });
   });
+
+  test.each(['Band: Row, row!', 'Song: all I have', 'Time: 3 in the morning', 'Book: closed'])(
+    '"%s" after a sung line is not a field',
+    (line) => {
+      expect(readSong(`Row me home\n${line}\n\nSail on`).pages[0]).toEqual(['Row me home', line]);
+    },
+  );
+
+  test.each([
+    ['Oh the water', 'Oh the wind'],
+    ['Low tide', 'by Monday morning'],
+  ])('the sung lines "%s" and "%s" before Verse 1 are not a heading', (...lines) => {
+    expect(readSong(`${lines.join('\n')}\n\nVerse 1:\nRow`, 'Low Tide.txt').pages[0]).toEqual(
+      lines,
+    );
+  });
+
+  test('lines that name their singer are kept below the fields', () => {
+    expect(readSong('Title: Low Tide\nAnn: Row\nBo: Sail\n\nHome').pages).toEqual([
+      ['Ann: Row', 'Bo: Sail'],
+      ['Home'],
+    ]);
+  });
+
+  test.each([
+    ['Standard Tuning', undefined],
+    ['Slow blues, drums count in', undefined],
+    ['Low Tide\n========', undefined],
+    ['Low Tide - The Gulls', 'The Gulls'],
+    ['Low Tide chords by The Gulls', 'The Gulls'],
+  ])('%j above a field keeps the title of the file name', (text, artist) => {
+    expect(readSong(`${text}\nCapo 2\n\nRow\nSail`, 'Low Tide.txt')).toMatchObject({
+      title: 'Low Tide',
+      artist,
+    });
+  });
+
+  test.each(['Key: G  Capo: 2', 'Key: G (capo 2)', 'Capo 2, Key G', 'Tempo: 90 | Key: G | Capo 2'])(
+    'every field of "%s" is read',
+    (line) => {
+      expect(readSong(`${line}\n\nRow`)).toMatchObject({
+        note: 'Key G · Capo 2',
+        pages: [['Row']],
+      });
+    },
+  );
 
   test('a first verse that opens with the title is not a heading', () => {
     expect(readSong('Low tide\nHigh hopes\n\nChorus:\nRow', 'Low Tide.txt').pages[0]).toEqual([
@@ -129,6 +177,17 @@ describe('ChordPro', () => {
           ['I pull onto the [G]verge'],
         ],
       },
+    ]);
+  });
+
+  test('braced words within a sung line are kept', () => {
+    expect(readSong('{t:One}\nRow {softly} home{c:x2}').pages).toEqual([['Row {softly} home']]);
+  });
+
+  test('a tab section without an end keeps the lyrics after it', () => {
+    expect(readSong('{t:One}\nRow\n{sot}\ne|---1---3---|\n\nSail').pages).toEqual([
+      ['Row'],
+      ['Sail'],
     ]);
   });
 
@@ -192,6 +251,18 @@ describe('LRC', () => {
 
   test('unmarked lines make pages of four, each cued 0.8 s early', () => {
     expect(readSong(formatLines([0, 5, 10, 15, 20, 25, 30, 35])).cuesMs).toEqual([19_200]);
+  });
+
+  test('ID tags can share a line with each other and with lyrics', () => {
+    expect(readSong('[ti:One [Live]][ar:Gulls][00:01.00]Row\n[00:03.00]Sail')).toMatchObject({
+      title: 'One [Live]',
+      artist: 'Gulls',
+      pages: [['Row', 'Sail']],
+    });
+  });
+
+  test('a label that names its singer is not an ID tag', () => {
+    expect(readSong('[Chorus: Ann]\n[00:01.00]Row').pages).toEqual([['[Chorus: Ann]', 'Row']]);
   });
 
   test('a long gap starts a page', () => {

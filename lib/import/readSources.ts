@@ -6,6 +6,7 @@ import type { ImportSource } from './importSource';
 import type { SongName } from './parseFileName';
 import type { TaskControl } from './progress';
 import { readLyricsFile } from './readLyricsFile';
+import { removeSequenceNumbers } from './removeSequenceNumbers';
 import { resolveSongName } from './songName';
 import { splitByWeight } from './splitByWeight';
 
@@ -13,6 +14,11 @@ export interface ReadServices {
   createId(): string;
   checkTrack(file: ChosenFile): Promise<NewTrack>;
   readTags(bytes: Uint8Array): Promise<Partial<SongName>>;
+}
+
+interface InputFile extends ChosenFile {
+  /** The file name that the song is named after. */
+  unnumberedName: string;
 }
 
 export const MAX_TEXT_BYTES = 2 * 1024 ** 2;
@@ -27,7 +33,7 @@ const CONCURRENT_TEXT_COUNT = 60;
 /** Each track is held in memory while it is checked. */
 const CONCURRENT_TRACK_COUNT = 3;
 
-async function readTrack(chosen: ChosenFile, services: ReadServices): Promise<ImportSource> {
+async function readTrack(chosen: InputFile, services: ReadServices): Promise<ImportSource> {
   // The check and the tag reader share one read.
   let content: ReturnType<ChosenFile['read']> | undefined;
   const read: ChosenFile['read'] = () => (content ??= chosen.read());
@@ -35,11 +41,11 @@ async function readTrack(chosen: ChosenFile, services: ReadServices): Promise<Im
   const file = await services.checkTrack({ ...chosen, read });
   // A playable track with corrupt tags is named after its file.
   const tags = await services.readTags((await read()).bytes).catch(() => ({}));
-  const name = resolveSongName(tags, chosen.name);
+  const name = resolveSongName(tags, chosen.unnumberedName);
   return { kind: 'track', id: services.createId(), fileName: chosen.name, file, ...name };
 }
 
-async function readLyrics(file: ChosenFile, services: ReadServices): Promise<ImportSource[]> {
+async function readLyrics(file: InputFile, services: ReadServices): Promise<ImportSource[]> {
   try {
     if (ANY_EXTENSION.test(file.name) && !TEXT_EXTENSION.test(file.name)) {
       throw new Refusal('This is not a lyrics file or a track. Save lyrics as plain text (.txt).');
@@ -52,13 +58,16 @@ async function readLyrics(file: ChosenFile, services: ReadServices): Promise<Imp
         cause,
       });
     });
-    return readLyricsFile(bytes, file.name, services.createId);
+    return readLyricsFile(bytes, file.unnumberedName, services.createId).map((source) => ({
+      ...source,
+      fileName: file.name,
+    }));
   } finally {
     file.release();
   }
 }
 
-async function readFile(file: ChosenFile, services: ReadServices): Promise<ImportSource[]> {
+async function readFile(file: InputFile, services: ReadServices): Promise<ImportSource[]> {
   try {
     if (SYSTEM_FILE.test(file.name)) {
       file.release();
@@ -83,7 +92,12 @@ export async function readSources(
   services: ReadServices,
   { signal, onProgress }: TaskControl = {},
 ): Promise<ImportSource[]> {
-  const batches = splitByWeight(files, CONCURRENT_TEXT_COUNT, ({ name }) =>
+  const unnumberedNames = removeSequenceNumbers(files.map(({ name }) => name));
+  const inputFiles = files.map((file, index) => ({
+    ...file,
+    unnumberedName: unnumberedNames[index] ?? file.name,
+  }));
+  const batches = splitByWeight(inputFiles, CONCURRENT_TEXT_COUNT, ({ name }) =>
     AUDIO_EXTENSION.test(name) ? CONCURRENT_TEXT_COUNT / CONCURRENT_TRACK_COUNT : 1,
   );
   const sourcesByFile: ImportSource[][] = [];

@@ -68,7 +68,11 @@ export class SongIndex {
     { lyrics, track }: SourcePair,
     names: readonly CandidateName[],
   ): IndexedSong | undefined {
-    const nameMatches = names.flatMap((name) => this.findByName(name));
+    const hasOtherTrack = ({ trackHash }: IndexedSong): boolean =>
+      trackHash !== undefined && trackHash !== track?.file.facts.hash;
+    const nameMatches = names.flatMap((name) =>
+      this.findByName(name).filter((song) => !name.isGuess || !hasOtherTrack(song)),
+    );
     const bodyMatches = this.songsByBody.get(lyrics?.body);
     const trackMatches = this.songsByTrackHash.get(track?.file.facts.hash);
     const findNamed = (songs: readonly IndexedSong[]): IndexedSong | undefined =>

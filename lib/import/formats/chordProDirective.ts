@@ -37,6 +37,9 @@ const LONG_NAMES = new Map([
   ['eog', 'end_of_grid'],
 ]);
 
+const KNOWN_NAMES = new Set(LONG_NAMES.values());
+
+const BRACED_TEXT = /\{[^{}]*\}/g;
 const DIRECTIVE = /^\{ ?(?:meta[: ] ?)?([a-z+][\w.-]{0,40})(?:[:\s]([^{}]*))?\}$/i;
 
 export function parseDirective(text: string): Directive | undefined {
@@ -46,13 +49,20 @@ export function parseDirective(text: string): Directive | undefined {
   return { name: LONG_NAMES.get(name) ?? name, value: value.trim().replace(/^:/, '').trim() };
 }
 
+/** Braces within a sung line may hold words, as in "Row {softly} home". */
+function isInlineDirective(braced: string, { name }: Directive): boolean {
+  return /[:_]/.test(braced) || name === 'chorus' || KNOWN_NAMES.has(name);
+}
+
 /** Splits `line` into its directives, followed by its remaining text if there is any. */
 export function tokenizeLine(line: string): (Directive | string)[] {
   const directives: Directive[] = [];
-  const text = line.replace(/\{[^{}]*\}/g, (braced) => {
+  const hasText = line.replace(BRACED_TEXT, '').trim() !== '';
+  const text = line.replace(BRACED_TEXT, (braced) => {
     const directive = parseDirective(braced);
-    if (directive) directives.push(directive);
-    return directive ? '' : braced;
+    if (!directive || (hasText && !isInlineDirective(braced, directive))) return braced;
+    directives.push(directive);
+    return '';
   });
   return directives.length > 0 && !text.trim() ? directives : [...directives, text];
 }

@@ -25,7 +25,8 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
   let sectionStartIndex = 0;
   // The index of an inferred label, which an explicit label on the next line replaces.
   let provisionalLabelIndex: number | undefined;
-  let isInNotation = false;
+  // The lines of the open notation section, which only its end directive discards.
+  let notationLines: string[] | undefined;
 
   function addText(text: string): void {
     const normalized = normalizeLabel(text);
@@ -46,8 +47,9 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
   }
 
   function startSection(directive: Directive): void {
-    isInNotation = NOTATION_SECTION.test(directive.name);
-    if (isInNotation) return;
+    notationLines?.forEach(addText);
+    notationLines = NOTATION_SECTION.test(directive.name) ? [] : undefined;
+    if (notationLines) return;
     const label = getSectionLabel(directive);
     const isDefaultLabel = !getDirectiveLabel(directive);
     // A comment directly above the section has already labelled it.
@@ -64,7 +66,7 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
     if (name === 'end_of_chorus' && sectionLines.some(Boolean)) {
       chorus = { lines: sectionLines, characterCount: countCharacters(sectionLines) };
     }
-    isInNotation = false;
+    notationLines = undefined;
     lines.push('');
     sectionStartIndex = lines.length;
   }
@@ -78,7 +80,8 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
 
   for (const token of tokens) {
     if (typeof token === 'string') {
-      if (!isInNotation) addText(token.replace(ANNOTATION, ''));
+      if (notationLines) notationLines.push(token);
+      else addText(token.replace(ANNOTATION, ''));
     } else if (token.name.startsWith('start_of_')) startSection(token);
     else if (token.name.startsWith('end_of_')) endSection(token);
     else if (token.name === 'chorus') recallChorus(token);
@@ -86,5 +89,6 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
     else if (token.name === 'new_page') lines.push(PAGE_BREAK);
     else if (token.name === 'column_break') lines.push('');
   }
+  notationLines?.forEach(addText);
   return lines;
 }

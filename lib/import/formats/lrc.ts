@@ -1,7 +1,7 @@
 import { labelOf } from '@/lib/reading/labels';
 
 import type { ParsedSong } from './parsedSong';
-import { normalizeLabel } from './sectionLabels';
+import { mentionsSection, normalizeLabel } from './sectionLabels';
 import { paginateTimedLines, type TimedLine } from './timedPages';
 
 // mm:ss with an optional fraction, which some editors write after a colon or a comma.
@@ -9,7 +9,8 @@ const TIME = String.raw`(\d{1,3}):(\d{1,2})(?:[.:,](\d{1,3}))?`;
 const TIMESTAMP = new RegExp(String.raw`\[${TIME}\]`, 'g');
 const LEADING_TIMESTAMP = new RegExp(String.raw`\s{0,8}\[${TIME}\]`, 'gy');
 const WORD_TAG = new RegExp(`<${TIME}>`, 'g');
-const ID_TAG = /^\[([a-z#_]{1,20}) ?:(.*)\]/i;
+// A value may hold brackets of its own, as in `[ti:Low Tide [Live]]`.
+const LEADING_ID_TAG = /\s{0,8}\[([a-z#_]{1,20}) ?:((?:[^[\]]|\[[^[\]]*\]){0,1000})\]/giy;
 const VOICE_PREFIX = /^\s?v\d:/;
 /** Instrumental passages are marked by "♪", "..." or no text at all. */
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
@@ -21,6 +22,16 @@ function getTimesMs(line: string): number[] {
   );
 }
 
+/** Removes the leading ID tags, with the rest of their line unless it is timed. `[Chorus: Ann]` is a label. */
+function removeIdTags(lines: readonly string[]): string[] {
+  return lines.flatMap((line) => {
+    const rest = line.replace(LEADING_ID_TAG, (tag, name: string) =>
+      mentionsSection(name) ? tag : '',
+    );
+    return rest === line || getTimesMs(rest).length > 0 ? rest : [];
+  });
+}
+
 function getText(line: string): string {
   const text = line.replace(TIMESTAMP, '').replace(VOICE_PREFIX, '').replace(WORD_TAG, '');
   return WORD_CHARACTER.test(text) ? text.replace(/\s+/g, ' ').trim() : '';
@@ -28,7 +39,7 @@ function getText(line: string): string {
 
 /** True if at least half of the lines, apart from ID tags, start with a timestamp. */
 export function isLrc(lines: readonly string[]): boolean {
-  const contentLines = lines.filter((line) => line && !ID_TAG.test(line.trim()));
+  const contentLines = removeIdTags(lines).filter(Boolean);
   const timedCount = contentLines.filter((line) => getTimesMs(line).length > 0).length;
   return lines.some(Boolean) && timedCount * 2 >= contentLines.length;
 }
@@ -39,7 +50,7 @@ export function readTimedLines(lines: readonly string[]): TimedLine[] {
   let pendingLabels: string[] = [];
   let isAfterBlankLine = false;
 
-  for (const line of lines.filter((candidate) => !ID_TAG.test(candidate.trim()))) {
+  for (const line of removeIdTags(lines)) {
     const texts = normalizeLabel(getText(line));
     const isLabel = labelOf(texts[0] ?? '') !== undefined;
     const timesMs = getTimesMs(line).sort((first, second) => first - second);
@@ -65,8 +76,7 @@ export function readTimedLines(lines: readonly string[]): TimedLine[] {
 
 export function parseLrc(lines: readonly string[]): ParsedSong {
   const tags = new Map<string, string>();
-  for (const line of lines) {
-    const [, name, value] = ID_TAG.exec(line.trim()) ?? [];
+  for (const [, name, value] of lines.flatMap((line) => [...line.matchAll(LEADING_ID_TAG)])) {
     if (name && value?.trim()) tags.set(name.toLowerCase(), value.trim());
   }
   // A positive offset makes the lyrics appear sooner.

@@ -8,11 +8,16 @@ import { dropLeadingBlankLines, splitLines } from './splitLines';
 
 /** Detects the format from `text` and parses its songs. `fileName` only helps to spot a heading. */
 export function parseSongText(text: string, fileName: string): ParsedSong[] {
+  const file = {
+    songName: parseFileName(fileName),
+    hasOnSongExtension: /\.onsong$/i.test(fileName),
+  };
+
   function parseText(lines: readonly string[], knownTitle?: string): ParsedSong {
     const content = dropLeadingBlankLines(lines);
-    return !knownTitle && isOnSong(content, /\.onsong$/i.test(fileName))
-      ? parseOnSong(content)
-      : parsePlainText(content, knownTitle ? undefined : parseFileName(fileName));
+    return !knownTitle && isOnSong(content, file)
+      ? parseOnSong(content, file)
+      : parsePlainText(content, knownTitle ? undefined : file.songName);
   }
 
   const lines = splitLines(text);

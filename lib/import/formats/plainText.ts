@@ -1,6 +1,7 @@
 import { getNameKey } from '../nameKey';
 import type { SongName } from '../parseFileName';
-import { collectFields, parseField } from './headerFields';
+import { collectFields, hasAmbiguousName, parseField } from './headerFields';
+import { isTitleCase, matchFileName } from './headings';
 import { normalizeLines } from './normalizeLines';
 import type { ParsedSong, SongFields } from './parsedSong';
 import { dropLeadingBlankLines } from './splitLines';
@@ -8,7 +9,6 @@ import { dropLeadingBlankLines } from './splitLines';
 /** Fields such as `Capo 2` are recognised in this many lines from the top. */
 const HEADER_LINE_COUNT = 16;
 const MAX_HEADING_LENGTH = 160;
-const SHEET_SUFFIX = / (?:chords|lyrics)$/i;
 const BYLINE = /^by (\p{Lu}.*)$/u;
 
 interface Heading extends SongFields {
@@ -19,17 +19,6 @@ function isUnderline(line: string, title: string): boolean {
   return (
     /^={3,}$/.test(line) || (/^-{4,}$/.test(line) && Math.abs(line.length - title.length) <= 2)
   );
-}
-
-/** Parses `Title`, `Artist - Title` or `Title by Artist`, if the title is the file name's. */
-function matchFileName(line: string, fileName: SongName): SongFields | undefined {
-  const isTitle = (text: string): boolean =>
-    getNameKey(text.replace(SHEET_SUFFIX, '')) === getNameKey(fileName.title);
-  if (isTitle(line)) return { title: line.replace(SHEET_SUFFIX, '') };
-  const [first = '', second, ...rest] = line.split(/ (?:[-–—]|by) /);
-  if (!second || rest.length > 0) return undefined;
-  if (isTitle(first)) return { title: first, artist: second };
-  return isTitle(second) ? { title: second, artist: first } : undefined;
 }
 
 /** The first line is a heading only on clear evidence, since a wrong guess would drop a sung line. */
@@ -43,7 +32,8 @@ function parseHeading(lines: readonly string[], fileName: SongName): Heading {
   if (isUnderline(second, first)) return { ...fields, lineCount: 2 };
 
   const isFileArtist = !!fileName.artist && getNameKey(second) === getNameKey(fileName.artist);
-  const artist = isFileArtist ? second : BYLINE.exec(second)?.[1];
+  const bylineArtist = isTitleCase(second) ? BYLINE.exec(second)?.[1] : undefined;
+  const artist = isFileArtist ? second : bylineArtist;
   if (matched && artist && !third) return { ...fields, artist, lineCount: 2 };
   return matched && !second ? { ...fields, lineCount: 1 } : { lineCount: 0 };
 }
@@ -53,9 +43,26 @@ function parseHeading(lines: readonly string[], fileName: SongName): Heading {
  * Without `fileName`, the first line is never taken for a heading.
  */
 export function parsePlainText(lines: readonly string[], fileName?: SongName): ParsedSong {
-  const fields = collectFields(lines.slice(0, HEADER_LINE_COUNT));
-  const otherLines = lines.filter((line, index) => index >= HEADER_LINE_COUNT || !parseField(line));
-  const content = dropLeadingBlankLines(otherLines);
-  const { lineCount, ...heading } = fileName ? parseHeading(content, fileName) : { lineCount: 0 };
-  return { ...heading, ...fields, lines: normalizeLines(content.slice(lineCount)) };
+  const isFieldShaped = (line: string, index: number): boolean =>
+    index < HEADER_LINE_COUNT && !!parseField(line);
+  const otherLines = dropLeadingBlankLines(
+    lines.filter((line, index) => !isFieldShaped(line, index)),
+  );
+  const { lineCount, ...heading } = fileName
+    ? parseHeading(otherLines, fileName)
+    : { lineCount: 0 };
+
+  const textIndexes = lines.flatMap((line, index) =>
+    line && !isFieldShaped(line, index) ? index : [],
+  );
+  const bodyIndex = textIndexes[lineCount] ?? lines.length;
+  const isField = (line: string, index: number): boolean =>
+    isFieldShaped(line, index) && (index < bodyIndex || !hasAmbiguousName(line));
+  return {
+    ...heading,
+    ...collectFields(lines.filter(isField)),
+    lines: normalizeLines(
+      lines.filter((line, index) => index >= bodyIndex && !isField(line, index)),
+    ),
+  };
 }
