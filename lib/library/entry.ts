@@ -19,6 +19,8 @@ export interface Entry<Kind extends RecordKind = RecordKind> {
   sentHash?: string;
   /** The version with `sentHash`, kept once `record` differs. */
   sentRecord?: RecordOf<Kind>;
+  /** The hash of the version that a package wrote. While it equals `hash`, no local edit exists. */
+  importedHash?: string;
   /** When this device first stored the tombstone, by its own clock. */
   deletedAtMs?: number;
 }
@@ -35,6 +37,7 @@ const envelope = z.object({
   syncedRecord: z.unknown().optional(),
   sentHash: z.string().optional(),
   sentRecord: z.unknown().optional(),
+  importedHash: z.string().optional(),
   deletedAtMs: z.number().optional(),
 });
 

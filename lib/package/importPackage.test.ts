@@ -16,6 +16,7 @@ import {
 } from '@/dev/testing/packageFixtures';
 import { zipFiles } from '@/dev/testing/zipFiles';
 import { deleteRecord } from '@/lib/library/deletion';
+import { markSynced } from '@/lib/library/entry';
 import { openLibrary } from '@/lib/library/library';
 import { bodyFromPlainText } from '@/lib/lyrics/plainText';
 
@@ -334,6 +335,80 @@ describe('an existing id', () => {
       ids.kiteSong,
       ids.ferrySong,
     ]);
+  });
+
+  test('that was deleted since is reported with the reason', async () => {
+    const device = await createImportedDevice();
+    await deleteRecord(device.library, 'song', ids.kiteSong);
+    const items = await device.importFiles(handWrittenPackage);
+    expect(items.find(({ key }) => key === `song/${ids.kiteSong}`).warning).toBe(
+      'Deleted since. See Recently deleted',
+    );
+  });
+
+  test('that came unedited from an earlier package gets no conflict copy', async () => {
+    const store = memoryRecordStore();
+    for (const files of [
+      handWrittenPackage,
+      patchFile('songs/kite.json', { ...newer, note: 'Capo 2' }),
+    ]) {
+      await (await createPackageDevice({ library: await openLibrary(store) })).importFiles(files);
+    }
+    expect((await openLibrary(store)).list('song')).toHaveLength(2);
+  });
+
+  describe('with an unsynced edit', () => {
+    const editedBody = bodyFromPlainText('Edited on the bus');
+    const newerPackage = patchFile('lyrics/kite.json', { ...newer, body: 'From the package' });
+    const listCopies = ({ library }) =>
+      library.list('lyrics').filter((lyrics) => lyrics.conflictOf);
+
+    async function createEditedDevice() {
+      const device = await createImportedDevice();
+      const record = { ...device.library.get('lyrics', ids.kiteLyrics), body: editedBody };
+      await device.library.save([{ kind: 'lyrics', record }]);
+      return device;
+    }
+
+    test('is replaced by a newer record', async () => {
+      const device = await createEditedDevice();
+      await device.importFiles(newerPackage);
+      expect(device.library.get('lyrics', ids.kiteLyrics).body).toBe(
+        bodyFromPlainText('From the package'),
+      );
+    });
+
+    test.each([
+      ['record', newerPackage],
+      ['tombstone', patchFile('lyrics/kite.json', { ...newer, deleted: true })],
+    ])(
+      'keeps the edit in one conflict copy when a newer %s is imported twice',
+      async (_, files) => {
+        const device = await createEditedDevice();
+        await device.importFiles(files);
+        await device.importFiles(files);
+        expect(listCopies(device)).toMatchObject([
+          { body: editedBody, conflictOf: ids.kiteLyrics },
+        ]);
+      },
+    );
+
+    test('is reported with the name of its conflict copy', async () => {
+      const items = await (await createEditedDevice()).importFiles(newerPackage);
+      expect(items.filter((item) => item.warning)).toMatchObject([
+        { group: 'updated', warning: 'Your version is kept as “Red Kite (conflict)”' },
+      ]);
+    });
+
+    test('gets no conflict copy once the edit is synced', async () => {
+      const device = await createEditedDevice();
+      const entry = device.library.getEntry('lyrics', ids.kiteLyrics);
+      await device.library.runExclusive((writer) =>
+        writer.write([markSynced(entry, { hash: entry.hash, revision: 1 })]),
+      );
+      await device.importFiles(newerPackage);
+      expect(listCopies(device)).toEqual([]);
+    });
   });
 
   test('gets its missing track back', async () => {

@@ -59,6 +59,17 @@ function findMissingLink(library: Library, { kind, record }: ImportDecision): st
   return undefined;
 }
 
+function describeWarnings(library: Library, decision: ImportDecision): string | undefined {
+  const { kind, conflictCopy } = decision;
+  const conflict = conflictCopy && `Your version is kept as “${nameOf(kind, conflictCopy.record)}”`;
+  const warnings = [
+    descriptions[decision.outcome]?.warning,
+    conflict,
+    findMissingLink(library, decision),
+  ];
+  return warnings.filter(Boolean).join(' · ') || undefined;
+}
+
 /** Call after the import is written: links are checked against `library`. */
 export function createImportReport(library: Library, details: ImportDetails): ImportedItem[] {
   const recordItems = details.decisions.flatMap((decision): ImportedItem[] => {
@@ -68,7 +79,7 @@ export function createImportReport(library: Library, details: ImportDetails): Im
     const item = { key: getRowKey(decision), kind, name: nameOf(kind, record), ...description };
 
     const audio = kind === 'audio' ? library.get(kind, record.id) : undefined;
-    if (!audio) return [{ ...item, warning: findMissingLink(library, decision) }];
+    if (!audio) return [{ ...item, warning: describeWarnings(library, decision) }];
     if (!details.storedHashes.has(audio.hash)) return [{ ...item, warning: 'Its file is missing' }];
     const isRestored = item.group === 'skipped' && details.addedHashes.has(audio.hash);
     return [isRestored ? { ...item, ...restoredTrack } : item];

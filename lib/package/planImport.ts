@@ -1,9 +1,11 @@
 import { getRecordPath, type AccountManifest } from '@shared/packageLayout';
 
 import { createChange, createEntry, entryForChange } from '@/lib/library/change';
+import { createConflictCopy } from '@/lib/library/conflictCopy';
 import { getRowKey, isPending, markSynced, type Entry } from '@/lib/library/entry';
 import type { Library } from '@/lib/library/library';
 import { addLinkUpdates } from '@/lib/library/linkUpdates';
+import { hasSameEdits } from '@/lib/sync/editableFields';
 
 import { PackageFileError } from './packageError';
 import type { PackageRecord } from './readRecords';
@@ -23,6 +25,8 @@ export interface ImportDecision extends PackageRecord {
   outcome: ImportOutcome;
   /** The entry to write, if any. */
   entry?: Entry;
+  /** Holds the unsynced edit that `entry` replaces. */
+  conflictCopy?: Entry;
 }
 
 /** The versions that the package copied from the signed-in account, by record path. */
@@ -49,6 +53,26 @@ function getSkipOutcome(
   return local.record.deleted ? 'deletedLocally' : 'notNewer';
 }
 
+function hasUnsyncedEdit(local: Entry): boolean {
+  const { kind, record, syncedRecord } = local;
+  // Two versions of an audio record describe one file, so a copy would preserve nothing.
+  if (kind === 'audio' || record.deleted) return false;
+  if (!isPending(local) || local.hash === local.importedHash) return false;
+  return !syncedRecord || !hasSameEdits(kind, syncedRecord, record);
+}
+
+/** Returns `local` as a conflict copy if writing `incoming` over it would lose an edit. */
+function copyUnsyncedEdit(
+  library: Library,
+  local: Entry,
+  incoming: Entry,
+  nowMs: number,
+): Entry | undefined {
+  const { kind, record } = local;
+  if (!hasUnsyncedEdit(local) || hasSameEdits(kind, record, incoming.record)) return undefined;
+  return createEntry(kind, createConflictCopy(kind, record, library.entries), undefined, nowMs);
+}
+
 /** Decides what importing `item` does. Its `updatedAt` is kept, so a repeated import is a no-op. */
 export function decideImport(
   library: Library,
@@ -66,7 +90,9 @@ export function decideImport(
   const listedVersion = accountVersions[getRecordPath(kind, record.id)];
   // The hashes differ if the file was edited after the download.
   const accountVersion = listedVersion?.hash === incoming.hash ? listedVersion : undefined;
-  const entry = accountVersion ? markSynced(incoming, accountVersion) : incoming;
+  const entry = accountVersion
+    ? markSynced(incoming, accountVersion)
+    : { ...incoming, importedHash: incoming.hash };
   const skipOutcome = local && getSkipOutcome(incoming, local, accountVersion);
   const isLiveLocally = local !== undefined && !local.record.deleted;
 
@@ -75,8 +101,9 @@ export function decideImport(
     return { ...item, outcome: 'alreadyDeleted', entry: isStored ? entry : undefined };
   }
   if (skipOutcome) return { ...item, outcome: skipOutcome };
-  if (record.deleted) return { ...item, outcome: 'deleted', entry };
-  return { ...item, outcome: isLiveLocally ? 'updated' : 'added', entry };
+  const conflictCopy = local && copyUnsyncedEdit(library, local, incoming, nowMs);
+  if (record.deleted) return { ...item, outcome: 'deleted', entry, conflictCopy };
+  return { ...item, outcome: isLiveLocally ? 'updated' : 'added', entry, conflictCopy };
 }
 
 /**
@@ -88,7 +115,9 @@ export function collectEntries(
   decisions: readonly ImportDecision[],
   nowMs: number,
 ): Entry[] {
-  const entries = decisions.flatMap((decision) => decision.entry ?? []);
+  const entries = decisions
+    .flatMap(({ entry, conflictCopy }) => [entry, conflictCopy])
+    .filter((entry) => entry !== undefined);
   const entriesByKey = new Map(entries.map((entry) => [getRowKey(entry), entry]));
   const stateChanges = entries
     .filter(isPending)
