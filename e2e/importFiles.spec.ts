@@ -104,6 +104,25 @@ test('titles and pairings are corrected in the preview, and a bad file stops not
   ]);
 });
 
+test('a track file left by an interrupted import is removed', async ({ page }) => {
+  await seedLibrary(page, { songs: [{ title: 'Red Kite', track: 'tone-3s.mp3' }] });
+  await page.goto('/import');
+  await page.addScriptTag({ path: require.resolve('idb-keyval/dist/umd.js') });
+  const store = await page.evaluateHandle(async () => {
+    const { name } = (await indexedDB.databases()).find((database) =>
+      database.name.startsWith('footlines-tracks-'),
+    );
+    return idbKeyval.createStore(name, 'tracks');
+  });
+  const listHashes = () => store.evaluate((tracks) => idbKeyval.keys(tracks));
+  const expectedHashes = await listHashes();
+  expect(expectedHashes).toHaveLength(1);
+  await store.evaluate((tracks) => idbKeyval.set('orphan', new Blob(['ID3']), tracks));
+
+  await getButton(page, 'Back').click();
+  await expect.poll(listHashes, { timeout: 15_000 }).toEqual(expectedHashes);
+});
+
 test('a script tag stays text on stage and in the editor', async ({ page }) => {
   const markup = '</script><script>document.body.remove()</script>';
   await page.goto('/import');

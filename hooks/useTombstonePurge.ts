@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useTracks } from '@/contexts/TrackContext';
+import { removeOrphanedTracks } from '@/lib/audio/removeOrphanedTracks';
 import { purgeExpiredTombstones } from '@/lib/library/purge';
 
 const PURGE_DELAY_MS = 3000;
@@ -16,7 +17,9 @@ export function useTombstonePurge(): void {
     useCallback(() => {
       const timer = setTimeout(() => {
         // A failed purge loses nothing, and runs again on the next focus.
-        purgeExpiredTombstones(library, trackStore, Date.now()).catch(() => undefined);
+        purgeExpiredTombstones(library, trackStore, Date.now())
+          .then(() => removeOrphanedTracks(library, trackStore))
+          .catch(() => undefined);
       }, PURGE_DELAY_MS);
       return (): void => clearTimeout(timer);
     }, [library, trackStore]),

@@ -55,3 +55,21 @@ test('half a file left by a crash does not pass for the track, and is replaced',
   await store.keep(hash, 'mp3', cachedCopy().uri);
   expect(namesIn('terns')).toEqual([`${hash}.mp3`]);
 });
+
+test('removeAllExcept removes whole and partial files of other hashes', async () => {
+  const store = openTrackStore('swifts');
+  await store.keep(hash, 'mp3', cachedCopy().uri);
+  await store.keep('cd'.repeat(32), 'm4a', cachedCopy().uri);
+  new File(Paths.document, 'songs', 'swifts', `${'ef'.repeat(32)}.part`).create();
+  await store.removeAllExcept(new Set([hash]));
+  expect(namesIn('swifts')).toEqual([`${hash}.mp3`]);
+});
+
+test('removeAllExcept removes nothing while cleanup is suspended', async () => {
+  const store = openTrackStore('wrens');
+  await store.suspendCleanup(async () => {
+    await store.keep(hash, 'mp3', cachedCopy().uri);
+    await store.removeAllExcept(new Set());
+  });
+  expect(await store.has(hash)).toBe(true);
+});

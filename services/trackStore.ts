@@ -13,6 +13,7 @@ export function openTrackStore(bandId: string): TrackStore {
     trackFormats
       .map((format) => new File(directory, `${hash}.${format}`))
       .find((file) => file.exists);
+  let suspensionCount = 0;
 
   return {
     has: async (hash) => storedFile(hash) !== undefined,
@@ -37,6 +38,21 @@ export function openTrackStore(bandId: string): TrackStore {
     },
 
     remove: async (hash) => storedFile(hash)?.delete(),
+
+    suspendCleanup(task) {
+      suspensionCount += 1;
+      return task().finally(() => {
+        suspensionCount -= 1;
+      });
+    },
+
+    async removeAllExcept(hashes) {
+      if (suspensionCount > 0 || !directory.exists) return;
+      for (const file of directory.list()) {
+        const [hash = ''] = file.name.split('.');
+        if (!hashes.has(hash)) file.delete();
+      }
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set, type UseStore } from 'idb-keyval';
+import { clear, createStore, del, delMany, get, keys, set, type UseStore } from 'idb-keyval';
 
 import { trackMimeTypes } from '@/lib/audio/trackFormat';
 import type { TrackStore } from '@/lib/audio/trackStore';
@@ -11,6 +11,7 @@ const openObjectStore = (bandId: string): UseStore =>
 /** Blobs in IndexedDB, which a browser plays from disk without reading them into memory. */
 export function openTrackStore(bandId: string): TrackStore {
   const store = openObjectStore(bandId);
+  const lockName = `footlines-track-cleanup-${bandId}`;
 
   return {
     has: async (hash) => (await get<Blob>(hash, store)) !== undefined,
@@ -29,6 +30,16 @@ export function openTrackStore(bandId: string): TrackStore {
     },
 
     remove: (hash) => del(hash, store),
+
+    suspendCleanup: async (task) => navigator.locks.request(lockName, { mode: 'shared' }, task),
+
+    async removeAllExcept(hashes) {
+      await navigator.locks.request(lockName, { ifAvailable: true }, async (lock) => {
+        if (!lock) return;
+        const orphanedHashes = (await keys<string>(store)).filter((hash) => !hashes.has(hash));
+        if (orphanedHashes.length > 0) await delMany(orphanedHashes, store);
+      });
+    },
   };
 }
 

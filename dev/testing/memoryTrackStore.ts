@@ -3,6 +3,7 @@ import type { TrackStore } from '@/lib/audio/trackStore';
 
 /** A track store in memory. Like the browser's, it reads and returns `blob:` URLs. */
 export function createMemoryTrackStore(blobsByHash = new Map<string, Blob>()): TrackStore {
+  let suspensionCount = 0;
   return {
     has: async (hash) => blobsByHash.has(hash),
 
@@ -19,5 +20,19 @@ export function createMemoryTrackStore(blobsByHash = new Map<string, Blob>()): T
     },
 
     remove: async (hash) => void blobsByHash.delete(hash),
+
+    suspendCleanup(task) {
+      suspensionCount += 1;
+      return task().finally(() => {
+        suspensionCount -= 1;
+      });
+    },
+
+    async removeAllExcept(hashes) {
+      if (suspensionCount > 0) return;
+      for (const hash of blobsByHash.keys()) {
+        if (!hashes.has(hash)) blobsByHash.delete(hash);
+      }
+    },
   };
 }

@@ -13,4 +13,8 @@ export interface TrackStore {
   /** Copies in the file at `sourceUri`, whole or not at all. */
   keep(hash: string, format: TrackFormat, sourceUri: string): Promise<void>;
   remove(hash: string): Promise<void>;
+  /** Runs `task`, which stores files before their records, with `removeAllExcept` disabled. */
+  suspendCleanup<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Removes every file whose hash is not in `hashes`, unless any tab has suspended cleanup. */
+  removeAllExcept(hashes: ReadonlySet<string>): Promise<void>;
 }

@@ -79,7 +79,10 @@ async function parsePackage(
 function assertSongLimit(library: Library, decisions: readonly ImportDecision[]): void {
   const countSongs = (expected: ImportDecision['outcome']): number =>
     decisions.filter(({ kind, outcome }) => kind === 'song' && outcome === expected).length;
-  const addedCount = countSongs('added') - countSongs('deleted');
+  const copyCount = decisions.filter(
+    ({ kind, conflictCopy }) => kind === 'song' && conflictCopy,
+  ).length;
+  const addedCount = countSongs('added') + copyCount - countSongs('deleted');
   if (addedCount > 0 && library.list('song').length + addedCount > limits.librarySongs) {
     throw new Refusal(
       `This package would take the library over its limit of ${countOf(limits.librarySongs, 'song')}.`,
@@ -122,21 +125,23 @@ export async function importPackage(
   const unparsed = await readRecordFiles(recordFiles, readFile);
 
   const trackImporter = new TrackImporter(trackFiles, readFile, task);
-  try {
-    const records = await parsePackage(task.library, unparsed, trackImporter);
-    const audioFiles = records.filter(isAudioRecord).map(({ record }) => record);
-    const storedHashes = await findStoredHashes(task.trackStore, [
-      ...audioFiles,
-      ...task.library.list('audio'),
-    ]);
-    return createImportReport(task.library, {
-      decisions: await commitRecords(task, records, accountVersions),
-      addedHashes: trackImporter.addedHashes,
-      storedHashes,
-      unusedPaths: [...trackImporter.listUnusedPaths(), ...unknownPaths],
-    });
-  } finally {
-    // A failed cleanup leaves only unreferenced files, and must not replace the import's result.
-    await trackImporter.removeUnreferencedTracks().catch(() => undefined);
-  }
+  return task.trackStore.suspendCleanup(async () => {
+    try {
+      const records = await parsePackage(task.library, unparsed, trackImporter);
+      const audioFiles = records.filter(isAudioRecord).map(({ record }) => record);
+      const storedHashes = await findStoredHashes(task.trackStore, [
+        ...audioFiles,
+        ...task.library.list('audio'),
+      ]);
+      return createImportReport(task.library, {
+        decisions: await commitRecords(task, records, accountVersions),
+        addedHashes: trackImporter.addedHashes,
+        storedHashes,
+        unusedPaths: [...trackImporter.listUnusedPaths(), ...unknownPaths],
+      });
+    } finally {
+      // A failed cleanup leaves only unreferenced files, and must not replace the import's result.
+      await trackImporter.removeUnreferencedTracks().catch(() => undefined);
+    }
+  });
 }

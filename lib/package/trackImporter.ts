@@ -1,6 +1,7 @@
 import type { Song } from '@shared/records';
 import { getTrackFormat } from '@shared/trackFile';
 
+import { findReferencedHashes } from '@/lib/audio/removeOrphanedTracks';
 import { formatOfBytes, isAppleLossless, trackFormats } from '@/lib/audio/trackFormat';
 import type { TrackFormat } from '@/lib/audio/trackFormat';
 import { normalizeName } from '@/lib/library/names';
@@ -80,8 +81,7 @@ export class TrackImporter {
   removeUnreferencedTracks(): Promise<void> {
     const { library, trackStore } = this.task;
     return library.runExclusive(async () => {
-      const records = [...library.list('audio'), ...library.listTombstones('audio')];
-      const referencedHashes = new Set(records.map((audio) => audio.hash));
+      const referencedHashes = findReferencedHashes(library);
       for (const hash of this.addedHashes) {
         if (!referencedHashes.has(hash)) await trackStore.remove(hash);
       }

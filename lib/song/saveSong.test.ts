@@ -24,6 +24,7 @@ beforeEach(async () => {
     has: async (key) => files.has(key),
     keep: jest.fn(async (key, _, uri) => void files.set(key, uri)),
     remove: async (key) => void files.delete(key),
+    suspendCleanup: (task) => task(),
   };
 });
 

@@ -55,26 +55,28 @@ export function saveSong(
  * Stores the track file, then calls `save` to write its record. The file is removed again if `save`
  * rejects. Choosing a known file requests its upload, because the account may no longer hold it.
  */
-export async function saveAttachment<Result>(
+export function saveAttachment<Result>(
   library: Library,
   trackStore: TrackStore,
   { audio, track }: Attachment,
   save: (getChanges: () => Change[]) => Promise<Result>,
 ): Promise<Result> {
-  const isNewFile = await keepOnce(trackStore, track);
-  try {
-    return await save(() => {
-      const existing = library.getEntry('audio', audio.id)?.record;
-      return [
-        existing
-          ? createUploadRequest(createLiveAudio(existing))
-          : { kind: 'audio', record: audio },
-      ];
-    });
-  } catch (error) {
-    if (isNewFile) await trackStore.remove(audio.hash).catch(() => undefined);
-    throw error;
-  }
+  return trackStore.suspendCleanup(async () => {
+    const isNewFile = await keepOnce(trackStore, track);
+    try {
+      return await save(() => {
+        const existing = library.getEntry('audio', audio.id)?.record;
+        return [
+          existing
+            ? createUploadRequest(createLiveAudio(existing))
+            : { kind: 'audio', record: audio },
+        ];
+      });
+    } catch (error) {
+      if (isNewFile) await trackStore.remove(audio.hash).catch(() => undefined);
+      throw error;
+    }
+  });
 }
 
 /** Resolves false when the store already held the file. */
