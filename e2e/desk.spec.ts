@@ -66,6 +66,30 @@ test('Back returns to the tab that the site was opened at', async ({ page }) => 
   await expect(newPage).toHaveURL('/files?tab=setlist');
 });
 
+for (const linkName of ['Songs', 'Band']) {
+  test(`Back returns from ${linkName} to a screen opened by its address`, async ({ page }) => {
+    const newPage = await page.context().newPage();
+    await newPage.goto('/pedal');
+    await clickRailLink(newPage, linkName);
+    await expect(newPage).toHaveTitle(`${linkName} · Footlines`);
+    await newPage.goBack();
+    await expect(newPage).toHaveTitle('Pedal Setup · Footlines');
+    await newPage.goForward();
+    await expect(newPage).toHaveTitle(`${linkName} · Footlines`);
+  });
+}
+
+test('Back returns to the previous tab after a rail link closes a screen', async ({ page }) => {
+  const newPage = await page.context().newPage();
+  await newPage.goto('/setlists');
+  await clickRailLink(newPage, 'Pedal');
+  await expect(newPage).toHaveURL('/pedal');
+  await clickRailLink(newPage, 'Songs');
+  await expect(newPage).toHaveURL('/songs');
+  await newPage.goBack();
+  await expect(newPage).toHaveTitle('Setlists · Footlines');
+});
+
 test('Back closes the dialog of the tab that it leaves', async ({ page }) => {
   await seedLibrary(page, { songs: [{ title: 'Driftwood' }] });
   await clickRailLink(page, 'Files');

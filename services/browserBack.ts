@@ -11,3 +11,6 @@ export interface BackGuard {
 export function catchBrowserBack(_guard: BackGuard): () => void {
   return () => undefined;
 }
+
+/** A phone has no browser history. */
+export function preserveHistoryEntry(_nextPathname: string): void {}

@@ -43,3 +43,12 @@ export function catchBrowserBack(guard: BackGuard): () => void {
     handlers = handlers.filter((handler) => handler !== handlePopState);
   };
 }
+
+/**
+ * Pushes a copy of the current entry for `router.dismissTo` to overwrite, so that Back stays on the
+ * site. Skipped while a screen is guarded, because its dismissal can be cancelled.
+ */
+export function preserveHistoryEntry(nextPathname: string): void {
+  if (handlers.length > 0 || nextPathname === location.pathname) return;
+  history.pushState(history.state, '', location.href);
+}

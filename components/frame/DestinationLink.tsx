@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { colors, stagePalette } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
+import { openDestination } from '@/hooks/openDestination';
 
 import type { Destination } from './destinations';
 
@@ -25,7 +26,7 @@ export function DestinationLink({ destination, place }: DestinationLinkProps): R
       aria-label={label}
       aria-current={isCurrent ? 'page' : undefined}
       accessibilityState={{ selected: isCurrent }}
-      onPress={() => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href))}
+      onPress={() => openDestination(href)}
       style={[styles[place], isRail && isCurrent && styles.current]}
     >
       <Icon color={color} size={isRail ? 20 : 24} />
