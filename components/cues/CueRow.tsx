@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { sizes, spacing } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { CueEdit, DraftCue } from '@/lib/cues/cueDraft';
 import { TENTH_MS } from '@/lib/cues/cueTime';
 
@@ -41,6 +42,7 @@ export function CueRow({
   const canPlay = !!onPlayFrom && cue.ms !== undefined;
   // A half-typed time breaks a rule too, so its message is only a hint until the field is left.
   const isAtFault = !!problem && !isTyping;
+  useAnnouncement(isAtFault ? problem : undefined);
   const nudge = (byMs: number): void => onEdit({ type: 'nudge', row, byMs });
 
   return (
@@ -102,6 +104,7 @@ export function CueRow({
       {!!problem && (
         <AppText
           role={isAtFault ? 'alert' : undefined}
+          aria-live={isAtFault ? 'assertive' : undefined}
           variant="detail"
           tone={isAtFault ? 'error' : 'second'}
           style={styles.problem}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { FULL_LEVEL, LOWEST_LEVEL, steppedLevel } from '@/lib/song/trackLevel';
 
 interface TrackLevelProps {
@@ -13,6 +14,8 @@ interface TrackLevelProps {
 }
 
 export function TrackLevel({ level, onChange }: TrackLevelProps): ReactNode {
+  const levelLabel = `${Math.round(level * 100)}%`;
+  useChangeAnnouncement(levelLabel);
   return (
     <View role="group" aria-label="Track level" style={styles.row}>
       <View style={styles.words}>
@@ -30,7 +33,7 @@ export function TrackLevel({ level, onChange }: TrackLevelProps): ReactNode {
         onPress={() => onChange(steppedLevel(level, -1))}
       />
       <AppText variant="badge" aria-live="polite" style={styles.value}>
-        {Math.round(level * 100)}%
+        {levelLabel}
       </AppText>
       <IconButton
         kind="tile"

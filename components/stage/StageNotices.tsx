@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { colors, stagePalette } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useStageSlice } from '@/contexts/StageContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStageLayout } from '@/hooks/useStageLayout';
 import { promptCaption } from '@/lib/stage/captions';
 
@@ -35,6 +36,7 @@ export function StageNotices(): ReactNode {
   const isTrackMissing = useStageSlice(({ track }) => track === 'missing');
   const prompt = useStageSlice(promptCaption);
   const type = { fontSize: noticeSize, lineHeight: Math.round(noticeSize * 1.3) };
+  useAnnouncement(prompt);
 
   return (
     <View

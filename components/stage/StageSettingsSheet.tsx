@@ -9,6 +9,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { usePrefs } from '@/contexts/PrefsContext';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { fontScaleRange, stepFontScale } from '@/lib/prefs';
 
 const switches = [
@@ -22,6 +23,8 @@ const switches = [
 export function StageSettingsSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { prefs, updatePrefs } = usePrefs();
   const { fontScale } = prefs;
+  const scaleLabel = `${fontScale}×`;
+  useChangeAnnouncement(scaleLabel);
 
   return (
     <Sheet title="Stage settings" onClose={onClose}>
@@ -37,7 +40,7 @@ export function StageSettingsSheet({ onClose }: { onClose: () => void }): ReactN
               onPress={() => updatePrefs({ fontScale: stepFontScale(fontScale, -1) })}
             />
             <AppText variant="row" aria-live="polite" style={styles.scale}>
-              {fontScale}×
+              {scaleLabel}
             </AppText>
             <IconButton
               kind="bare"

@@ -21,6 +21,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={2}
+      // Unlike `View`, React Native's `Text` does not pass `aria-live` to TalkBack.
+      accessibilityLiveRegion={rest['aria-live'] === 'off' ? 'none' : rest['aria-live']}
       style={[typography[variant], { color: palette[tone] }, style]}
       {...rest}
     />

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { tint } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -26,6 +27,7 @@ interface BannerProps {
 
 export function Banner({ status, message, detail, icon, onPress }: BannerProps): ReactNode {
   const palette = usePalette();
+  useAnnouncement(status === 'error' || status === 'success' ? message : undefined);
   const tone = status === 'info' ? 'text' : status;
   const ink = palette[tone];
   const wash = status === 'info' ? palette.outline : ink;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/layout';
 import { usePalette } from '@/contexts/PaletteContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
@@ -31,6 +32,7 @@ export function FieldFrame({
   const palette = usePalette();
   const restingEdge = isFocused ? palette.text : palette.outline;
   const edge = error ? palette.error : restingEdge;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -53,7 +55,7 @@ export function FieldFrame({
         {trailing}
       </View>
       {!!error && (
-        <AppText role="alert" variant="note" tone="error">
+        <AppText role="alert" aria-live="assertive" variant="note" tone="error">
           {error}
         </AppText>
       )}
