@@ -11,6 +11,7 @@ import { usePrefs } from '@/contexts/PrefsContext';
 
 import { LoadingScreen } from './LoadingScreen';
 import { Rail } from './Rail';
+import { screenFocusListeners } from './screenFocus';
 import { paperScreenOptions, stageScreenOptions } from './screenOptions';
 
 function LibraryLoading(): ReactNode {
@@ -48,6 +49,7 @@ export function BandFrame(): ReactNode {
         <View style={styles.fill}>
           <Stack
             screenOptions={paperScreenOptions}
+            screenListeners={screenFocusListeners}
             layout={({ children }) => (isLoaded ? <>{children}</> : <LibraryLoading />)}
           >
             <Stack.Screen name="(tabs)" />

@@ -14,6 +14,7 @@ import { spacing } from '@/constants/layout';
 import { useRowTabOrder } from '@/hooks/useRowTabOrder';
 
 import { RestWhileCovered } from './RestWhileCovered';
+import { updateScrollTabStop } from './updateScrollTabStop';
 
 export interface RowListHandle {
   centreRow(index: number): void;
@@ -80,6 +81,7 @@ export function RowList<Row extends { id: string }>({
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={foot}
+            onContentSizeChange={() => updateScrollTabStop(list.current)}
           />
         </RestWhileCovered>
       )}
