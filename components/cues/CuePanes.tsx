@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { FocusableScrollView } from '@/components/ui/FocusableScrollView';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
 
@@ -34,7 +35,7 @@ export function CuePanes({ clock, renderPage, cues }: CuePanesProps): ReactNode 
       </View>
       {isSideBySide && (
         <View style={styles.pane}>
-          <ScrollView {...scrolling}>{renderPage()}</ScrollView>
+          <FocusableScrollView {...scrolling}>{renderPage()}</FocusableScrollView>
         </View>
       )}
     </View>

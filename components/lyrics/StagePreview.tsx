@@ -1,10 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PagePreview } from '@/components/stage/PagePreview';
 import { AppText } from '@/components/ui/AppText';
+import { FocusableScrollView } from '@/components/ui/FocusableScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/layout';
 import { useCornerClearance } from '@/hooks/useCornerClearance';
@@ -59,10 +60,10 @@ export function StagePreview({
           onPress={() => onTurnPage(1)}
         />
       </View>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <FocusableScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <PagePreview pages={pages} pageIndex={pageIndex} hint={hint} />
         {children}
-      </ScrollView>
+      </FocusableScrollView>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { typography } from '@/constants/typography';
@@ -9,6 +9,7 @@ export type Tone = 'text' | 'second' | 'muted' | 'accent' | 'success' | 'warning
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
+  ref?: Ref<Text>;
 }
 
 export function AppText({

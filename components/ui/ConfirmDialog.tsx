@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useOpenQuestion } from '@/contexts/ConfirmContext';
@@ -8,7 +8,9 @@ import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FocusableScrollView } from './FocusableScrollView';
 import { Overlay } from './Overlay';
+import { OverlayHeading } from './OverlayHeading';
 
 /** Shows the question that `useConfirm` asked. Long text scrolls; the buttons stay visible. */
 export function ConfirmDialog(): ReactNode {
@@ -27,12 +29,10 @@ export function ConfirmDialog(): ReactNode {
         onClose={() => answer(false)}
         style={!isLandscapePhone && styles.narrowDialog}
       >
-        <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
+        <FocusableScrollView contentContainerStyle={styles.content}>
+          <OverlayHeading>{title}</OverlayHeading>
           <AppText tone="second">{message}</AppText>
-        </ScrollView>
+        </FocusableScrollView>
         <View style={[styles.buttons, isLandscapePhone && styles.buttonRow]}>
           <Button label={confirmLabel} onPress={() => answer(true)} style={buttonStyle} />
           <Button

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentWidths, spacing } from '@/constants/layout';
@@ -7,6 +7,7 @@ import { usePalette } from '@/contexts/PaletteContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { DocumentTitle } from './DocumentTitle';
+import { FocusableScrollView } from './FocusableScrollView';
 import { ScreenHeader } from './ScreenHeader';
 
 export interface ScreenProps extends PropsWithChildren {
@@ -68,11 +69,14 @@ export function Screen({
           {!!pinned && <View style={styles.pinned}>{pinned}</View>}
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+          <FocusableScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+          >
             <View style={[column, styles.content, { paddingBottom: insets.bottom + 48 }]}>
               {children}
             </View>
-          </ScrollView>
+          </FocusableScrollView>
         ) : (
           children
         )}

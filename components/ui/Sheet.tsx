@@ -1,14 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
-import { AppText } from './AppText';
+import { FocusableScrollView } from './FocusableScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { OverlayHeading } from './OverlayHeading';
 
 /** Below this window height, as on a phone in landscape, the keyboard leaves about 150 points. */
 const minHeightWithKeyboard = 500;
@@ -36,27 +37,21 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
       style={tall && styles.tall}
     >
       <View style={[styles.header, isContentOnly && styles.hidden]}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          numberOfLines={2}
-          style={styles.fill}
-        >
+        <OverlayHeading numberOfLines={2} style={styles.fill}>
           {title}
-        </AppText>
+        </OverlayHeading>
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>
       {tall ? (
         <View style={[styles.content, styles.fill]}>{children}</View>
       ) : (
-        <ScrollView
+        <FocusableScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && styles.last]}
         >
           {children}
           {isContentOnly && footer}
-        </ScrollView>
+        </FocusableScrollView>
       )}
       {!!footer && !isContentOnly && (
         <View style={[styles.content, styles.footer, styles.last]}>{footer}</View>

@@ -1,10 +1,11 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { TrackLevel } from '@/components/song/TrackLevel';
 
 import { Banner } from './Banner';
 import { Field } from './Field';
+import { OverlayHeading } from './OverlayHeading';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 beforeEach(() => announce.mockClear());
@@ -33,4 +34,14 @@ test('VoiceOver announces the track level only when it changes', async () => {
   await render(<TrackLevel level={1} onChange={jest.fn()} />);
   await screen.rerender(<TrackLevel level={0.9} onChange={jest.fn()} />);
   expectAnnouncedOnIos('90%');
+});
+
+test('the screen reader moves to the heading of a sheet', async () => {
+  await render(<OverlayHeading>Stage settings</OverlayHeading>);
+  await waitFor(() =>
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+      expect.anything(),
+      'focus',
+    ),
+  );
 });
