@@ -44,3 +44,14 @@ test('Cancel stays visible in a confirmation with a long title', async ({ page }
 
   await expectFullyVisibleOnSmallScreens(getButton(page.getByRole('alertdialog'), 'Cancel'));
 });
+
+test('the New sheet stays open when a tablet rotates', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await page.getByRole('button', { name: 'New', exact: true }).click();
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  const railLink = page.getByLabel('Pedal', { exact: true });
+  await railLink.waitFor();
+
+  await expect(page.getByRole('dialog', { name: 'Add something new' })).toBeVisible();
+});

@@ -5,6 +5,7 @@ import { ManualSyncSection } from '@/components/package/ManualSyncSection';
 import { SyncControls } from '@/components/sync/SyncControls';
 import { SyncResultList } from '@/components/sync/SyncResultList';
 import { Screen } from '@/components/ui/Screen';
+import { TwoPanes } from '@/components/ui/TwoPanes';
 import { useBand } from '@/contexts/AccountContext';
 import { useSync } from '@/contexts/SyncContext';
 
@@ -12,11 +13,21 @@ export default function SyncRoute(): ReactNode {
   const { hasSessionEnded } = useBand();
   const { results, isSyncing } = useSync();
   return (
-    <Screen title="Sync">
-      <SyncControls />
-      {hasSessionEnded && <ReauthenticationPrompt />}
-      <SyncResultList results={results} />
-      <ManualSyncSection disabled={isSyncing} />
+    <Screen title="Sync" wide>
+      <TwoPanes
+        first={
+          <>
+            <SyncControls />
+            {hasSessionEnded && <ReauthenticationPrompt />}
+          </>
+        }
+        second={
+          <>
+            <SyncResultList results={results} />
+            <ManualSyncSection disabled={isSyncing} />
+          </>
+        }
+      />
     </Screen>
   );
 }

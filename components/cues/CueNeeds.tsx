@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileText from 'lucide-react-native/icons/file-text';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { PartAction } from '@/components/song/PartAction';
+import { PartCard } from '@/components/song/PartCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Lyrics, Song } from '@shared/records';
 
@@ -34,20 +34,18 @@ export function TrackNeeded({ song, isMissing }: { song: Song; isMissing: boolea
     ? `The track of “${song.title}” is not on this device, or will not play.`
     : `“${song.title}” has no backing track.`;
   return (
-    <Card>
-      <AppText role="heading" aria-level={2} variant="barTitle">
-        {isMissing ? 'Track missing' : 'No track yet'}
-      </AppText>
-      <AppText tone="second">
-        {cause} Pages turn by themselves only while one plays. You can still type the times.
-      </AppText>
-      <Button
-        kind="tinted"
-        size="compact"
-        icon={AudioLines}
-        label="Attach a track"
-        onPress={() => router.push(`/song/${song.id}`)}
-      />
-    </Card>
+    <PartCard
+      vacant
+      icon={AudioLines}
+      title={isMissing ? 'Track missing' : 'No track yet'}
+      detail={`${cause} Pages turn by themselves only while one plays. You can still type the times.`}
+      actions={
+        <PartAction
+          icon={Paperclip}
+          label="Attach a track"
+          onPress={() => router.push(`/song/${song.id}`)}
+        />
+      }
+    />
   );
 }

@@ -51,7 +51,7 @@ function EmptyFileList({ kind }: { kind: NamedKind }): ReactNode {
 /** One tab of File Manager: the records of `kind` that match `query`, with their actions. */
 export function FileList({ kind, query }: { kind: NamedKind; query: string }): ReactNode {
   const records = useRecordSearch(kind, query);
-  const columnStyle = useColumnStyle();
+  const columnStyle = useColumnStyle(true);
   const { deleteItem } = useFileActions();
   const packageTask = usePackageTask();
   const [selectedItem, setSelectedItem] = useState<FileItem>();

@@ -28,7 +28,7 @@ interface FileListHeaderProps {
 export function FileListHeader({ countLabel, onImport, onExport }: FileListHeaderProps): ReactNode {
   const isPhone = useBreakpoint() === 'phone';
   return (
-    <View style={[useColumnStyle(), styles.header, !isPhone && styles.singleRow]}>
+    <View style={[useColumnStyle(true), styles.header, !isPhone && styles.singleRow]}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"

@@ -21,34 +21,40 @@ export function Rail(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const insets = useSafeAreaInsets();
   const isOnStage = usePathname() === '/perform';
-  if (useBreakpoint() !== 'wide' || isOnStage) return null;
+  const isVisible = useBreakpoint() === 'wide';
+  if (isOnStage) return null;
 
+  // The sheet is outside the rail, so that it stays open when a rotation hides the rail.
   return (
-    <View
-      role="navigation"
-      style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-    >
-      <DarkSurface>
-        <PedalArea>
-          <ScrollView contentContainerStyle={styles.content}>
-            <View style={styles.brand}>
-              <Wordmark size={28} />
-            </View>
-            <Button
-              size="compact"
-              icon={Plus}
-              label="New"
-              onPress={() => setIsAdding(true)}
-              style={styles.add}
-            />
-            {railDestinations.map((destination) => (
-              <DestinationLink key={destination.href} destination={destination} place="rail" />
-            ))}
-          </ScrollView>
-        </PedalArea>
-      </DarkSurface>
+    <>
+      {isVisible && (
+        <View
+          role="navigation"
+          style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        >
+          <DarkSurface>
+            <PedalArea>
+              <ScrollView contentContainerStyle={styles.content}>
+                <View style={styles.brand}>
+                  <Wordmark size={28} />
+                </View>
+                <Button
+                  size="compact"
+                  icon={Plus}
+                  label="New"
+                  onPress={() => setIsAdding(true)}
+                  style={styles.add}
+                />
+                {railDestinations.map((destination) => (
+                  <DestinationLink key={destination.href} destination={destination} place="rail" />
+                ))}
+              </ScrollView>
+            </PedalArea>
+          </DarkSurface>
+        </View>
+      )}
       {isAdding && <NewItemSheet onClose={() => setIsAdding(false)} />}
-    </View>
+    </>
   );
 }
 

@@ -23,30 +23,35 @@ export function TabBar(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const insets = useSafeAreaInsets();
   const isLandscapePhone = useIsLandscapePhone();
-  if (useBreakpoint() === 'wide') return null;
+  const isVisible = useBreakpoint() !== 'wide';
   const safeArea = {
     paddingBottom: Math.max(insets.bottom, 4),
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
 
+  // The sheet is outside the bar, so that it stays open when a rotation hides the bar.
   return (
-    <View role="navigation" style={[styles.bar, safeArea]}>
-      <DarkSurface>
-        <PedalArea>
-          <View style={styles.half}>{tabs.slice(0, 2)}</View>
-          <Tappable
-            aria-label="New"
-            onPress={() => setIsAdding(true)}
-            style={[styles.plus, isLandscapePhone ? styles.inlinePlus : styles.raisedPlus]}
-          >
-            <Plus color={colors.onCrimson} size={28} />
-          </Tappable>
-          <View style={styles.half}>{tabs.slice(2)}</View>
-        </PedalArea>
-      </DarkSurface>
+    <>
+      {isVisible && (
+        <View role="navigation" style={[styles.bar, safeArea]}>
+          <DarkSurface>
+            <PedalArea>
+              <View style={styles.half}>{tabs.slice(0, 2)}</View>
+              <Tappable
+                aria-label="New"
+                onPress={() => setIsAdding(true)}
+                style={[styles.plus, isLandscapePhone ? styles.inlinePlus : styles.raisedPlus]}
+              >
+                <Plus color={colors.onCrimson} size={28} />
+              </Tappable>
+              <View style={styles.half}>{tabs.slice(2)}</View>
+            </PedalArea>
+          </DarkSurface>
+        </View>
+      )}
       {isAdding && <NewItemSheet onClose={() => setIsAdding(false)} />}
-    </View>
+    </>
   );
 }
 

@@ -99,5 +99,5 @@ export function ImportOutcomes({ fileImport, outcomes }: ImportOutcomesProps): R
 const styles = StyleSheet.create({
   header: { gap: spacing.section, paddingBottom: spacing.row },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.row },
-  button: { flexGrow: 1, flexBasis: 140 },
+  button: { flexGrow: 1, flexBasis: 140, paddingHorizontal: spacing.row },
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -30,6 +31,7 @@ export function NothingToPerform({ problem, setlistId }: NothingToPerformProps):
         hint="Add the songs in the order you will play them, then open it again."
         action={{
           label: 'Add songs',
+          icon: Plus,
           onPress: () => router.replace({ pathname: '/setlist/[id]', params: { id: setlist.id } }),
         }}
       />

@@ -17,6 +17,7 @@ import { radii, spacing } from '@/constants/layout';
 import { PaletteContext, usePalette } from '@/contexts/PaletteContext';
 import { PedalArea } from '@/contexts/PedalAreaContext';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useModalLayer } from '@/hooks/useOverlays';
 
 interface OverlayProps extends PropsWithChildren {
@@ -54,6 +55,8 @@ function OverlayLayer({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isBottom = placement === 'bottom';
+  const isLandscapePhone = useIsLandscapePhone();
+  const verticalMargin = isLandscapePhone ? spacing.row : spacing.gutter;
   const isKeyboardOpen = useIsKeyboardOpen();
   // An open keyboard already covers the home indicator or navigation bar.
   const bottomInset = isKeyboardOpen ? 0 : insets.bottom;
@@ -79,7 +82,7 @@ function OverlayLayer({
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.frame, styles[placement], { paddingTop: insets.top + spacing.gutter }]}
+        style={[styles.frame, styles[placement], { paddingTop: insets.top + verticalMargin }]}
       >
         <Animated.View
           role={role}
@@ -90,7 +93,11 @@ function OverlayLayer({
             { backgroundColor: palette.page, borderColor: palette.rule },
             isBottom
               ? [styles.sheet, sheetPadding]
-              : [styles.dialog, { marginBottom: bottomInset + spacing.gutter }],
+              : [
+                  styles.dialog,
+                  isLandscapePhone && styles.wideDialog,
+                  { marginBottom: bottomInset + verticalMargin },
+                ],
             style,
             rising,
           ]}
@@ -117,4 +124,5 @@ const styles = StyleSheet.create({
   panel: { width: '100%', flexShrink: 1, overflow: 'hidden' },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, borderTopWidth: 1 },
   dialog: { maxWidth: 520, borderRadius: radii.dialog, borderWidth: 1 },
+  wideDialog: { maxWidth: 620 },
 });

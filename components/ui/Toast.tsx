@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   place: {
     position: 'absolute',
     right: '17%',
+    maxWidth: 560,
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },

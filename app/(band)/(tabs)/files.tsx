@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { spacing } from '@/constants/layout';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import type { NamedKind } from '@/lib/library/nameRule';
 
@@ -22,12 +23,14 @@ export default function FileManagerScreen(): ReactNode {
   const { createLabel, searchPlaceholder } = fileKinds[kind];
   const [query, setQuery] = useState('');
   const isLandscapePhone = useIsLandscapePhone();
-  const filterStyle = isLandscapePhone && styles.fill;
+  const hasFilterRow = useBreakpoint() === 'wide' || isLandscapePhone;
+  const filterStyle = hasFilterRow && styles.fill;
 
   return (
     <Screen
       title="File Manager"
       tab
+      wide
       scroll={false}
       action={
         <IconButton
@@ -38,7 +41,7 @@ export default function FileManagerScreen(): ReactNode {
         />
       }
       pinned={
-        <View style={[styles.filters, isLandscapePhone && styles.filterRow]}>
+        <View style={[styles.filters, hasFilterRow && styles.filterRow]}>
           <View style={filterStyle}>
             <SegmentedTabs
               label="File type"
