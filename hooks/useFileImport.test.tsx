@@ -6,6 +6,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { digest } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
 
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useTracks } from '@/contexts/TrackContext';
@@ -31,6 +32,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   return actual;
 });
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-keep-awake');
 jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), digest: jest.fn() }));
 jest.mock('@/contexts/LibraryContext', () => ({ useLibrary: jest.fn() }));
 jest.mock('@/contexts/TrackContext', () => ({ useTracks: jest.fn() }));
@@ -82,6 +84,14 @@ beforeEach(() => {
   newId.mockImplementation(() => randomUUID());
   openPlayerAt.mockImplementation(async () => fakePlayer(8000));
   readTrackTags.mockRejectedValue(new Error('Corrupt tag'));
+});
+
+test('the screen stays awake while files are being read', async () => {
+  const { result } = await renderImport();
+  mockPicker();
+  openPlayerAt.mockReturnValue(new Promise(() => undefined));
+  act(() => result.current.pickFiles());
+  await waitFor(() => expect(activateKeepAwakeAsync).toHaveBeenCalledWith('file-import'));
 });
 
 test('picked lyrics and a track become one song with a stored file and cues', async () => {

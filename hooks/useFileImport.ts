@@ -11,6 +11,7 @@ import { runImport, type ItemOutcome } from '@/lib/import/runImport';
 import { explain, Refusal } from '@/lib/refusal';
 import { pickImportFiles, readImportFiles } from '@/services/importFiles';
 import { newId } from '@/services/newId';
+import { stayAwake } from '@/services/stayAwake';
 
 export interface FileImport {
   sources: readonly ImportSource[];
@@ -98,6 +99,10 @@ export function useFileImport(): FileImport {
       });
     },
   });
+
+  // A phone suspends the app when its screen locks.
+  const isRunning = progress !== undefined;
+  useEffect(() => (isRunning ? stayAwake('file-import') : undefined), [isRunning]);
 
   return {
     sources,

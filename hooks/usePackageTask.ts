@@ -12,6 +12,7 @@ import {
   type PackageAction,
   type PackageResult,
 } from '@/services/packageActions';
+import { stayAwake } from '@/services/stayAwake';
 
 export type { PackageAction, PackageResult };
 
@@ -63,9 +64,13 @@ export function usePackageTask(): PackageTaskState {
     },
   });
 
+  // A phone suspends the app when its screen locks.
+  const isRunning = mutation.isPending;
+  useEffect(() => (isRunning ? stayAwake('package') : undefined), [isRunning]);
+
   return {
     action: progress || mutation.isError ? mutation.variables : undefined,
-    isRunning: mutation.isPending,
+    isRunning,
     progress,
     result: mutation.data,
     error: mutation.error,
