@@ -1,4 +1,5 @@
 import type { ServerSettings } from './emulator';
+import { assertHermesCompatible } from './hermes/scanBundles';
 import { run } from './script';
 import { addManifestAndPolicy } from './site/page';
 import { assertNoSecrets } from './site/secrets';
@@ -29,8 +30,9 @@ export function exportPhoneBundles(): void {
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   run(
     'npx',
-    ['expo', 'export', ...platforms, ...bytecode, '--output-dir', PHONE_BUNDLES],
+    ['expo', 'export', ...platforms, ...bytecode, '--source-maps', '--output-dir', PHONE_BUNDLES],
     OFFLINE_ENV,
   );
   assertNoSecrets(PHONE_BUNDLES);
+  assertHermesCompatible(PHONE_BUNDLES);
 }

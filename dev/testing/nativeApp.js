@@ -7,14 +7,6 @@ jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
-// The library selects its Node code path if `Buffer` exists, which it does not on Hermes.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  globalThis.Buffer = undefined;
-  const actual = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  globalThis.Buffer = nodeBuffer;
-  return actual;
-});
 jest.mock('@/services/newId', () => ({ newId: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('@/services/settings', () => ({
   settings: { supabaseUrl: 'https://project.invalid', supabaseAnonKey: 'public-key' },
