@@ -11,6 +11,7 @@ let library, song, otherSong, audio, upload, storedHashes;
 
 const trackStore = {
   has: async (hash) => storedHashes.has(hash),
+  suspendCleanup: (task) => task(),
   remove: async (hash) => void storedHashes.delete(hash),
 };
 const linkTrack = (base, audioFileId, attachment) =>
