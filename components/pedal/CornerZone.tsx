@@ -29,6 +29,7 @@ export function CornerZone({
     if (!onLongPress) return tap;
     const longPress = Gesture.LongPress()
       .runOnJS(true)
+      .withTestId('corner-long-press')
       .minDuration(HOLD_MS)
       .onStart(() => onLongPress());
     return Gesture.Simultaneous(tap, longPress);
