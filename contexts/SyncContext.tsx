@@ -14,7 +14,7 @@ import { addResults, type SyncResult } from '@/lib/sync/syncResult';
 import { syncStateSchema } from '@/lib/sync/syncState';
 import { subscribeToOtherTabWrites } from '@/services/otherTabs';
 import { stayAwake } from '@/services/stayAwake';
-import { withSyncLock } from '@/services/syncLock';
+import { syncLock } from '@/services/syncLock';
 
 import { useAccount, useBand } from './AccountContext';
 
@@ -44,6 +44,10 @@ export const [SyncProvider, useSync] = createContextHook(() => {
   }, [state, stateKey]);
   useEffect(() => () => abortController.current?.abort(), []);
 
+  function cancelSync(): void {
+    abortController.current?.abort();
+  }
+
   function createDevice(localData: LocalData, signal: AbortSignal): SyncDevice {
     const server = connectRecordServer(accountStore, signal);
     return { ...localData, server, state, now: Date.now };
@@ -55,13 +59,13 @@ export const [SyncProvider, useSync] = createContextHook(() => {
     setProgress(undefined);
     setResults([]);
     clearError();
-    const summary = await withSyncLock(localId, () =>
+    const sync = (): Promise<SyncSummary> =>
       runSync(createDevice(localData, signal), {
         signal,
         onProgress: setProgress,
         onResults: (added) => setResults((previous) => addResults(previous, added)),
-      }),
-    );
+      });
+    const summary = await syncLock.tryRun(localId, sync, cancelSync);
     if (!summary) throw new Refusal('This device is already syncing, perhaps in another tab.');
     return summary;
   }
@@ -104,6 +108,6 @@ export const [SyncProvider, useSync] = createContextHook(() => {
     error,
     clearError,
     startSync: mutation.mutate,
-    cancelSync: (): void => abortController.current?.abort(),
+    cancelSync,
   };
 });

@@ -161,6 +161,26 @@ test('sign-out removes even fully synced data only after confirmation', async ({
   );
 });
 
+test('sign-out with data removal first cancels a sync in another tab', async ({
+  page,
+  context,
+}) => {
+  await seedLibrary(page, library);
+  const syncingTab = await context.newPage();
+  await syncingTab.route('**/storage/v1/object/**', () => undefined);
+  await syncingTab.goto('/sync');
+  await getButton(syncingTab, 'Sync now').click();
+  await expect(syncingTab.getByRole('progressbar', { name: /^Uploading/ })).toBeVisible();
+
+  const sheet = await openBandSheet(page, 'Sign out this device');
+  await sheet.getByRole('switch').click();
+  await getButton(sheet, 'Sign out and remove data').click();
+  await getButton(page, 'Remove and sign out').click();
+
+  await expectSignIn(syncingTab);
+  expect(await countStoredItems(page)).toEqual({ records: 0, tracks: 0 });
+});
+
 test('sign-out applies to every tab', async ({ page, context }) => {
   const secondTab = await context.newPage();
   await secondTab.goto('/');

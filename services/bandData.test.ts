@@ -8,10 +8,12 @@ import { bandKey } from '@/lib/storage/bandKey';
 
 import { removeBandData, resetSyncState } from './bandData';
 import { openRecordStore } from './recordStore';
+import { syncLock } from './syncLock';
 import { openTrackStore } from './trackStore';
 
 const trackHash = 'ab'.repeat(32);
 const syncedBandData = { recordCount: 2, pendingCount: 0, hasTrack: true, syncState: '{}' };
+const emptyBandData = { recordCount: 0, pendingCount: 0, hasTrack: false, syncState: null };
 
 async function seedSyncedBand(localId) {
   const store = openRecordStore(localId);
@@ -44,12 +46,24 @@ beforeEach(async () => {
 
 it('removeBandData deletes the records, tracks and sync state', async () => {
   await removeBandData('band');
-  expect(await readBandData('band')).toEqual({
-    recordCount: 0,
-    pendingCount: 0,
-    hasTrack: false,
-    syncState: null,
-  });
+  expect(await readBandData('band')).toEqual(emptyBandData);
+});
+
+it('removeBandData cancels a running sync and deletes its last writes', async () => {
+  let cancelSync;
+  const cancellation = new Promise((resolve) => (cancelSync = resolve));
+  const writeAfterCancellation = () => cancellation.then(() => seedSyncedBand('band'));
+  const sync = syncLock.tryRun('band', writeAfterCancellation, cancelSync);
+
+  await Promise.all([removeBandData('band'), sync]);
+
+  expect(await readBandData('band')).toEqual(emptyBandData);
+});
+
+it('no sync starts while removeBandData runs', async () => {
+  const sync = jest.fn();
+  await Promise.all([removeBandData('band'), syncLock.tryRun('band', sync, jest.fn())]);
+  expect(sync).not.toHaveBeenCalled();
 });
 
 it('resetSyncState keeps the data and marks every record as pending', async () => {

@@ -14,8 +14,14 @@ export interface SyncDevice {
   now: () => number;
 }
 
-/** Runs `task`, or resolves with undefined if a sync of `bandId` is already running on the device. */
-export type SyncLock = <Result>(
-  bandId: string,
-  task: () => Promise<Result>,
-) => Promise<Result | undefined>;
+/** Allows one sync of a band at a time on the device, across browser tabs. */
+export interface SyncLock {
+  /** Runs `sync`, or resolves with undefined if the lock is held. `cancelSync` must end `sync`. */
+  tryRun<Result>(
+    bandId: string,
+    sync: () => Promise<Result>,
+    cancelSync: () => void,
+  ): Promise<Result | undefined>;
+  /** Cancels a running sync, waits for its last write, then runs `task` under the lock. */
+  preempt(bandId: string, task: () => Promise<void>): Promise<void>;
+}
