@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { connectDatabase } from '@/dev/testing/database';
 import { clearFaults, dropRequest, injectFault } from '@/dev/testing/networkFaults';
+import { backUpBand } from '@/dev/testing/syncDatabase';
+import { editRecord, getNames, syncInOrder } from '@/dev/testing/syncFixtures';
 import { TestDevice } from '@/dev/testing/testDevice';
 import {
   addSongWithTrack,
@@ -17,10 +20,12 @@ import { listMediaTracks } from './mediaList';
 import { fetchRemoteMedia } from './remoteMedia';
 import { runUploadQueue } from './uploadQueue';
 
+const sql = connectDatabase();
 let laptop, phone;
 
 beforeEach(async () => ([laptop, phone] = await createTrackDevices()));
 afterEach(clearFaults);
+afterAll(() => sql.end());
 
 async function listTracks({ account, library, trackStore }) {
   const deviceHashes = await findStoredHashes(trackStore, library.list('audio'));
@@ -125,6 +130,21 @@ describe('upload', () => {
     expect(await listStatuses(laptop)).toEqual(['A.mp3: stored']);
     expect(jobs.map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1]);
   });
+
+  test('does not hide a server restore from the next sync', async () => {
+    const { songId } = await addSongWithTrack(laptop, 'A');
+    await laptop.sync();
+    const restoreBackup = await backUpBand(sql, laptop.account.requireAccount().id);
+    await editRecord(laptop, 'song', songId, { title: 'Edited' });
+    await addSongWithTrack(laptop, 'New');
+    await laptop.sync();
+    await restoreBackup();
+
+    await runJobs([createFileJob('B.mp3')]);
+    await syncInOrder(laptop, phone);
+
+    expect(getNames(phone, 'song')).toEqual(['Edited', 'New']);
+  });
 });
 
 describe('delete', () => {
@@ -160,6 +180,15 @@ describe('delete', () => {
 
     await phone.sync();
     expect(phone.library.list('audio')).toEqual([]);
+  });
+
+  test('an unused track leaves every library when a device that never synced it deletes it', async () => {
+    await runJobs([createFileJob('A.mp3')]);
+    await deleteFirstTrack(phone);
+
+    await laptop.sync();
+    expect(laptop.library.list('audio')).toEqual([]);
+    expect(await phone.sync()).toEqual([]);
   });
 
   test('a song that attached the track on another device keeps it', async () => {

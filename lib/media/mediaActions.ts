@@ -3,7 +3,9 @@ import { getStoredTrackName } from '@shared/trackFile';
 
 import { getErrorCode } from '@/lib/account/accountError';
 import { createChange } from '@/lib/library/change';
+import type { Entry } from '@/lib/library/entry';
 import type { Library } from '@/lib/library/library';
+import { recordHash } from '@/lib/library/recordHash';
 import { findSongsUsing } from '@/lib/library/references';
 import { Refusal } from '@/lib/refusal';
 import { saveAttachment, type Attachment } from '@/lib/song/saveSong';
@@ -74,6 +76,19 @@ export async function uploadDeviceTrack(
   return audio;
 }
 
+/** Stores the track's live records that only the server has, so that this device can delete them. */
+function storeRemoteRecords(library: Library, track: MediaTrack): Promise<void> {
+  return library.runExclusive((writer) => {
+    const entries = track.records
+      .filter(({ id, deleted }) => !deleted && !library.getEntry('audio', id))
+      .map((record): Entry => {
+        const hash = recordHash(record);
+        return { kind: 'audio', record, hash, syncedHash: hash };
+      });
+    return writer.write(entries);
+  });
+}
+
 /** Deletes the track's records, unless a song uses it. */
 export function deleteUnusedRecords(library: Library, track: MediaTrack): Promise<void> {
   return library.update(() => {
@@ -86,8 +101,9 @@ export function deleteUnusedRecords(library: Library, track: MediaTrack): Promis
 
 /** Removes the stored object. Songs keep their link, so a device that holds the file still plays it. */
 export async function deleteStoredTrack(services: TrackServices, track: MediaTrack): Promise<void> {
-  const records = findLocalRecords(services.library, track);
   await services.account.callServer((band, api) => api.removeStoredTracks(band, [track.id]));
+  if (track.songs.length === 0) await storeRemoteRecords(services.library, track);
+  const records = findLocalRecords(services.library, track);
   await deleteUnusedRecords(services.library, track);
   // A live record that stayed pending would make the next sync upload the file again.
   await publishRecords(services, records);

@@ -1,6 +1,7 @@
 import type { AudioFile, RecordOf, Song } from '@shared/records';
 import { getStoredTrackName } from '@shared/trackFile';
 
+import { groupBy } from '@/lib/groupBy';
 import { isPending } from '@/lib/library/entry';
 import type { Library } from '@/lib/library/library';
 import { compareNames } from '@/lib/library/names';
@@ -15,6 +16,8 @@ export interface MediaTrack {
   sizeBytes: number;
   /** Undefined for a stored object that no record describes. */
   audio?: AudioFile;
+  /** Every record of the file, including tombstones and those that this device has not synced. */
+  records: readonly AudioFile[];
   songs: readonly Song[];
   /** The songs in Recently deleted that link to the track. */
   deletedSongs: readonly Song[];
@@ -36,13 +39,6 @@ function mergeRecords<Kind extends 'song' | 'audio'>(
     }
   }
   return [...recordsById.values()];
-}
-
-// Hermes has no Map.groupBy.
-function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) groups.set(getKey(item), [...(groups.get(getKey(item)) ?? []), item]);
-  return groups;
 }
 
 /**
@@ -70,6 +66,7 @@ export function listMediaTracks(
       name: audio?.fileName ?? `Unnamed track ${id.slice(0, 6)}`,
       sizeBytes,
       audio,
+      records,
       songs: linkedSongs.filter(({ deleted }) => !deleted),
       deletedSongs: linkedSongs.filter(({ deleted }) => deleted),
       status,

@@ -44,7 +44,8 @@ export async function countChanges(device: SyncDevice): Promise<SyncCounts> {
       if (result?.outcome === 'conflict') {
         conflictCount += 1;
       } else {
-        downloadKeys.add(getRowKey(version));
+        const staysDeleted = !result && entries.every(({ record }) => record.deleted);
+        if (!staysDeleted) downloadKeys.add(getRowKey(version));
         uploadCount += entries.filter(isPending).length;
       }
     }

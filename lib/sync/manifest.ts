@@ -1,3 +1,4 @@
+import { AccountError } from '@/lib/account/accountError';
 import { findVersion, type Entry } from '@/lib/library/entry';
 
 import type { ManifestEntry, ManifestPage, RecordServer } from './recordServer';
@@ -29,9 +30,13 @@ async function readAllPages(
   return { ...page, since, entries };
 }
 
+function countLiveEntries({ entries }: Manifest): number {
+  return [...entries.values()].filter((entry) => !entry.deleted).length;
+}
+
 /** The server's `liveCount`, as implied by the last-synced versions and the changes since. */
 function getExpectedLiveCount(localEntries: LocalEntries, changes: Manifest): number {
-  let liveCount = [...changes.entries.values()].filter((entry) => !entry.deleted).length;
+  let liveCount = countLiveEntries(changes);
   for (const [key, local] of localEntries) {
     const syncedVersion = findVersion(local, local.syncedHash);
     if (syncedVersion?.deleted === false && !changes.entries.has(key)) liveCount += 1;
@@ -39,25 +44,39 @@ function getExpectedLiveCount(localEntries: LocalEntries, changes: Manifest): nu
   return liveCount;
 }
 
+/** The highest server revision among `localEntries`; 0 if none has been synced. */
+export function getHighestRevision(localEntries: LocalEntries): number {
+  let highestRevision = 0;
+  for (const { syncedRevision = 0 } of localEntries.values()) {
+    highestRevision = Math.max(highestRevision, syncedRevision);
+  }
+  return highestRevision;
+}
+
 /**
  * Reads the changes after `cursor`. Reads the complete manifest instead if the server was restored,
- * purged a tombstone that this device never saw, or holds records that this device has lost.
+ * purged a tombstone that this device never saw or holds records that this device has lost, or if
+ * the changes omit one of `requiredKeys`.
  */
 export async function readManifest(
   server: RecordServer,
   localEntries: LocalEntries,
   cursor: number,
+  requiredKeys: readonly string[] = [],
 ): Promise<Manifest> {
-  let knownRevision = cursor;
-  for (const { syncedRevision = 0 } of localEntries.values()) {
-    knownRevision = Math.max(knownRevision, syncedRevision);
+  const knownRevision = Math.max(cursor, getHighestRevision(localEntries));
+  if (cursor > 0) {
+    const changes = await readAllPages(server, cursor, knownRevision);
+    const isSufficient =
+      changes.restoredRevision === null &&
+      changes.purgeRevision <= cursor &&
+      changes.liveCount === getExpectedLiveCount(localEntries, changes) &&
+      requiredKeys.every((key) => changes.entries.has(key));
+    if (isSufficient) return changes;
   }
 
-  const changes = await readAllPages(server, cursor, knownRevision);
-  const isSufficient =
-    cursor === 0 ||
-    (changes.restoredRevision === null &&
-      changes.purgeRevision <= cursor &&
-      changes.liveCount === getExpectedLiveCount(localEntries, changes));
-  return isSufficient ? changes : readAllPages(server, 0, knownRevision);
+  const manifest = await readAllPages(server, 0, knownRevision);
+  // Absence from the complete manifest can delete a record, so a partial listing is a failed read.
+  if (countLiveEntries(manifest) < manifest.liveCount) throw new AccountError('unreachable');
+  return manifest;
 }

@@ -65,7 +65,9 @@ export function resolveVersion(
   const isRemoteKept = serializeContent(merged) === serializeContent(record);
   const entry = isRemoteKept ? downloaded : createEntry(kind, merged, downloaded, nowMs);
   if (!losingVersion) {
-    return isRemoteKept ? download : { entries: [entry], result: createResult(entry, 'merged') };
+    if (isRemoteKept) return download;
+    // A local deletion that stands is reported when it is uploaded.
+    return { entries: [entry], result: merged.deleted ? undefined : createResult(entry, 'merged') };
   }
 
   const copyRecord = createConflictCopy(kind, losingVersion, localEntries);

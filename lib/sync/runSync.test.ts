@@ -188,6 +188,16 @@ describe('changes on both sides, where the tablet’s are newer', () => {
     expect(phone.library.get('setlist', ids.setlist).songIds).toEqual([ids.song, ids.otherSong]);
   });
 
+  test('a song that both devices deleted is not counted or reported as a download', async () => {
+    await editRecord(phone, 'song', ids.song, { note: 'Capo 2' });
+    await deleteRecord(phone.library, 'song', ids.song);
+    await deleteRecord(tablet.library, 'song', ids.song);
+    await phone.sync();
+
+    expect(await tablet.countChanges()).toEqual(createCounts(0, 1, 0));
+    expect(await tablet.sync()).toMatchObject([{ name: 'Low Tide', outcome: 'deletedRemotely' }]);
+  });
+
   test('deleting a song does not conflict with an edit to its setlist', async () => {
     const songIds = [ids.otherSong, ids.song, ids.otherSong];
     await editRecord(phone, 'setlist', ids.setlist, { songIds });

@@ -36,6 +36,8 @@ export interface SyncSummary {
 class SyncRun {
   /** The records that failed in either direction, which this run does not upload. */
   private readonly blockedKeys = new Set<string>();
+  /** The uploads that the last round lost. The server's version can be older than the cursor. */
+  private outdatedKeys: string[] = [];
   private cursor = 0;
 
   constructor(
@@ -49,7 +51,7 @@ class SyncRun {
 
     let isOutdated = true;
     for (let round = 0; isOutdated && round < maxRoundCount; round += 1) {
-      const manifest = await readManifest(server, library.entries, this.cursor);
+      const manifest = await readManifest(server, library.entries, this.cursor, this.outdatedKeys);
       const pull = await this.pullChanges(manifest);
       const push = await this.pushChanges(manifest.revision);
       isOutdated = pull.isOutdated || push.isOutdated;
@@ -111,14 +113,16 @@ class SyncRun {
     const addProgress = this.startProgress('upload', entries.length);
     let revision = manifestRevision;
     let isOutdated = false;
+    this.outdatedKeys = [];
     await uploadRecords(library, server, entries, (batch) => {
-      isOutdated ||= batch.outdatedCount > 0 || batch.previousRevision !== revision;
+      this.outdatedKeys.push(...batch.outdatedKeys);
+      isOutdated ||= batch.outdatedKeys.length > 0 || batch.previousRevision !== revision;
       revision = batch.revision;
       for (const { key, outcome } of batch.results) {
         if (outcome === 'rejected') this.blockedKeys.add(key);
       }
       this.options.onResults(batch.results);
-      addProgress(batch.results.length + batch.outdatedCount);
+      addProgress(batch.results.length + batch.outdatedKeys.length);
     });
 
     // Every revision since the manifest is this device's own, so it need not be read back.

@@ -76,6 +76,20 @@ describe('a tablet that was away for 45 days, while a song was deleted and purge
     expect(getNames(phone, 'song')).toEqual([]);
   });
 
+  test.each([
+    ['empty', () => []],
+    ['partial', (entries) => entries.slice(1)],
+  ])('deletes nothing if the complete manifest is %s', async (_name, selectEntries) => {
+    const intercept = async (_method, send) => {
+      const page = await send();
+      return { ...page, entries: selectEntries(page.entries) };
+    };
+
+    await expect(tablet.sync({ intercept })).rejects.toMatchObject({ code: 'unreachable' });
+
+    expect(getNames(tablet, 'song')).toEqual(['Low Tide', 'Red Kite']);
+  });
+
   test('deletes nothing if the complete manifest fails after its first page', async () => {
     const intercept = jest
       .fn()
@@ -89,6 +103,27 @@ describe('a tablet that was away for 45 days, while a song was deleted and purge
 
     await expect(tablet.sync({ intercept })).rejects.toThrow('Dropped');
 
+    expect(getNames(tablet, 'song')).toEqual(['Low Tide', 'Red Kite']);
+  });
+});
+
+describe('a record that is saved again after only this device purged its tombstone', () => {
+  beforeEach(async () => {
+    const record = phone.library.get('song', ids.otherSong);
+    await deleteRecord(phone.library, 'song', ids.otherSong);
+    await phone.sync();
+    phone.clockOffsetMs = 31 * DAY_MS;
+    await purgeExpiredTombstones(phone.library, phone.trackStore, phone.now());
+    await phone.library.save([{ kind: 'song', record }]);
+  });
+
+  test('is no longer pending after one sync', async () => {
+    await phone.sync();
+    expect(phone.library.pending()).toEqual([]);
+  });
+
+  test('reaches the other devices', async () => {
+    await syncInOrder(phone, tablet);
     expect(getNames(tablet, 'song')).toEqual(['Low Tide', 'Red Kite']);
   });
 });
@@ -115,6 +150,22 @@ describe('a server restored from a backup', () => {
 
     expect(await readServerTitles()).toEqual(expectedTitles);
     expect(await phone.sync()).toEqual([]);
+  });
+
+  test('gets back a lost edit if the restore happens during a sync', async () => {
+    const restoreBackup = jest.fn().mockImplementationOnce(await backUpBand(sql, bandId));
+    await editRecord(phone, 'song', ids.song, { title: 'Ebb' });
+    await phone.sync();
+    await addSong(phone, 'Encore');
+
+    await phone.sync({
+      async intercept(method, send) {
+        if (method === 'saveRecords') await restoreBackup();
+        return send();
+      },
+    });
+
+    expect(await readServerTitles()).toEqual(['Ebb', 'Encore', 'Red Kite']);
   });
 
   test('keeps both a lost edit and an edit made after the restore', async () => {

@@ -3,6 +3,7 @@ import type { Library } from '@/lib/library/library';
 import { serializeContent } from '@/lib/library/recordHash';
 
 import { getTransferRank, splitIntoBatches } from './batches';
+import { getHighestRevision } from './manifest';
 import type { RecordServer, RecordUpload, RejectionOutcome, SaveResponse } from './recordServer';
 import { createResult, type SyncResult } from './syncResult';
 
@@ -17,8 +18,8 @@ const rejectionMessages: Record<RejectionOutcome, string> = {
 
 export interface UploadedBatch extends Omit<SaveResponse, 'results'> {
   results: SyncResult[];
-  /** The number of records that another device changed first. They stay pending. */
-  outdatedCount: number;
+  /** The row keys of the records whose server version must be read first. They stay pending. */
+  outdatedKeys: string[];
 }
 
 /** A conflict copy goes first, so the server holds it before the version it copies is replaced. */
@@ -50,7 +51,7 @@ function applyResponse(
   response: SaveResponse,
 ): Promise<UploadedBatch> {
   return library.runExclusive(async (writer) => {
-    const batch: UploadedBatch = { ...response, results: [], outdatedCount: 0 };
+    const batch: UploadedBatch = { ...response, results: [], outdatedKeys: [] };
     const updatedEntries: Entry[] = [];
     for (const [index, sent] of sentEntries.entries()) {
       const result = response.results[index];
@@ -65,12 +66,24 @@ function applyResponse(
         continue;
       }
       updatedEntries.push({ ...current, sentHash: undefined, sentRecord: undefined });
-      if (result.outcome === 'lost') batch.outdatedCount += 1;
+      if (result.outcome === 'lost') batch.outdatedKeys.push(getRowKey(sent));
       else batch.results.push(createResult(sent, 'rejected', rejectionMessages[result.outcome]));
     }
     await writer.write(updatedEntries);
     return batch;
   });
+}
+
+/** Makes a request only if the save did not directly follow a revision that this device holds. */
+async function wasServerRestored(
+  library: Library,
+  server: RecordServer,
+  { previousRevision, revision }: SaveResponse,
+): Promise<boolean> {
+  const knownRevision = getHighestRevision(library.entries);
+  if (knownRevision === 0 || knownRevision === previousRevision) return false;
+  const { restoredRevision } = await server.readChanges(revision, knownRevision);
+  return restoredRevision !== null;
 }
 
 /** Uploads pending `entries` by compare-and-swap. An entry edited in the meantime stays pending. */
@@ -88,6 +101,10 @@ export async function uploadRecords(
     const sentEntries = await markSent(library, batch);
     if (sentEntries.length === 0) continue;
     const response = await server.saveRecords(sentEntries.map(toUpload));
+    if (await wasServerRestored(library, server, response)) {
+      // Storing a revision issued after the restore would hide the restore from `readManifest`.
+      return onBatch({ ...response, results: [], outdatedKeys: sentEntries.map(getRowKey) });
+    }
     onBatch(await applyResponse(library, sentEntries, response));
   }
 }

@@ -1,7 +1,9 @@
 import type { AudioFile } from '@shared/records';
+import { getStoredTrackName } from '@shared/trackFile';
 import dayjs from 'dayjs';
 
 import { findStoredHashes } from '@/lib/audio/storedHashes';
+import { groupBy } from '@/lib/groupBy';
 import type { TrackSync, TrackTransferOptions } from '@/lib/sync/trackSync';
 
 import { listTracksByPriority } from './downloadOrder';
@@ -51,8 +53,18 @@ export function createTrackSync(services: TrackServices, notFoundCache: NotFound
     listMissingTracks,
 
     async uploadTracks(pendingRecords, options) {
-      const tracks = await selectUploads(services, pendingRecords, options.signal);
-      await transferEach(tracks, createTrackUploader(services, options.signal), options);
+      const records = await selectUploads(services, pendingRecords, options.signal);
+      // Records that share a file send it once, and all stay pending if it fails.
+      const recordsByObjectName = groupBy(records, getStoredTrackName);
+      const tracks = [...recordsByObjectName.values()].flatMap(([first]) => first ?? []);
+      await transferEach(tracks, createTrackUploader(services, options.signal), {
+        ...options,
+        onFailure(failure) {
+          for (const audio of recordsByObjectName.get(getStoredTrackName(failure.audio)) ?? []) {
+            options.onFailure({ ...failure, audio });
+          }
+        },
+      });
     },
 
     async downloadTracks(options) {

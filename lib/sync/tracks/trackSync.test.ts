@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { connectDatabase } from '@/dev/testing/database';
 import { clearFaults, dropRequest, dropResponse, injectFault } from '@/dev/testing/networkFaults';
 import {
@@ -120,6 +122,28 @@ describe('upload', () => {
     await restoreRecord(laptop.library, 'song', songId);
     await laptop.sync();
     expect(await countStoredTracks()).toBe(1);
+  });
+});
+
+describe('two records that share a file', () => {
+  let audio, copyId;
+
+  beforeEach(async () => {
+    [audio] = await addTracks('A');
+    copyId = randomUUID();
+    await laptop.library.save([{ kind: 'audio', record: { ...audio, id: copyId } }]);
+  });
+
+  test('upload it once', async () => {
+    const uploadRequests = recordRequests('/object/audio/');
+    await laptop.sync();
+    expect(uploadRequests).toHaveLength(1);
+  });
+
+  test('both stay pending if it fails', async () => {
+    injectFault(audio.hash, dropRequest);
+    await laptop.sync();
+    expect(listPendingIds(laptop).sort()).toEqual([audio.id, copyId].sort());
   });
 });
 
