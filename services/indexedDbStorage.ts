@@ -2,6 +2,7 @@ import { createStore, entries, getMany, promisifyRequest } from 'idb-keyval';
 
 import type { SharedStorage, StorageWrite } from '@/lib/library/journaledRecordStore';
 
+import { newId } from './newId';
 import { requestPersistentStorage } from './persistentStorage';
 
 function applyWrites(objectStore: IDBObjectStore, writes: readonly StorageWrite[]): Promise<void> {
@@ -9,12 +10,16 @@ function applyWrites(objectStore: IDBObjectStore, writes: readonly StorageWrite[
     if (text === undefined) objectStore.delete(key);
     else objectStore.put(text, key);
   }
+  // An automatic commit would first wait for the main thread to handle every request's result.
+  objectStore.transaction.commit();
   return promisifyRequest(objectStore.transaction);
 }
 
 /** An IndexedDB object store. `databaseName` also names its Web Lock and its BroadcastChannel. */
 export function openIndexedDbStorage(databaseName: string, storeName: string): SharedStorage {
   const store = createStore(databaseName, storeName);
+  // A message also reaches the sending tab's other channels, which need not read their own write.
+  const writerId = newId();
 
   return {
     readAll: () => entries<string, string>(store),
@@ -24,14 +29,16 @@ export function openIndexedDbStorage(databaseName: string, storeName: string): S
     async write(writes) {
       await store('readwrite', (objectStore) => applyWrites(objectStore, writes));
       const channel = new BroadcastChannel(databaseName);
-      channel.postMessage('write');
+      channel.postMessage(writerId);
       channel.close();
       requestPersistentStorage();
     },
 
     subscribeToWrites(listener) {
       const channel = new BroadcastChannel(databaseName);
-      channel.addEventListener('message', listener);
+      channel.addEventListener('message', ({ data }) => {
+        if (data !== writerId) listener();
+      });
       // A suspended tab receives no messages.
       document.addEventListener('visibilitychange', listener);
       return (): void => {

@@ -1,8 +1,9 @@
-import { documentOf } from '@shared/lyricsDocument';
+import { documentOf, documentSchema } from '@shared/lyricsDocument';
 import { recordKinds, recordSchemas, type RecordKind } from '@shared/records';
 import * as z from 'zod';
 
 import type { Entry } from '@/lib/library/entry';
+import { memoizeByRecord } from '@/lib/memoizeByRecord';
 
 import { getManifestKey } from './manifest';
 import type { ManifestEntry, RecordServer, RemoteRow, VersionId } from './recordServer';
@@ -45,11 +46,22 @@ export function createUnreadableResult(
   };
 }
 
+// A compiled schema applies the same rules several times faster. Lazy, to keep it out of start-up.
+const compileRecordSchema = memoizeByRecord((schema: (typeof recordSchemas)[RecordKind]) =>
+  z.compile(schema),
+);
+const compileDocumentSchema = memoizeByRecord((schema: typeof documentSchema) => z.compile(schema));
+
+function isReadableBody(body: string): boolean {
+  return documentOf(body, compileDocumentSchema(documentSchema)) !== undefined;
+}
+
 function parseVersion(remote: ManifestEntry, row: RemoteRow): RemoteVersion | undefined {
   const kind = recordKinds.find((knownKind) => knownKind === remote.kind);
-  const record = kind && recordSchemas[kind].safeParse(row.record).data;
+  const record = kind && compileRecordSchema(recordSchemas[kind]).safeParse(row.record).data;
   if (!record) return undefined;
-  if (kind === 'lyrics' && 'body' in record && !documentOf(String(record.body))) return undefined;
+  if (kind === 'lyrics' && 'body' in record && !isReadableBody(String(record.body)))
+    return undefined;
   return { kind, record, hash: remote.hash, revision: remote.revision, history: row.history ?? [] };
 }
 

@@ -22,7 +22,7 @@ const blockSchema = z.discriminatedUnion('type', [
 ]);
 
 // Strict, because the editor would silently drop whatever it does not know at the next save.
-const documentSchema = z.strictObject({
+export const documentSchema = z.strictObject({
   type: z.literal('doc'),
   content: z.array(blockSchema).min(1),
 });
@@ -36,9 +36,9 @@ export type LyricsDocument = z.infer<typeof documentSchema>;
 export const lyricColorNames: readonly LyricColor[] = colorSchema.options;
 
 /** The document in a stored body, or undefined when this version cannot read all of it. */
-export function documentOf(body: string): LyricsDocument | undefined {
+export function documentOf(body: string, schema = documentSchema): LyricsDocument | undefined {
   try {
-    return documentSchema.parse(JSON.parse(body));
+    return schema.parse(JSON.parse(body));
   } catch {
     return undefined;
   }
