@@ -56,7 +56,8 @@ export function SyncControls(): ReactNode {
         />
       );
     }
-    return Object.values(counts).every((count) => count === 0) ? (
+    // A change that the server already has moves nothing, but stays pending until a sync.
+    return pendingCount === 0 && Object.values(counts).every((count) => count === 0) ? (
       <Banner status="success" message="This device is up to date" detail={detail} />
     ) : (
       <Banner status="info" icon={RefreshCw} message="Ready to sync" detail={detail} />
