@@ -124,6 +124,8 @@ const styles = StyleSheet.create({
   footer: { width: '100%', paddingHorizontal: 14, paddingBottom: spacing.inner },
   outlined: { borderColor: colors.crimsonOnBlack },
   body: {
+    // An inset focus ring, because a list clips the edges of its rows.
+    outlineOffset: -2,
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

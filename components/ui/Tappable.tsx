@@ -38,7 +38,6 @@ export function Tappable({ onPress, style, quiet, disabled, ...rest }: TappableP
       focusable={canTakeKeyFocus}
       onPress={press}
       style={({ pressed, hovered }) => [
-        styles.focusRing,
         disabled && styles.disabled,
         style,
         hovered && hoveredLook,
@@ -51,8 +50,6 @@ export function Tappable({ onPress, style, quiet, disabled, ...rest }: TappableP
 }
 
 const styles = StyleSheet.create({
-  // Inset, so that a scroll view does not clip the ring of a control at its edge.
-  focusRing: { outlineOffset: -2 },
   shrunk: { transform: [{ scale: 0.97 }], opacity: 0.9 },
   dimmed: { opacity: 0.7 },
   darkened: { filter: 'brightness(0.96)' },
