@@ -70,7 +70,7 @@ export function CueRow({
             {canPlay && <Play color={accent} fill={accent} size={11} />}
           </View>
           {!!firstLine && (
-            <AppText variant="detail" tone="second" numberOfLines={1}>
+            <AppText variant="detail" tone="second" numberOfLines={1} style={styles.firstLine}>
               {firstLine}
             </AppText>
           )}
@@ -128,5 +128,6 @@ const styles = StyleSheet.create({
   // Full opacity even when it cannot play: the words still say which page this is.
   words: { flex: 1, minWidth: 76, minHeight: sizes.target, justifyContent: 'center', opacity: 1 },
   together: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  firstLine: { paddingRight: spacing.row },
   problem: { paddingRight: spacing.inner, paddingBottom: 2 },
 });

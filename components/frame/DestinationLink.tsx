@@ -7,6 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { colors, stagePalette } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { openDestination } from '@/hooks/openDestination';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 
 import type { Destination } from './destinations';
 
@@ -20,6 +21,7 @@ export function DestinationLink({ destination, place }: DestinationLinkProps): R
   const isCurrent = owns.test(usePathname());
   const color = isCurrent ? colors.card : stagePalette.muted;
   const isRail = place === 'rail';
+  const isCompact = useIsLandscapePhone() && !isRail;
 
   return (
     <Tappable
@@ -27,7 +29,7 @@ export function DestinationLink({ destination, place }: DestinationLinkProps): R
       aria-current={isCurrent ? 'page' : undefined}
       accessibilityState={{ selected: isCurrent }}
       onPress={() => openDestination(href)}
-      style={[styles[place], isRail && isCurrent && styles.current]}
+      style={[styles[place], isCompact && styles.compact, isRail && isCurrent && styles.current]}
     >
       <Icon color={color} size={isRail ? 20 : 24} />
       <AppText variant={isRail ? 'row' : 'tab'} maxFontSizeMultiplier={1.3} style={{ color }}>
@@ -39,6 +41,7 @@ export function DestinationLink({ destination, place }: DestinationLinkProps): R
 
 const styles = StyleSheet.create({
   bar: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  compact: { minHeight: sizes.target, marginTop: 4, flexDirection: 'row', gap: spacing.row },
   rail: {
     flexDirection: 'row',
     alignItems: 'center',

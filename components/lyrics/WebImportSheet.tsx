@@ -5,6 +5,7 @@ import Link from 'lucide-react-native/icons/link-2';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -60,7 +61,7 @@ export function WebImportSheet({ editorBody, onInsert, onClose }: WebImportSheet
         <Banner status="error" message="No lyrics were found on that page." detail={PASTE_HINT} />
       )}
       {!error && !page && (
-        <AppText tone="second">
+        <AppText tone="second" style={styles.summary}>
           Enter the address of a lyrics page, then choose the lines to keep.
         </AppText>
       )}
@@ -89,3 +90,7 @@ export function WebImportSheet({ editorBody, onInsert, onClose }: WebImportSheet
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: 6 },
+});

@@ -3,13 +3,14 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Footprints from 'lucide-react-native/icons/footprints';
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { BlackCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { useColumnStyle } from '@/components/ui/Screen';
 import { stagePalette } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { usePedalDevice } from '@/contexts/PedalContext';
@@ -22,17 +23,22 @@ import { selectedIndexOf } from '@/lib/setlist/runningOrder';
 export function SelectedSongBar({ arranger }: { arranger: Arranger }): ReactNode {
   const { order, dispatch, remove } = arranger;
   const insets = useSafeAreaInsets();
+  const columnStyle = useColumnStyle(true);
   const { map } = usePedalDevice();
   const index = selectedIndexOf(order);
   const slot = order.slots[index];
   const title = useRecord('song', slot?.songId)?.title ?? 'Missing song';
   if (!slot) return null;
 
-  const place = { left: insets.left + spacing.gutter, bottom: insets.bottom + spacing.gutter };
+  const offsets = {
+    left: insets.left,
+    right: insets.right,
+    bottom: insets.bottom + spacing.gutter,
+  };
   const moveTo = (toIndex: number): void => dispatch({ type: 'move', key: slot.key, toIndex });
 
-  return order.isCarrying ? (
-    <BlackCard role="status" style={[styles.bar, place]}>
+  const bar = order.isCarrying ? (
+    <BlackCard role="status" style={styles.bar}>
       <Footprints color={stagePalette.accent} size={20} style={styles.icon} />
       <AppText variant="note" numberOfLines={3} style={styles.message}>
         Moving “{title}”. To put it down, {map.isTwoSwitch ? describeLongPress(map) : 'press play'},
@@ -40,7 +46,7 @@ export function SelectedSongBar({ arranger }: { arranger: Arranger }): ReactNode
       </AppText>
     </BlackCard>
   ) : (
-    <BlackCard role="toolbar" aria-label={title} style={[styles.bar, styles.tight, place]}>
+    <BlackCard role="toolbar" aria-label={title} style={[styles.bar, styles.tight]}>
       <IconButton
         kind="tile"
         icon={ArrowUp}
@@ -64,12 +70,19 @@ export function SelectedSongBar({ arranger }: { arranger: Arranger }): ReactNode
       />
     </BlackCard>
   );
+
+  return (
+    <View style={[styles.layer, offsets]}>
+      <View style={[columnStyle, styles.column]}>{bar}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  layer: { position: 'absolute', pointerEvents: 'box-none' },
+  column: { alignItems: 'flex-start', pointerEvents: 'box-none' },
   bar: {
-    position: 'absolute',
-    maxWidth: '78%',
+    maxWidth: '85%',
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.inner,

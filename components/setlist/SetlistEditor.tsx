@@ -10,6 +10,7 @@ import { EditorScreen } from '@/components/ui/EditorScreen';
 import { NameField } from '@/components/ui/NameField';
 import { useColumnStyle } from '@/components/ui/Screen';
 import { TwoPanes } from '@/components/ui/TwoPanes';
+import { spacing } from '@/constants/layout';
 import { PedalArea } from '@/contexts/PedalAreaContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useSetlistEditor } from '@/hooks/useSetlistEditor';
@@ -61,24 +62,30 @@ export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): Re
             fill
             first={
               <SlotList arranger={arranger} footer={duplicateButton}>
-                <NameField
-                  control={control}
-                  name="name"
-                  label="Name"
-                  placeholder="Venue and night"
-                  getSuggestion={suggestName}
-                />
-                <Controller
-                  control={control}
-                  name="gigDate"
-                  render={({ field, fieldState }) => (
-                    <GigDateField
-                      value={field.value}
-                      onChange={field.onChange}
-                      error={fieldState.error?.message}
+                <View style={styles.fields}>
+                  <View style={styles.field}>
+                    <NameField
+                      control={control}
+                      name="name"
+                      label="Name"
+                      placeholder="Venue and night"
+                      getSuggestion={suggestName}
                     />
-                  )}
-                />
+                  </View>
+                  <View style={styles.field}>
+                    <Controller
+                      control={control}
+                      name="gigDate"
+                      render={({ field, fieldState }) => (
+                        <GigDateField
+                          value={field.value}
+                          onChange={field.onChange}
+                          error={fieldState.error?.message}
+                        />
+                      )}
+                    />
+                  </View>
+                </View>
                 <SongsHeading arranger={arranger} />
                 <EditorGigCheck arranger={arranger} />
               </SlotList>
@@ -100,4 +107,6 @@ export function SetlistEditor({ setlist }: { setlist: Setlist | undefined }): Re
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.inner },
+  field: { flexGrow: 1, flexBasis: 260 },
 });

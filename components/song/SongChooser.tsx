@@ -71,7 +71,7 @@ export function SongChooser({
               <EmptyState
                 icon={Music}
                 title="No songs yet"
-                hint="Add a song from the Songs tab, and it will be listed here."
+                hint="Songs that you add or sync are listed here."
               />
             )
           }

@@ -14,9 +14,13 @@ import { fontScaleRange, stepFontScale } from '@/lib/prefs';
 
 const switches = [
   { pref: 'autoTurnEnabled', title: 'Auto-turn', detail: 'Pages follow the song’s cues' },
-  { pref: 'showPreview', title: 'Preview', detail: 'The coming line shows at the foot' },
+  { pref: 'showPreview', title: 'Preview', detail: 'Shows the next page’s first line' },
   { pref: 'hideChords', title: 'Hide chords', detail: 'Only the words show' },
-  { pref: 'stageGuard', title: 'Stage guard', detail: 'Cutting a track by foot takes two presses' },
+  {
+    pref: 'stageGuard',
+    title: 'Stage guard',
+    detail: 'Stopping a track by foot takes two presses',
+  },
   { pref: 'muted', title: 'Mute', detail: 'Follow the cues without sound' },
 ] as const;
 

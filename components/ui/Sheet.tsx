@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '@/constants/layout';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 
 import { FocusableScrollView } from './FocusableScrollView';
 import { IconButton } from './IconButton';
@@ -28,6 +29,8 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
   const placement = useBreakpoint() === 'phone' ? 'bottom' : 'centre';
   const { height } = useWindowDimensions();
   const isContentOnly = useIsKeyboardOpen() && height < minHeightWithKeyboard;
+  const isLandscapePhone = useIsLandscapePhone();
+  const bottomPadding = isLandscapePhone ? styles.compactBottomPadding : styles.bottomPadding;
   return (
     <Overlay
       role="dialog"
@@ -36,8 +39,14 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
       onClose={onClose}
       style={tall && styles.tall}
     >
-      <View style={[styles.header, isContentOnly && styles.hidden]}>
-        <OverlayHeading numberOfLines={2} style={styles.fill}>
+      <View
+        style={[
+          styles.header,
+          isLandscapePhone && styles.compactHeader,
+          isContentOnly && styles.hidden,
+        ]}
+      >
+        <OverlayHeading numberOfLines={isLandscapePhone ? 1 : 2} style={styles.fill}>
           {title}
         </OverlayHeading>
         <IconButton icon={X} label="Close" onPress={onClose} />
@@ -47,14 +56,14 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
       ) : (
         <FocusableScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !footer && styles.last]}
+          contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >
           {children}
           {isContentOnly && footer}
         </FocusableScrollView>
       )}
       {!!footer && !isContentOnly && (
-        <View style={[styles.content, styles.footer, styles.last]}>{footer}</View>
+        <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>
       )}
     </Overlay>
   );
@@ -72,7 +81,9 @@ const styles = StyleSheet.create({
     paddingTop: 20,
     paddingBottom: spacing.inner,
   },
+  compactHeader: { paddingTop: spacing.row, paddingBottom: 4 },
   content: { gap: spacing.row, paddingHorizontal: spacing.section, paddingTop: 4 },
   footer: { paddingTop: spacing.inner },
-  last: { paddingBottom: spacing.section },
+  bottomPadding: { paddingBottom: spacing.section },
+  compactBottomPadding: { paddingBottom: spacing.gutter },
 });
