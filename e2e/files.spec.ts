@@ -106,6 +106,17 @@ test('Undo links deleted lyrics to their song again', async ({ page }) => {
   await expect(getRow(page, 'Beacon')).toContainText('The Tides · Lyrics');
 });
 
+test('opening Performance dismisses the Undo toast', async ({ page }) => {
+  await openFileManager(page);
+  await deleteItem(page, 'Beacon');
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await getButton(page, 'Songs').click();
+  await page.getByTestId('song-list').getByText('Anchor').click();
+  await expect(page.getByTestId('stage-title')).toHaveText('Anchor');
+  // Shorter than the toast's own timeout.
+  await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 2000 });
+});
+
 test('deleting the last setlist disables the toolbar', async ({ page }) => {
   await seedLibrary(page, library);
   await page.getByRole('button', { name: /^Execute Setlist/ }).click();

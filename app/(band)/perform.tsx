@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { Performance } from '@/components/stage/Performance';
 import { DocumentTitle } from '@/components/ui/DocumentTitle';
 import { DarkSurface } from '@/contexts/PaletteContext';
 import { PedalArea } from '@/contexts/PedalAreaContext';
+import { useToast } from '@/contexts/ToastContext';
 
 export default function PerformRoute(): ReactNode {
   const { setlist, song, resume } = useLocalSearchParams<{
@@ -13,6 +14,10 @@ export default function PerformRoute(): ReactNode {
     song?: string;
     resume?: string;
   }>();
+  const setToast = useToast();
+
+  // A toast from the previous screen would cover the lyrics.
+  useEffect(() => setToast(undefined), [setToast]);
 
   return (
     <DarkSurface>
