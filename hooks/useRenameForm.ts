@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { useLibrary } from '@/contexts/LibraryContext';
 import type { FileItem } from '@/lib/files/links';
-import { validateName, type NameError } from '@/lib/library/nameRule';
+import { createNameValidator } from '@/lib/library/nameRule';
 import { nameFields } from '@/lib/library/names';
 import { saveEdit } from '@/lib/library/saveEdit';
 import { explain } from '@/lib/refusal';
@@ -24,17 +24,12 @@ export function useRenameForm(item: FileItem, onRenamed: () => void): RenameForm
   const { kind, id } = item;
   const library = useLibrary();
 
-  function getNameError(name: string): NameError | undefined {
-    const artist = kind === 'song' ? library.get(kind, id)?.artist : undefined;
-    return validateName(library, kind, { id, name, artist });
-  }
-
-  const schema = z.object({
-    name: z.string().superRefine((name, context) => {
-      const error = getNameError(name);
-      if (error) context.addIssue(error.message);
-    }),
-  });
+  const { refineName, getSuggestion } = createNameValidator(library, kind, (name: string) => ({
+    id,
+    name,
+    artist: kind === 'song' ? library.get(kind, id)?.artist : undefined,
+  }));
+  const schema = z.object({ name: z.string().superRefine(refineName) });
   const { control, handleSubmit, setError, formState } = useForm<RenameValues>({
     mode: 'onChange',
     defaultValues: { name: item.name },
@@ -53,7 +48,7 @@ export function useRenameForm(item: FileItem, onRenamed: () => void): RenameForm
 
   return {
     control,
-    getSuggestion: (name) => getNameError(name)?.suggestion,
+    getSuggestion,
     submit: handleSubmit(saveName),
     isSubmitting: formState.isSubmitting,
   };

@@ -8,7 +8,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useLibrary } from '@/contexts/LibraryContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useTracks } from '@/contexts/TrackContext';
-import { validateName, type NameError } from '@/lib/library/nameRule';
+import { createNameValidator } from '@/lib/library/nameRule';
 import { explain } from '@/lib/refusal';
 import { saveSong } from '@/lib/song/saveSong';
 import {
@@ -56,17 +56,16 @@ export function useSongEditor(id: string): SongEditing {
   const song = useEditedRecord('song', songId);
   const isDeleted = useRecord('song', songId) === undefined && song !== undefined;
   const saved = formOf(song);
-  const validateTitle = ({ title, artist }: SongForm): NameError | undefined =>
-    validateName(library, 'song', { id: songId, name: title, artist });
+  const { refineName, getSuggestion } = createNameValidator(
+    library,
+    'song',
+    ({ title, artist }: SongForm) => ({ id: songId, name: title, artist }),
+    ['title'],
+  );
 
   // Untouched fields follow the stored song, which is how a link made by another editor shows.
   const { control, trigger, getValues, setValue, reset } = useForm<SongForm>({
-    resolver: zodResolver(
-      songFormSchema.superRefine((values, context) => {
-        const error = validateTitle(values);
-        if (error) context.addIssue({ code: 'custom', path: ['title'], message: error.message });
-      }),
-    ),
+    resolver: zodResolver(songFormSchema.superRefine(refineName)),
     mode: 'onChange',
     values: saved,
     resetOptions: { keepDirtyValues: true },
@@ -126,7 +125,7 @@ export function useSongEditor(id: string): SongEditing {
     hasUnsavedChanges: !!attachment || hasEdits(saved, form),
     isDeleted,
     problem: error ? explain(error) : undefined,
-    getTitleSuggestion: (title) => validateTitle({ ...form, title })?.suggestion,
+    getTitleSuggestion: (title) => getSuggestion({ ...form, title }),
     link,
     setLevel: (trackLevel) => setValue('trackLevel', trackLevel, { shouldDirty: true }),
     save,

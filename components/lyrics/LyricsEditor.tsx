@@ -45,7 +45,7 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
   // A song's new lyrics already have its title, so typing starts with the words.
   const { editor, body, readBody } = useLyricsEditor(draft.body, songId !== undefined);
   const state = useBridgeState(editor);
-  const { form, validateTitle } = useLyricsTitleForm(draft);
+  const { form, getTitleSuggestion } = useLyricsTitleForm(draft);
   const showToast = useToast();
 
   const isWide = useBreakpoint() === 'wide';
@@ -151,7 +151,7 @@ export function LyricsEditor({ draft, songId }: LyricsEditorProps): ReactNode {
                     name="title"
                     label="Title"
                     placeholder="What the band calls it"
-                    getSuggestion={(title) => validateTitle(title)?.suggestion}
+                    getSuggestion={getTitleSuggestion}
                     autoCapitalize="words"
                     enterKeyHint="next"
                     // A blur would hide Android's keyboard, which returns the focus to the pedal.

@@ -1,4 +1,5 @@
 import { recordSchemas, type RecordKind } from '@shared/records';
+import type * as z from 'zod';
 
 import type { Library } from './library';
 import { appendNameSuffix, nameOf, normalizeName } from './names';
@@ -74,5 +75,28 @@ export function validateName(
   return {
     message: `You already have ${kindLabels[kind]} called “${name}”.`,
     suggestion: createUniqueName(library, kind, { ...candidate, name }),
+  };
+}
+
+interface NameValidator<Value> {
+  /** A `superRefine` callback that reports the error of `validateName`. */
+  refineName: (value: Value, context: z.RefinementCtx) => void;
+  /** Returns an unused name if the name in `value` is a duplicate. */
+  getSuggestion: (value: Value) => string | undefined;
+}
+
+/** Adapts `validateName` to a form. `path` locates the name field when `Value` is the whole form. */
+export function createNameValidator<Value>(
+  library: Library,
+  kind: NamedKind,
+  getCandidate: (value: Value) => NameCandidate,
+  path: readonly string[] = [],
+): NameValidator<Value> {
+  return {
+    refineName(value, context): void {
+      const error = validateName(library, kind, getCandidate(value));
+      if (error) context.addIssue({ code: 'custom', path: [...path], message: error.message });
+    },
+    getSuggestion: (value) => validateName(library, kind, getCandidate(value))?.suggestion,
   };
 }

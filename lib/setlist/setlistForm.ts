@@ -2,7 +2,7 @@ import { setlistSchema, type Setlist } from '@shared/records';
 import * as z from 'zod';
 
 import type { Library } from '@/lib/library/library';
-import { validateName } from '@/lib/library/nameRule';
+import { createNameValidator } from '@/lib/library/nameRule';
 
 export interface SetlistFormValues {
   name: string;
@@ -16,11 +16,12 @@ export function createSetlistFormSchema(
   library: Library,
   setlistId: string,
 ): z.ZodType<SetlistDetails, SetlistFormValues> {
+  const { refineName } = createNameValidator(library, 'setlist', (name: string) => ({
+    id: setlistId,
+    name,
+  }));
   return z.object({
-    name: z.string().superRefine((name, context) => {
-      const error = validateName(library, 'setlist', { id: setlistId, name });
-      if (error) context.addIssue(error.message);
-    }),
+    name: z.string().superRefine(refineName),
     gigDate: z
       .string()
       // A browser's date input reads the year "27" as 0027.
