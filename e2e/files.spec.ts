@@ -1,4 +1,5 @@
 import { expect, fillDisk, seedLibrary, test } from './support';
+import { button } from './support/stage';
 
 const DAY_MS = 86_400_000;
 
@@ -14,7 +15,6 @@ const library = {
   ],
 };
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getRows = (page) => page.getByTestId('file-row');
 const getRow = (page, name) => getRows(page).filter({ has: page.getByText(name, { exact: true }) });
 const selectTab = (page, name) => page.getByRole('tab', { name }).click();
@@ -26,13 +26,13 @@ async function openFileManager(page) {
 }
 
 async function chooseAction(page, itemName, actionLabel) {
-  await getButton(page, `Actions for ${itemName}`).click();
-  await getButton(page.getByRole('dialog'), actionLabel).click();
+  await button(page, `Actions for ${itemName}`).click();
+  await button(page.getByRole('dialog'), actionLabel).click();
 }
 
 async function deleteItem(page, itemName) {
   await chooseAction(page, itemName, 'Delete');
-  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await button(page.getByRole('alertdialog'), 'Delete').click();
 }
 
 function countStoredTracks(page) {
@@ -51,7 +51,7 @@ test('acceptance 8: deleting a song updates setlists', async ({ page }) => {
   await chooseAction(page, 'Anchor', 'Delete');
   const dialog = page.getByRole('alertdialog');
   await expect(dialog).toContainText('It will be removed from “Friday” and “Saturday”.');
-  await getButton(dialog, 'Delete').click();
+  await button(dialog, 'Delete').click();
   await expect(getRows(page)).toHaveCount(2);
 
   await page.goto(`/setlist/${ids.setlists.Friday}`);
@@ -63,10 +63,10 @@ test('acceptance 8: deleting a song updates setlists', async ({ page }) => {
 test('a restored song plays with its cues from its old setlist position', async ({ page }) => {
   const ids = await openFileManager(page);
   await deleteItem(page, 'Anchor');
-  await getButton(page, 'Recently deleted').click();
+  await button(page, 'Recently deleted').click();
   await expect(page.getByTestId('deleted-row')).toHaveText([/AnchorSong · 30 days left/]);
   await page.reload();
-  await getButton(page, 'Restore Anchor').click();
+  await button(page, 'Restore Anchor').click();
   await expect(page.getByText('Nothing deleted lately')).toBeVisible();
 
   await page.goto(`/perform?setlist=${ids.setlists.Friday}`);
@@ -88,11 +88,11 @@ test('the track of a deleted song is freed after 30 days', async ({ page }) => {
 test('a track removed in the Song editor can be restored to its song', async ({ page }) => {
   await openFileManager(page);
   await chooseAction(page, 'Anchor', 'Edit');
-  await getButton(page, 'Remove track').click();
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Recently deleted').click();
-  await getButton(page, 'Restore tone-8s.mp3').click();
-  await getButton(page, 'Back').click();
+  await button(page, 'Remove track').click();
+  await button(page, 'Save').click();
+  await button(page, 'Recently deleted').click();
+  await button(page, 'Restore tone-8s.mp3').click();
+  await button(page, 'Back').click();
   await expect(getRow(page, 'Anchor')).toContainText('Track · Lyrics · Cues');
 });
 
@@ -102,7 +102,7 @@ test('Undo links deleted lyrics to their song again', async ({ page }) => {
   await deleteItem(page, 'Beacon');
   await selectTab(page, 'Songs');
   await expect(getRow(page, 'Beacon')).toContainText('No track or lyrics');
-  await getButton(page, 'Undo').click();
+  await button(page, 'Undo').click();
   await expect(getRow(page, 'Beacon')).toContainText('The Tides · Lyrics');
 });
 
@@ -128,10 +128,10 @@ test('deleting the last setlist disables the toolbar', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByTestId('setlist-toolbar')).toContainText('Friday');
 
-  await getButton(page, 'Files').click();
+  await button(page, 'Files').click();
   await selectTab(page, 'Setlists');
   await deleteItem(page, 'Friday');
-  await getButton(page, 'Home').click();
+  await button(page, 'Home').click();
   await expect(page.getByTestId('setlist-toolbar')).toContainText('No recent setlist');
   await expect(page.getByTestId('setlist-toolbar')).toBeDisabled();
 });
@@ -149,11 +149,11 @@ test('rename rejects a duplicate and offers the name with the artist', async ({ 
   await chooseAction(page, 'Beacon', 'Rename');
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
   await page.getByRole('textbox', { name: 'Title' }).fill(' anchor ');
-  await getButton(page, 'Save').click();
+  await button(page, 'Save').click();
   await expect(page.getByText('You already have a song called “anchor”.')).toBeVisible();
 
-  await getButton(page, 'Use “anchor (The Tides)”').click();
-  await getButton(page, 'Save').click();
+  await button(page, 'Use “anchor (The Tides)”').click();
+  await button(page, 'Save').click();
   await expect(getRow(page, 'anchor (The Tides)')).toBeVisible();
 });
 
@@ -161,16 +161,16 @@ test('closing the rename sheet returns focus to the row', async ({ page }) => {
   await openFileManager(page);
   await chooseAction(page, 'Beacon', 'Rename');
   await page.getByRole('textbox', { name: 'Title' }).press('Escape');
-  await expect(getButton(page, 'Actions for Beacon')).toBeFocused();
+  await expect(button(page, 'Actions for Beacon')).toBeFocused();
 });
 
 test('focus follows a renamed row to its new position', async ({ page }) => {
   await page.setViewportSize({ width: 1440, height: 900 });
   await openFileManager(page);
-  await getButton(page, 'Rename Anchor').click();
+  await button(page, 'Rename Anchor').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Driftwood');
   await page.keyboard.press('Enter');
-  await expect(getButton(page, 'Rename Driftwood')).toBeFocused();
+  await expect(button(page, 'Rename Driftwood')).toBeFocused();
 });
 
 test('search shows the lyric line that matches', async ({ page }) => {
@@ -190,10 +190,10 @@ test('each tab opens its own editor, and Back returns to that tab', async ({ pag
   ];
   for (const [tabName, route, itemName, id] of tabs) {
     await selectTab(page, tabName);
-    await getButton(page, `Edit ${itemName}`).click();
+    await button(page, `Edit ${itemName}`).click();
     await expect(page).toHaveURL(`/${route}/${id}`);
     await page.goBack();
-    await getButton(page, `New ${route}`).click();
+    await button(page, `New ${route}`).click();
     await expect(page).toHaveURL(`/${route}/new`);
     await page.goBack();
   }

@@ -1,4 +1,5 @@
 import { expect, seedLibrary, test } from './support';
+import { button } from './support/stage';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
@@ -10,7 +11,6 @@ const library = {
   setlists: [{ name: 'Friday', songs: ['Anchor', 'Beacon'] }],
 };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getFirstField = (page) => page.getByRole('textbox').first();
 const moveInHistory = (page, delta) => page.evaluate((steps) => history.go(steps), delta);
 
@@ -22,7 +22,7 @@ async function editFriday(page) {
 }
 
 async function openNewItem(page, name) {
-  await getButton(page, 'New').click();
+  await button(page, 'New').click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
@@ -36,14 +36,14 @@ for (const editor of ['song', 'lyrics', 'setlist', 'auto-turn']) {
     const editorUrl = page.url();
 
     for (const leave of [
-      () => getButton(page, 'Back').click(),
-      () => getButton(page, 'Songs').click(),
-      () => getButton(page, 'Pedal').click(),
+      () => button(page, 'Back').click(),
+      () => button(page, 'Songs').click(),
+      () => button(page, 'Pedal').click(),
       () => moveInHistory(page, -1),
       () => moveInHistory(page, -1),
     ]) {
       await leave();
-      await getButton(page, 'Keep editing').click();
+      await button(page, 'Keep editing').click();
       await expect(getFirstField(page)).toHaveValue('00:03.0');
       await expect(page).toHaveURL(editorUrl);
     }
@@ -58,15 +58,15 @@ for (const editor of ['song', 'lyrics', 'setlist', 'auto-turn']) {
 test('discarding after the browser’s Back returns to the previous screen', async ({ page }) => {
   await editFriday(page);
   await moveInHistory(page, -1);
-  await getButton(page, 'Discard changes').click();
+  await button(page, 'Discard changes').click();
   await expect(page).toHaveURL('/edit-setlists');
   await expect(page.getByText('Friday, late')).toBeHidden();
 });
 
 test('discarding after a rail link follows the link', async ({ page }) => {
   await editFriday(page);
-  await getButton(page, 'Songs').click();
-  await getButton(page, 'Discard changes').click();
+  await button(page, 'Songs').click();
+  await button(page, 'Discard changes').click();
   await expect(page).toHaveURL('/songs');
   await expect(page.getByTestId('song-list')).toContainText('Anchor');
 });
@@ -77,7 +77,7 @@ test('the browser’s Back asks in a reloaded editor', async ({ page }) => {
   await page.reload();
   await getFirstField(page).fill('Saturday');
   await moveInHistory(page, -1);
-  await getButton(page, 'Keep editing').click();
+  await button(page, 'Keep editing').click();
   await expect(getFirstField(page)).toHaveValue('Saturday');
 });
 
@@ -96,6 +96,6 @@ test('the browser’s Back asks between two editors with the same address', asyn
   await openNewItem(page, 'New setlist');
   await getFirstField(page).fill('Saturday');
   await moveInHistory(page, -1);
-  await getButton(page, 'Keep editing').click();
+  await button(page, 'Keep editing').click();
   await expect(getFirstField(page)).toHaveValue('Saturday');
 });

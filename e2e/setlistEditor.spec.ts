@@ -1,4 +1,5 @@
 import { expect, fillDisk, hold, seedLibrary, test } from './support';
+import { button } from './support/stage';
 
 const songs = ['Anchor', 'Beacon', 'Compass'].map((title) => ({
   title,
@@ -6,7 +7,6 @@ const songs = ['Anchor', 'Beacon', 'Compass'].map((title) => ({
 }));
 const friday = { name: 'Friday', songs: ['Anchor', 'Beacon', 'Compass'] };
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const nameField = (page) => page.getByRole('textbox', { name: 'Name' });
 const expectOrder = (page, titles) =>
   expect(page.getByTestId('setlist-song')).toHaveText(titles.map((title) => new RegExp(title)));

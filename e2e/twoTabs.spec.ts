@@ -1,11 +1,10 @@
 import { expect, seedLibrary, test } from './support';
+import { button } from './support/stage';
 
 const library = {
   songs: [{ title: 'Anchor' }, { title: 'Beacon' }, { title: 'Compass' }],
   setlists: [{ name: 'Friday', songs: ['Anchor', 'Beacon', 'Compass'] }],
 };
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test.use({ viewport: { width: 820, height: 900 } });
 
@@ -16,8 +15,8 @@ async function openTab(context, url) {
 }
 
 async function deleteItem(tab, name) {
-  await getButton(tab, `Delete ${name}`).click();
-  await getButton(tab.getByRole('alertdialog'), 'Delete').click();
+  await button(tab, `Delete ${name}`).click();
+  await button(tab.getByRole('alertdialog'), 'Delete').click();
   await expect(tab.getByText(`Deleted “${name}”`)).toBeVisible();
 }
 
@@ -26,7 +25,7 @@ test('the pending count includes a song saved in another tab', async ({ page, co
   await expect(page.getByText(/4 changes/)).toBeVisible();
   const otherTab = await openTab(context, '/song/new');
   await otherTab.getByRole('textbox', { name: 'Title' }).fill('Driftwood');
-  await getButton(otherTab, 'Save').click();
+  await button(otherTab, 'Save').click();
   await expect(page.getByText(/5 changes/)).toBeVisible();
 });
 
@@ -44,7 +43,7 @@ test('a tab that missed a notification does not undo the other tab’s write', a
 
   await deleteItem(otherTab, 'Beacon');
   await expect(deletedRows).toHaveText([/Anchor/]);
-  await getButton(page, 'Restore Anchor').click();
+  await button(page, 'Restore Anchor').click();
   await expect(deletedRows).toHaveText([/Beacon/]);
 
   await page.goto(`/setlist/${ids.setlists.Friday}`);
@@ -57,13 +56,13 @@ test('an open editor keeps a rename made in another tab', async ({ page, context
   await page.getByRole('textbox', { name: 'Artist' }).fill('The Tides');
 
   const otherTab = await openTab(context, '/files');
-  await getButton(otherTab, 'Rename Anchor').click();
+  await button(otherTab, 'Rename Anchor').click();
   await otherTab.getByRole('textbox', { name: 'Title' }).fill('Anchors Away');
   await otherTab.keyboard.press('Enter');
   const row = otherTab.getByTestId('file-row').filter({ hasText: 'Anchors Away' });
   await expect(row).toBeVisible();
 
-  await getButton(page, 'Save').click();
+  await button(page, 'Save').click();
   await expect(row).toContainText('The Tides');
 });
 
@@ -75,8 +74,8 @@ test('two tabs that edit one field keep both versions', async ({ page, context }
   await otherTab.getByRole('textbox', { name: 'Name' }).fill('Late set');
 
   for (const tab of [otherTab, page]) {
-    await getButton(tab, 'Save').click();
-    await expect(getButton(tab, 'Save')).toBeHidden();
+    await button(tab, 'Save').click();
+    await expect(button(tab, 'Save')).toBeHidden();
   }
 
   await page.goto('/files?tab=setlist');
@@ -86,7 +85,7 @@ test('two tabs that edit one field keep both versions', async ({ page, context }
 test('the Song editor reports a deletion in another tab', async ({ page, context }) => {
   const ids = await seedLibrary(page, library);
   await page.goto(`/song/${ids.songs.Anchor}`);
-  await expect(getButton(page, 'Save')).toBeVisible();
+  await expect(button(page, 'Save')).toBeVisible();
   await deleteItem(await openTab(context, '/files'), 'Anchor');
   await expect(page.getByText('This song was deleted elsewhere')).toBeVisible();
 });

@@ -9,8 +9,8 @@ declare global {
 /** A little longer than the pedal's debounce. */
 const BETWEEN_PRESSES_MS = 280;
 
-export function button(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
+export function button(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
 }
 
 export async function press(page: Page, ...keys: string[]): Promise<void> {
