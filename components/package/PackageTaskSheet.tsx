@@ -12,7 +12,7 @@ import type { PackageAction, PackageTaskState } from '@/hooks/usePackageTask';
 import { getErrorCode } from '@/lib/account/accountError';
 import { explain } from '@/lib/refusal';
 
-import { ImportResult } from './ImportResult';
+import { ImportedItemList } from './ImportedItemList';
 import { SaveResult } from './SaveResult';
 
 interface ActionText {
@@ -75,7 +75,7 @@ export function PackageTaskSheet({ task }: { task: PackageTaskState }): ReactNod
           detail={failureDetail}
         />
       )}
-      {result && 'importedItems' in result && <ImportResult items={result.importedItems} />}
+      {result && 'importedItems' in result && <ImportedItemList items={result.importedItems} />}
       {result && 'files' in result && <SaveResult savedPackage={result} />}
     </Sheet>
   );

@@ -12,7 +12,7 @@ import { goBack } from '@/hooks/goBack';
 import { useStageLayout } from '@/hooks/useStageLayout';
 
 import { JumpSheet } from './JumpSheet';
-import { PageIndicator, ProgressLine, SetPosition, TrackStatus } from './StageReadouts';
+import { PageIndicator, ProgressLine, SetPosition, TrackReadout } from './StageReadouts';
 import { StageSettingsSheet } from './StageSettingsSheet';
 import { StageTitle } from './StageTitle';
 
@@ -50,14 +50,14 @@ export function StageHeader(): ReactNode {
         {exit}
         {isShort && place}
         <StageTitle />
-        {isShort && <TrackStatus />}
+        {isShort && <TrackReadout />}
         {jump}
         {isShort && settings}
       </View>
       {!isShort && (
         <View style={styles.row}>
           {place}
-          <TrackStatus />
+          <TrackReadout />
           {settings}
         </View>
       )}

@@ -23,7 +23,7 @@ export function SetPosition(): ReactNode {
   );
 }
 
-export function TrackStatus(): ReactNode {
+export function TrackReadout(): ReactNode {
   const { readoutSize: fontSize } = useStageLayout();
   const timeLeft = useClockSlice(timeLeftCaption);
   const isMuted = useStageSlice(({ settings }) => settings.muted);

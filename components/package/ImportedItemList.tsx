@@ -40,7 +40,7 @@ function ImportedRow({ item }: { item: ImportedItem }): ReactNode {
 }
 
 /** What an import added, updated and skipped. Items with a warning are listed first. */
-export function ImportResult({ items }: { items: readonly ImportedItem[] }): ReactNode {
+export function ImportedItemList({ items }: { items: readonly ImportedItem[] }): ReactNode {
   const warningItems = items.filter((item) => item.warning);
   const orderedItems = [...warningItems, ...items.filter((item) => !item.warning)];
   const firstChange = items.find((item) => item.group !== 'skipped');
