@@ -4,7 +4,7 @@ import type { ChosenFile } from '@/lib/audio/newTrack';
  * Adapts a file that was picked or dropped in a browser. With `shouldCopy`, its URL stays readable
  * if the file is moved or its drive is unplugged.
  */
-export function wrapBrowserFile(file: File, { shouldCopy } = { shouldCopy: true }): ChosenFile {
+function wrapBrowserFile(file: File, { shouldCopy } = { shouldCopy: true }): ChosenFile {
   let objectUrl: string | undefined;
   return {
     name: file.name,

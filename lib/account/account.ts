@@ -21,6 +21,12 @@ const storedLibrarySchema = z.looseObject({
 
 export type StoredLibrary = z.infer<typeof storedLibrarySchema>;
 
+export interface OwnershipProof {
+  passwordDigest: string | null;
+  /** True if the sign-in's password is also that of a deleted account with this username. */
+  ownsPreviousLibrary: boolean;
+}
+
 const orphanedLibrarySchema = storedLibrarySchema.extend({
   /** The `bandAddress` of the deleted account. */
   address: z.string(),

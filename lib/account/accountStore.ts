@@ -2,11 +2,15 @@ import { createStoredValue, type StoredValue } from '@/lib/storage/storedValue';
 import type { BandConnection } from '@/lib/supabase/bandClient';
 import type { SignIn } from '@/lib/supabase/bandAuth';
 
-import { type Account, type AccountRecord, accountRecordSchema } from './account';
+import {
+  type Account,
+  type AccountRecord,
+  accountRecordSchema,
+  type OwnershipProof,
+} from './account';
 import { type AccountPlatform, accountKey, type ServerApi, sessionKey } from './accountPlatform';
 import { AccountError, getErrorCode } from './accountError';
 import { createOrphanedLibrary, getLocalBand, setLocalBand, omitLocalBand } from './localBands';
-import type { OwnershipProof } from './passwordDigest';
 import { type RecoveryState, redactRecoveryCode } from './recoveryState';
 
 type BandCall<Result> = (connection: BandConnection, api: ServerApi) => Promise<Result>;

@@ -1,15 +1,9 @@
 import type { SignIn } from '@/lib/supabase/bandAuth';
 
-import type { StoredLibrary } from './account';
+import type { OwnershipProof, StoredLibrary } from './account';
 import { AccountError, getErrorCode } from './accountError';
 import type { AccountStore } from './accountStore';
 import { bandAddress } from './bandAddress';
-
-export interface OwnershipProof {
-  passwordDigest: string | null;
-  /** True if `password` is also that of a deleted account whose library is under this username. */
-  ownsPreviousLibrary: boolean;
-}
 
 /**
  * Requests the digests that `AccountStore.activateSignIn` needs. A network failure rejects, so

@@ -31,7 +31,7 @@ export function planSongCascade(library: Library, song: Song): Change[] {
 }
 
 /** Every change that deleting the record causes; none if it is already deleted. */
-export function planDeletion(library: Library, kind: NamedKind, id: string): Change[] {
+function planDeletion(library: Library, kind: NamedKind, id: string): Change[] {
   const record = library.get(kind, id);
   if (!record) return [];
   const song = kind === 'song' ? library.get(kind, id) : undefined;
