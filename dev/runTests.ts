@@ -14,6 +14,7 @@ const CHECKS: Record<string, () => void> = {
   lint: () => run('npx', ['eslint', '--max-warnings', '0']),
   format: () => run('npx', ['prettier', '--check', '.']),
   types: () => run('npx', ['tsc', '--noEmit']),
+  unused: () => run('npx', ['knip', '--no-progress']),
   // By default jest leaves one core idle, which is half of a small CI machine.
   unit: () => run('npx', ['jest', '--maxWorkers=100%'], localServer()),
   database: () => run('supabase', ['test', 'db'], localServer()),
