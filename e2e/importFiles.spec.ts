@@ -6,33 +6,33 @@ import { getSongFilePath, songFileNames } from '@/dev/fixtures/songFiles';
 import { expect, seedLibrary, test, trackPath } from './support';
 import { chooseImportFiles } from './support/importFiles';
 import { lyricsText } from './support/lyricsEditor';
+import { button } from './support/stage';
 
 const createFile = (name, content) => ({
   name,
   mimeType: 'application/octet-stream',
   buffer: Buffer.from(content),
 });
-const createTrack = (name, fixture = 'tone-8s.mp3') =>
+const createTrackFile = (name, fixture = 'tone-8s.mp3') =>
   createFile(name, readFileSync(trackPath(fixture)));
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getRow = (page, hasText) => page.getByTestId('import-row').filter({ hasText });
 
 async function performSong(page, title) {
-  await getButton(page, 'Show songs').click();
+  await button(page, 'Show songs').click();
   await page.getByTestId('song-list').getByText(title).click();
 }
 
 test('an LRC file with its track turns its own pages', async ({ page }) => {
   await page.goto('/files');
-  await getButton(page, 'Import files').click();
+  await button(page, 'Import files').click();
   await chooseImportFiles(page, [
     createFile(songFileNames.lrc, readFileSync(getSongFilePath('lrc'))),
-    createTrack('07 - The Gulls - Night Ferry.mp3'),
+    createTrackFile('07 - The Gulls - Night Ferry.mp3'),
   ]);
   await expect(page.getByTestId('import-row')).toContainText(
     'The Gulls · 4 pages · Track 0:08 · Auto-turn',
   );
-  await getButton(page, 'Import').click();
+  await button(page, 'Import').click();
   await performSong(page, 'Night Ferry');
 
   await expect(page.getByTestId('page-indicator')).toHaveText('1/4');
@@ -63,13 +63,13 @@ test('a dropped folder is imported once, however often it is dropped', async ({ 
     'Slow Signal',
     'Tin Roof Rain',
   ]);
-  await getButton(page, 'Import').click();
+  await button(page, 'Import').click();
   await expect(page.getByText('7 songs imported')).toBeVisible();
 
   await dropFolder();
   await expect(getRow(page, 'Already in your library')).toHaveCount(7);
   await expect(page.getByText('Nothing to import')).toBeVisible();
-  await expect(getButton(page, 'Import')).toBeDisabled();
+  await expect(button(page, 'Import')).toBeDisabled();
 });
 
 test('titles and pairings are corrected in the preview, and a bad file stops nothing', async ({
@@ -80,8 +80,8 @@ test('titles and pairings are corrected in the preview, and a bad file stops not
   await chooseImportFiles(page, [
     createFile('draft.txt', 'Row me home'),
     createFile('broken.mp3', 'Not audio'),
-    createTrack('mix one.mp3'),
-    createTrack('mix two.mp3', 'tone-3s.mp3'),
+    createTrackFile('mix one.mp3'),
+    createTrackFile('mix two.mp3', 'tone-3s.mp3'),
   ]);
   await expect(getRow(page, 'broken.mp3')).toContainText('does not hold mp3 or m4a audio');
 
@@ -90,12 +90,12 @@ test('titles and pairings are corrected in the preview, and a bad file stops not
   await dialog.getByRole('textbox', { name: 'Title' }).fill('Low Tide');
   await dialog.getByText('Change the track').click();
   await dialog.getByText('mix one.mp3').click();
-  await getButton(page, 'Done').click();
+  await button(page, 'Done').click();
   await getRow(page, 'mix two').click();
   await dialog.getByText('Choose the song').click();
   await dialog.getByText('Red Kite').click();
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Import').click();
+  await button(page, 'Done').click();
+  await button(page, 'Import').click();
 
   await expect(page.getByTestId('import-outcome')).toContainText([
     'broken.mp3',
@@ -119,7 +119,7 @@ test('a track file left by an interrupted import is removed', async ({ page }) =
   expect(expectedHashes).toHaveLength(1);
   await store.evaluate((tracks) => idbKeyval.set('orphan', new Blob(['ID3']), tracks));
 
-  await getButton(page, 'Back').click();
+  await button(page, 'Back').click();
   await expect.poll(listHashes, { timeout: 15_000 }).toEqual(expectedHashes);
 });
 
@@ -127,7 +127,7 @@ test('a script tag stays text on stage and in the editor', async ({ page }) => {
   const markup = '</script><script>document.body.remove()</script>';
   await page.goto('/import');
   await chooseImportFiles(page, [createFile('Low Tide.txt', markup)]);
-  await getButton(page, 'Import').click();
+  await button(page, 'Import').click();
   await performSong(page, 'Low Tide');
   await expect(page.getByTestId('stage-lyrics')).toContainText(markup);
 

@@ -2,7 +2,7 @@ import { createSongPage, LYRICS_HTML, VERSES } from '@/dev/fixtures/webPages';
 import { respondWith, respondWithStatus, startMockLyricsSite } from '@/dev/testing/mockLyricsSite';
 
 import { expect, seedLibrary, test } from './support';
-import { lyricsText } from './support/lyricsEditor';
+import { lyricsText, saveLyrics } from './support/lyricsEditor';
 import { button } from './support/stage';
 
 const EXISTING_LINE = 'Lamps along the pier';
@@ -39,11 +39,6 @@ async function openImportSheet(page, pages = [EXISTING_LINE]) {
 async function submitAddress(page, path) {
   await page.getByLabel('Web address').fill(`${site.host}${path}`);
   await page.keyboard.press('Enter');
-}
-
-async function saveLyrics(page) {
-  await button(page, 'Save').click();
-  await expect(page).not.toHaveURL(/lyrics/);
 }
 
 test('imported lyrics are saved in pages, with their source', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { CLIPBOARD_LINES, CLIPBOARDS } from '@/dev/fixtures/clipboards';
 
 import { expect, fillDisk, seedLibrary, test } from './support';
-import { lyricsText, pressTool, typePages } from './support/lyricsEditor';
+import { lyricsText, pressTool, saveLyrics, typePages } from './support/lyricsEditor';
 import { button } from './support/stage';
 
 const lines = (page) => lyricsText(page).locator('p').allTextContents();
@@ -23,14 +23,9 @@ async function openLyrics(page, pages = ['']) {
   await lyricsText(page).click();
 }
 
-async function save(page) {
-  await button(page, 'Save').click();
-  await expect(page).not.toHaveURL(/lyrics/);
-}
-
 async function saveAndReopen(page) {
   const address = page.url();
-  await save(page);
+  await saveLyrics(page);
   await page.goto(address);
   await lyricsText(page).click();
 }
@@ -51,7 +46,7 @@ test('new lyrics take the title of their song and reach its stage in one save', 
   await expect(page.getByLabel('Title')).toHaveValue('Low Tide');
   await expect(lyricsText(page)).toBeFocused();
   await typePages(page, ['Lamps along the pier\nNets hung out to dry', 'Row me home']);
-  await save(page);
+  await saveLyrics(page);
 
   await page.goto(`/perform?song=${songs['Low Tide']}`);
   await expect(page.getByTestId('page-indicator')).toHaveText('1/2');
@@ -171,7 +166,7 @@ test('an added page marks the cues "Check timing" until they are saved again', a
   await lyricsText(page).getByText('Row').click();
   await pressTool(page, 'Duplicate page');
   await expect(getPreview(page)).toContainText('Check timing');
-  await save(page);
+  await saveLyrics(page);
   await expect(page.getByText('Saved, but check timing')).toBeVisible();
 
   const warning = page.getByRole('status').filter({ hasText: 'timed for 2 pages' });
@@ -216,7 +211,7 @@ test('a duplicate title is rejected, and the suggested one saves', async ({ page
   await page.getByLabel('Title').fill('low tide ');
   await expect(page.getByText('You already have lyrics called')).toBeVisible();
   await button(page, 'Use “low tide (2)”').click();
-  await save(page);
+  await saveLyrics(page);
 });
 
 test('a page break splits a line, keeps selected words and goes with Backspace', async ({

@@ -2,9 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { unzip, zip } from 'react-native-zip-archive';
 
+import { computeSha256 } from '@/dev/testing/computeSha256';
 import { createTestLibrary } from '@/dev/testing/createTestLibrary';
 import {
-  computeSha256,
   encodeContent,
   fixtureTrack,
   handWrittenPackage,

@@ -5,9 +5,10 @@ import type { PackageTask } from '@/lib/package/packageTask';
 import type { ZipFile } from '@/lib/package/zipFile';
 import { openZipBlob, zipPlatform } from '@/services/zipPlatform.web';
 
+import { computeSha256 } from './computeSha256';
 import { createTestLibrary } from './createTestLibrary';
 import { createMemoryTrackStore } from './memoryTrackStore';
-import { computeSha256, type PackageFiles } from './packageFixtures';
+import type { PackageFiles } from './packageFixtures';
 import { zipFiles } from './zipFiles';
 
 export interface PackageDevice {

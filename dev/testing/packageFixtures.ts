@@ -1,16 +1,14 @@
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { trackPath } from '@/dev/fixtures/tracks';
+
+import { computeSha256 } from './computeSha256';
 
 /** File contents by path. An object is written as JSON, and `undefined` omits the file. */
 export type PackageFiles = Record<string, object | string | Uint8Array | undefined>;
 
 export const createFixtureId = (number: number): string =>
   `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
-
-export const computeSha256 = (bytes: Uint8Array): string =>
-  createHash('sha256').update(bytes).digest('hex');
 
 export const fixtureIds = {
   ferrySong: createFixtureId(1),

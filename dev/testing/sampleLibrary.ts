@@ -1,9 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { TRACK_LENGTHS_MS, trackPath, type FixtureTrack } from '@/dev/fixtures/tracks';
 import type { Change, Draft } from '@/lib/library/change';
 import { bodyFromPlainText } from '@/lib/lyrics/plainText';
+
+import { computeSha256 } from './computeSha256';
 
 interface SongOutline {
   title: string;
@@ -48,7 +50,7 @@ function addSong({ changes, tracksByHash, ids }: SampleLibrary, outline: SongOut
   }
   if (track) {
     const bytes = readFileSync(trackPath(track));
-    const hash = createHash('sha256').update(bytes).digest('hex');
+    const hash = computeSha256(bytes);
     const file = { fileName: track, sizeBytes: bytes.length, durationMs: TRACK_LENGTHS_MS[track] };
     song.audioFileId = newIdIn('audio');
     changes.push({ kind: 'audio', record: { id: song.audioFileId, hash, ...file } });

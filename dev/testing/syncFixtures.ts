@@ -1,11 +1,11 @@
 import assert from 'node:assert';
-import { createHash } from 'node:crypto';
 
 import type { RecordKind } from '@shared/records';
 
 import { createChange, type Draft } from '@/lib/library/change';
 import { nameOf } from '@/lib/library/names';
 
+import { computeSha256 } from './computeSha256';
 import { sampleLibrary } from './sampleLibrary';
 import { SyncTestDevice } from './syncTestDevice';
 
@@ -63,7 +63,7 @@ export async function attachTrack(
   audioId: string,
 ): Promise<Draft<'audio'>> {
   const bytes = Buffer.from(`ID3${audioId}`);
-  const hash = createHash('sha256').update(bytes).digest('hex');
+  const hash = computeSha256(bytes);
   const record = { id: audioId, hash, fileName: 'track.mp3', sizeBytes: bytes.length };
   await device.trackStore.keep(hash, 'mp3', `data:audio/mpeg;base64,${bytes.toString('base64')}`);
   await device.library.save([{ kind: 'audio', record }]);

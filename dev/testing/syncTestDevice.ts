@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { setMaxListeners } from 'node:events';
 
 import type { AccountStore } from '@/lib/account/accountStore';
@@ -15,6 +14,7 @@ import { createBlobTransport } from '@/lib/sync/tracks/blobTransport';
 import { createTrackSync } from '@/lib/sync/tracks/createTrackSync';
 import { openNotFoundCache } from '@/lib/sync/tracks/notFoundCache';
 
+import { computeSha256 } from './computeSha256';
 import { memoryRecordStore } from './memoryRecordStore';
 import { createMemoryTrackStore } from './memoryTrackStore';
 import { TestDevice } from './testDevice';
@@ -29,14 +29,11 @@ interface TestSyncOptions extends Partial<Pick<SyncOptions, 'signal' | 'onProgre
   intercept?: RequestInterceptor;
 }
 
-const transport = createBlobTransport(async (bytes) =>
-  createHash('sha256').update(bytes).digest('hex'),
-);
-
 /** The app's library and sync on in-memory storage, signed in to the local emulator. */
 export class SyncTestDevice {
   readonly rows = new Map<string, string>();
   readonly trackStore = createMemoryTrackStore();
+  readonly transport = createBlobTransport(async (bytes) => computeSha256(bytes));
   library!: Library;
   clockOffsetMs = 0;
   readClock: () => number = Date.now;
@@ -98,7 +95,7 @@ export class SyncTestDevice {
     signal,
     intercept = (_, send) => send(),
   }: TestSyncOptions): SyncDevice {
-    const { account, library, trackStore, now } = this;
+    const { account, library, trackStore, transport, now } = this;
     const { storage } = this.testDevice;
     const { readChanges, readRecords, saveRecords } = connectRecordServer(account, signal);
     const setItem: typeof storage.setItem = async (key, value) => {

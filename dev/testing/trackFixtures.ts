@@ -1,28 +1,24 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { AudioFile } from '@shared/records';
 
 import type { NewTrack } from '@/lib/audio/newTrack';
 import { attachmentOf, saveSong } from '@/lib/song/saveSong';
-import { createBlobTransport } from '@/lib/sync/tracks/blobTransport';
 import type { TrackServices } from '@/lib/sync/tracks/trackServices';
 
+import { computeSha256 } from './computeSha256';
 import { SyncTestDevice } from './syncTestDevice';
 
-const hashBytes = (bytes: Uint8Array): string => createHash('sha256').update(bytes).digest('hex');
-
 /** Creates a band on the local emulator, and returns two of its devices. */
-export async function createTrackDevices(): Promise<(SyncTestDevice & TrackServices)[]> {
-  const transport = createBlobTransport(async (bytes) => hashBytes(bytes));
-  const devices = await SyncTestDevice.createBand(2);
-  return devices.map((device) => Object.assign(device, { transport }));
+export function createTrackDevices(): Promise<SyncTestDevice[]> {
+  return SyncTestDevice.createBand(2);
 }
 
 /** An mp3 of random bytes, as `checkTrack` would return it. */
 export function createRandomTrack(fileName: string, sizeBytes = 1000): NewTrack {
   const bytes = Buffer.concat([Buffer.from('ID3'), randomBytes(sizeBytes - 3)]);
   const uri = URL.createObjectURL(new Blob([bytes]));
-  const facts = { fileName, sizeBytes, hash: hashBytes(bytes) };
+  const facts = { fileName, sizeBytes, hash: computeSha256(bytes) };
   return { facts, format: 'mp3', uri, release: () => URL.revokeObjectURL(uri) };
 }
 

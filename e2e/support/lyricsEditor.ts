@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { button } from './stage';
+
 /** The editable text, inside the editor's frame. */
 export function lyricsText(page: Page): Locator {
   return page.getByTitle('Lyrics editor').contentFrame().getByRole('textbox', { name: 'Lyrics' });
@@ -18,4 +20,10 @@ export async function typePages(page: Page, pages: readonly string[]): Promise<v
     if (index > 0) await pressTool(page, 'Page break');
     await page.keyboard.type(words);
   }
+}
+
+/** Presses Save, and waits until the editor has closed. */
+export async function saveLyrics(page: Page): Promise<void> {
+  await button(page, 'Save').click();
+  await expect(page).not.toHaveURL(/lyrics/);
 }

@@ -1,11 +1,7 @@
+import { computeSha256 } from '@/dev/testing/computeSha256';
 import { memoryRecordStore } from '@/dev/testing/memoryRecordStore';
 import { createPackageDevice } from '@/dev/testing/packageDevice';
-import {
-  computeSha256,
-  fixtureIds,
-  fixtureTrack,
-  handWrittenPackage,
-} from '@/dev/testing/packageFixtures';
+import { fixtureIds, fixtureTrack, handWrittenPackage } from '@/dev/testing/packageFixtures';
 import { openLibrary } from '@/lib/library/library';
 
 import { removeOrphanedTracks } from './removeOrphanedTracks';

@@ -1,9 +1,9 @@
 import { limits } from '@shared/limits';
 import * as fc from 'fast-check';
 
+import { computeSha256 } from '@/dev/testing/computeSha256';
 import { createPackageDevice } from '@/dev/testing/packageDevice';
 import {
-  computeSha256,
   createFixtureId,
   fixtureIds as ids,
   handWrittenPackage,

@@ -3,11 +3,11 @@ import { readFileSync } from 'node:fs';
 import { limits } from '@shared/limits';
 
 import { LOSSLESS_TRACK_PATH, trackPath } from '@/dev/fixtures/tracks';
+import { computeSha256 } from '@/dev/testing/computeSha256';
 import { createTestLibrary } from '@/dev/testing/createTestLibrary';
 import { memoryRecordStore } from '@/dev/testing/memoryRecordStore';
 import { createPackageDevice } from '@/dev/testing/packageDevice';
 import {
-  computeSha256,
   createFixtureId,
   fixtureIds as ids,
   fixtureTrack,

@@ -33,7 +33,7 @@ async function putFile(url, contentType) {
   return (await fetch(url, { method: 'PUT', headers, body: 'audio' })).text();
 }
 
-const uploadTrack = (put = putFile) =>
+const uploadFixture = (put = putFile) =>
   account.callServer((band) =>
     writeTrackObject(band, audio, (object) =>
       object.uploadWithSignedUrl((url) => put(url, object.contentType)),
@@ -46,7 +46,7 @@ const getDownloadUrl = () =>
   );
 
 test('a track is uploaded and downloaded through signed URLs', async () => {
-  await uploadTrack();
+  await uploadFixture();
   const response = await fetch(await getDownloadUrl());
   expect(await response.text()).toBe('audio');
 });
@@ -56,20 +56,20 @@ test('a track that is not stored has no download URL', async () => {
 });
 
 test('a track that is already stored is not sent again', async () => {
-  await uploadTrack();
+  await uploadFixture();
   const put = jest.fn();
-  await uploadTrack(put);
+  await uploadFixture(put);
   expect(put).not.toHaveBeenCalled();
 });
 
 test('the quota applies to a signed upload', async () => {
   await sql`update private.bands set track_quota_bytes = 4 where id = ${account.requireAccount().id}`;
-  await expect(uploadTrack()).rejects.toBeInstanceOf(QuotaExceededError);
+  await expect(uploadFixture()).rejects.toBeInstanceOf(QuotaExceededError);
   expect(await getDownloadUrl()).toBeNull();
 });
 
 test('a captive portal’s page does not count as an upload', async () => {
-  await expect(uploadTrack(async () => '<html>Free Wi-Fi</html>')).rejects.toMatchObject({
+  await expect(uploadFixture(async () => '<html>Free Wi-Fi</html>')).rejects.toMatchObject({
     code: 'unreachable',
   });
 });
@@ -84,7 +84,7 @@ describe.each(['another band', 'anon'])('%s', (caller) => {
   }
 
   test('cannot list, read, sign, add or remove the band’s tracks', async () => {
-    await uploadTrack();
+    await uploadFixture();
     const bandId = account.requireAccount().id;
     const storedPath = `${bandId}/${audio.hash}.m4a`;
     const newPath = `${bandId}/${audio.hash}.mp3`;
