@@ -13,7 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { countOf } from '@/lib/format';
 import type { ImportItem, ItemEdit } from '@/lib/import/importItem';
-import type { TrackSource } from '@/lib/import/importSource';
+import type { TrackFileSource } from '@/lib/import/importSource';
 import { openingWords } from '@/lib/lyrics/openingWords';
 import { pagesOf } from '@/lib/lyrics/pages';
 import { songFormSchema } from '@/lib/song/songForm';
@@ -24,7 +24,7 @@ interface ImportItemSheetProps {
   item: ImportItem;
   isExcluded: boolean;
   /** Every track among the chosen files. */
-  tracks: readonly TrackSource[];
+  tracks: readonly TrackFileSource[];
   onEdit: (edit: ItemEdit) => void;
   onClose: () => void;
 }

@@ -8,11 +8,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { formatLength } from '@/lib/format';
 import { getStemKey } from '@/lib/import/candidateNames';
-import type { TrackSource } from '@/lib/import/importSource';
+import type { TrackFileSource } from '@/lib/import/importSource';
 import { getNameKey } from '@/lib/import/nameKey';
 
 interface TrackSourceSheetProps {
-  tracks: readonly TrackSource[];
+  tracks: readonly TrackFileSource[];
   /** Receives null for "No track". */
   onChoose: (trackId: string | null) => void;
   onClose: () => void;

@@ -2,7 +2,7 @@ import { memoizeByRecord } from '@/lib/memoizeByRecord';
 import { titleOfFile } from '@/lib/song/titleOfFile';
 
 import type { ItemEdit } from './importItem';
-import type { LyricsSource, TrackSource } from './importSource';
+import type { LyricsSource, TrackFileSource } from './importSource';
 import { getNameKey } from './nameKey';
 import {
   parseFileName,
@@ -11,7 +11,7 @@ import {
   type SongName,
 } from './parseFileName';
 
-type SongSource = LyricsSource | TrackSource;
+type SongSource = LyricsSource | TrackFileSource;
 
 export interface CandidateName {
   titleKey: string;
@@ -31,7 +31,7 @@ export const getStemKey = memoizeByRecord(({ fileName }: SongSource) =>
   getNameKey(titleOfFile(fileName)),
 );
 
-function listTrackNames({ title, fileName }: TrackSource): TrackName[] {
+function listTrackNames({ title, fileName }: TrackFileSource): TrackName[] {
   const parsed = parseFileName(fileName);
   // A backing track's artist tag often names its producer, so only the file name's artist counts.
   const { artist } = parsed;

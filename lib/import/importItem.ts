@@ -1,4 +1,4 @@
-import type { ImportSource, LyricsSource, TrackSource } from './importSource';
+import type { ImportSource, LyricsSource, TrackFileSource } from './importSource';
 import type { SongName } from './parseFileName';
 
 /** The user's corrections to one item. */
@@ -17,7 +17,7 @@ export type ItemEdits = ReadonlyMap<string, ItemEdit>;
 /** The sources that make one song: lyrics, a track or both. */
 export interface SourcePair {
   lyrics?: LyricsSource;
-  track?: TrackSource;
+  track?: TrackFileSource;
 }
 
 export type SongPart = 'lyrics' | 'track' | 'cues';

@@ -17,7 +17,7 @@ export interface LyricsSource extends SourceFile, SongName {
   cuesMs: number[];
 }
 
-export interface TrackSource extends SourceFile, SongName {
+export interface TrackFileSource extends SourceFile, SongName {
   kind: 'track';
   file: NewTrack;
 }
@@ -28,7 +28,7 @@ export interface RejectedSource extends SourceFile {
 }
 
 /** What reading a file yields. */
-export type ImportSource = LyricsSource | TrackSource | RejectedSource;
+export type ImportSource = LyricsSource | TrackFileSource | RejectedSource;
 
 /** Frees the temporary files of the tracks in `sources`. */
 export function releaseSources(sources: readonly ImportSource[]): void {

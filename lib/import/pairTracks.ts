@@ -1,6 +1,6 @@
 import { getCandidateNames, getStemKey, type CandidateName } from './candidateNames';
 import type { ItemEdits } from './importItem';
-import type { LyricsSource, TrackSource } from './importSource';
+import type { LyricsSource, TrackFileSource } from './importSource';
 import { MultiMap } from './multiMap';
 import { getNameKey, isDifferentArtist } from './nameKey';
 
@@ -10,10 +10,10 @@ import { getNameKey, isDifferentArtist } from './nameKey';
  */
 export function pairTracks(
   allLyrics: readonly LyricsSource[],
-  tracks: readonly TrackSource[],
+  tracks: readonly TrackFileSource[],
   edits: ItemEdits,
-): Map<string, TrackSource> {
-  const tracksByLyricsId = new Map<string, TrackSource>();
+): Map<string, TrackFileSource> {
+  const tracksByLyricsId = new Map<string, TrackFileSource>();
   if (tracks.length === 0) return tracksByLyricsId;
 
   const unpairedTracks = new Map(tracks.map((track) => [track.id, track]));
@@ -21,13 +21,13 @@ export function pairTracks(
   const lyricsByTitle = new MultiMap<LyricsSource>();
   const isUnpaired = ({ id }: LyricsSource): boolean => !tracksByLyricsId.has(id);
 
-  function addPair(lyrics: LyricsSource | undefined, track: TrackSource | undefined): void {
+  function addPair(lyrics: LyricsSource | undefined, track: TrackFileSource | undefined): void {
     if (!lyrics || !track) return;
     tracksByLyricsId.set(lyrics.id, track);
     unpairedTracks.delete(track.id);
   }
 
-  function findByStem(track: TrackSource): LyricsSource | undefined {
+  function findByStem(track: TrackFileSource): LyricsSource | undefined {
     return lyricsByStem.get(getStemKey(track)).find(isUnpaired);
   }
 

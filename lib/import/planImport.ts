@@ -10,7 +10,7 @@ import {
   type SongPart,
   type SourcePair,
 } from './importItem';
-import type { ImportSource, LyricsSource, TrackSource } from './importSource';
+import type { ImportSource, LyricsSource, TrackFileSource } from './importSource';
 import { pairTracks } from './pairTracks';
 import { SongIndex, type IndexedSong } from './songIndex';
 
@@ -71,7 +71,7 @@ export function planImport(
 ): ImportItem[] {
   const songIndex = new SongIndex(library);
 
-  function planItem(source: LyricsSource | TrackSource, pair: SourcePair): ImportItem {
+  function planItem(source: LyricsSource | TrackFileSource, pair: SourcePair): ImportItem {
     const edit = edits.get(source.id);
     const { title, artist } = edit?.name ?? source;
     const item = { id: source.id, title, artist, ...pair };

@@ -1,3 +1,5 @@
+import { splitByWeight } from '@shared/splitByWeight';
+
 import { formatSize } from '@/lib/audio/formatSize';
 import type { ChosenFile, NewTrack } from '@/lib/audio/newTrack';
 import { explain, Refusal } from '@/lib/refusal';
@@ -8,7 +10,6 @@ import type { TaskControl } from './progress';
 import { readLyricsFile } from './readLyricsFile';
 import { removeSequenceNumbers } from './removeSequenceNumbers';
 import { resolveSongName } from './songName';
-import { splitByWeight } from './splitByWeight';
 
 export interface ReadServices {
   createId(): string;

@@ -1,3 +1,5 @@
+import { splitByWeight } from '@shared/splitByWeight';
+
 import type { NewTrack } from '@/lib/audio/newTrack';
 import type { TrackStore } from '@/lib/audio/trackStore';
 import type { Change } from '@/lib/library/change';
@@ -8,7 +10,6 @@ import { attachmentOf, saveAttachment } from '@/lib/song/saveSong';
 import type { ImportItem } from './importItem';
 import { createItemChanges } from './itemChanges';
 import type { TaskControl } from './progress';
-import { splitByWeight } from './splitByWeight';
 
 export interface ImportTarget {
   library: Library;

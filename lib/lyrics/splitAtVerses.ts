@@ -4,7 +4,7 @@ import { blockText, isBlank, pageRanges } from '@shared/pageRanges';
 import { labelOf } from '@/lib/reading/labels';
 
 /** With fewer lines than this, a blank line after every line separates one-line verses. */
-const MIN_DOUBLE_SPACED_LINE_COUNT = 6;
+export const MIN_DOUBLE_SPACED_LINE_COUNT = 6;
 
 /** The blank lines, possibly none, between two consecutive text lines of one page. */
 interface Gap {

@@ -37,7 +37,7 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
     lines.push(...normalized);
   }
 
-  function addComment(text: string): void {
+  function handleCommentDirective(text: string): void {
     if (labelOf(normalizeLabel(text)[0] ?? '')) {
       addText(text);
     } else if (mentionsSection(text) && !lines.at(-1)) {
@@ -85,7 +85,7 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
     } else if (token.name.startsWith('start_of_')) startSection(token);
     else if (token.name.startsWith('end_of_')) endSection(token);
     else if (token.name === 'chorus') recallChorus(token);
-    else if (token.name === 'comment') addComment(token.value);
+    else if (token.name === 'comment') handleCommentDirective(token.value);
     else if (token.name === 'new_page') lines.push(PAGE_BREAK);
     else if (token.name === 'column_break') lines.push('');
   }

@@ -45,7 +45,7 @@ export function isLrc(lines: readonly string[]): boolean {
 }
 
 /** One entry per timestamp, in file order and before the offset. A pause has empty text. */
-export function readTimedLines(lines: readonly string[]): TimedLine[] {
+function readTimedLines(lines: readonly string[]): TimedLine[] {
   const timedLines: TimedLine[] = [];
   let pendingLabels: string[] = [];
   let isAfterBlankLine = false;

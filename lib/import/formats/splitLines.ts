@@ -1,12 +1,12 @@
 import { isBlank } from '@shared/pageRanges';
 
 import { cleanPastedText } from '@/lib/lyrics/cleanPastedText';
+import { MIN_DOUBLE_SPACED_LINE_COUNT } from '@/lib/lyrics/splitAtVerses';
 
 import { PAGE_BREAK } from './parsedSong';
 
 // CR CR LF is a Windows line end that was converted twice.
 const LINE_END = /\r{0,2}\n|[\v\r\u0085\u2028\u2029]/;
-const MIN_DOUBLE_SPACED_LINE_COUNT = 6;
 
 function isDoubleSpaced(lines: readonly string[]): boolean {
   return (

@@ -60,7 +60,7 @@ function getLinkedPaths(song: StoredRecord): string[] {
   });
 }
 
-function findTrack(record: StoredRecord, trackSizes: TrackSizes): PackageItem['track'] {
+function findStoredTrack(record: StoredRecord, trackSizes: TrackSizes): PackageItem['track'] {
   const audio = audioFileSchema.safeParse(record).data;
   if (!audio || audio.deleted) return undefined;
   const objectName = getStoredTrackName(audio);
@@ -93,7 +93,7 @@ async function readRecordItems(
         isDeleted: record.deleted,
         jsonBytes: new TextEncoder().encode(json).length,
         linkedPaths: kind === 'song' ? getLinkedPaths(record) : [],
-        track: kind === 'audio' ? findTrack(record, trackSizes) : undefined,
+        track: kind === 'audio' ? findStoredTrack(record, trackSizes) : undefined,
       };
     });
   });

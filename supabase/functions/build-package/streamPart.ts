@@ -7,6 +7,7 @@ import {
   packageDirectories,
   songsPlaceholderPath,
 } from '../_shared/packageLayout.ts';
+import { splitByWeight } from '../_shared/splitByWeight.ts';
 import type { PackageItem } from './planParts.ts';
 
 type ZipEntry =
@@ -18,20 +19,9 @@ type ZipEntry =
 const maxBatchCount = 150;
 const maxBatchBytes = 4_000_000;
 
-function splitIntoBatches(items: readonly PackageItem[]): PackageItem[][] {
-  const batches: PackageItem[][] = [];
-  let batchBytes = 0;
-  for (const item of items) {
-    const batch = batches.at(-1);
-    if (batch && batch.length < maxBatchCount && batchBytes < maxBatchBytes) {
-      batch.push(item);
-      batchBytes += item.jsonBytes;
-    } else {
-      batches.push([item]);
-      batchBytes = item.jsonBytes;
-    }
-  }
-  return batches;
+/** The minimum weight keeps a batch of small items within `maxBatchCount`. */
+function getItemWeight({ jsonBytes }: PackageItem): number {
+  return Math.max(jsonBytes, Math.ceil(maxBatchBytes / maxBatchCount));
 }
 
 async function fetchLyricsEntries(
@@ -65,7 +55,8 @@ async function* generateEntries(
   for (const { path, json } of items) {
     if (json !== undefined) yield { name: path, input: json };
   }
-  for (const batch of splitIntoBatches(items.filter((item) => item.kind === 'lyrics'))) {
+  const lyricsItems = items.filter((item) => item.kind === 'lyrics');
+  for (const batch of splitByWeight(lyricsItems, maxBatchBytes, getItemWeight)) {
     yield* await fetchLyricsEntries(band, batch);
   }
   for (const track of items.flatMap((item) => item.track ?? [])) {
