@@ -14,7 +14,7 @@ interface MediaDeletion {
   /** The id of the track that is being deleted. */
   deletingId: string | undefined;
   /** Asks for confirmation first. */
-  deleteTrack: (track: MediaTrack) => Promise<void>;
+  requestDeletion: (track: MediaTrack) => Promise<void>;
 }
 
 function createQuestion(track: MediaTrack): Question {
@@ -49,7 +49,7 @@ export function useMediaDeletion({ updateStoredTracks, refetch }: MediaList): Me
 
   return {
     deletingId: isPending ? variables.id : undefined,
-    async deleteTrack(track) {
+    async requestDeletion(track) {
       if (await confirm(createQuestion(track))) mutate(track);
     },
   };

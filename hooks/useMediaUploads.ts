@@ -6,7 +6,7 @@ import { useToast } from '@/contexts/ToastContext';
 import type { ChosenFile } from '@/lib/audio/newTrack';
 import { uploadDeviceTrack, uploadNewTrack } from '@/lib/media/mediaActions';
 import type { MediaTrack } from '@/lib/media/mediaList';
-import { runUploadQueue, type UploadJob, type UploadResult } from '@/lib/media/uploadQueue';
+import { runUploadQueue, type UploadJob, type UploadJobResult } from '@/lib/media/uploadQueue';
 import { explain } from '@/lib/refusal';
 import { attachmentOf } from '@/lib/song/saveSong';
 import { checkTrackFile, pickTrackFiles } from '@/services/chooseTrack';
@@ -20,10 +20,10 @@ import { useTrackServices } from './useTrackServices';
 export interface MediaUploads {
   /** Undefined when no upload is running. */
   progress: { name: string; completedCount: number; totalCount: number } | undefined;
-  results: readonly UploadResult[];
+  results: readonly UploadJobResult[];
   pickFiles: () => void;
   uploadFiles: (files: readonly ChosenFile[]) => void;
-  uploadTrack: (track: MediaTrack) => void;
+  uploadLocalTrack: (track: MediaTrack) => void;
   cancelUploads: () => void;
   clearResults: () => void;
 }
@@ -38,10 +38,10 @@ const leaveQuestion = {
 export function useMediaUploads({ updateStoredTracks }: MediaList): MediaUploads {
   const services = useTrackServices();
   const showToast = useToast();
-  const [results, setResults] = useState<readonly UploadResult[]>([]);
+  const [results, setResults] = useState<readonly UploadJobResult[]>([]);
   const controller = useRef<AbortController>(undefined);
 
-  function addResult(result: UploadResult): void {
+  function addResult(result: UploadJobResult): void {
     setResults((previous) => [...previous, result]);
     if (result.status !== 'uploaded') return;
     const added = { name: getStoredTrackName(result.audio), sizeBytes: result.audio.sizeBytes };
@@ -97,7 +97,7 @@ export function useMediaUploads({ updateStoredTracks }: MediaList): MediaUploads
         showToast({ message: explain(error) }),
       );
     },
-    uploadTrack: (track) =>
+    uploadLocalTrack: (track) =>
       startJobs([
         { name: track.name, run: (uploader) => uploadDeviceTrack(services, uploader, track) },
       ]),

@@ -14,14 +14,14 @@ import { spacing } from '@/constants/layout';
 import { useMediaDeletion } from '@/hooks/useMediaDeletion';
 import { useMediaList } from '@/hooks/useMediaList';
 import { useMediaUploads } from '@/hooks/useMediaUploads';
-import { searchMediaTracks } from '@/lib/media/searchTracks';
+import { searchMediaTracks } from '@/lib/media/searchMediaTracks';
 
 const MIN_SEARCHABLE_COUNT = 7;
 
 export default function MediaScreen(): ReactNode {
   const list = useMediaList();
   const uploads = useMediaUploads(list);
-  const { deletingId, deleteTrack } = useMediaDeletion(list);
+  const { deletingId, requestDeletion } = useMediaDeletion(list);
   const columnStyle = useColumnStyle();
   const [query, setQuery] = useState('');
   const [tab, setTab] = useState<'account' | 'device'>('account');
@@ -77,8 +77,8 @@ export default function MediaScreen(): ReactNode {
               track={track}
               isDeleting={track.id === deletingId}
               isUploadDisabled={uploads.progress !== undefined}
-              onUpload={uploads.uploadTrack}
-              onDelete={deleteTrack}
+              onUpload={uploads.uploadLocalTrack}
+              onDelete={requestDeletion}
             />
           )}
         />

@@ -10,16 +10,16 @@ import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Section } from '@/components/ui/Section';
 import type { MediaUploads } from '@/hooks/useMediaUploads';
-import type { UploadResult } from '@/lib/media/uploadQueue';
+import type { UploadJobResult } from '@/lib/media/uploadQueue';
 
-const statusIcons: Record<UploadResult['status'], { icon: LucideIcon; iconTone: Tone }> = {
+const statusIcons: Record<UploadJobResult['status'], { icon: LucideIcon; iconTone: Tone }> = {
   uploaded: { icon: Check, iconTone: 'success' },
   deferred: { icon: Clock, iconTone: 'warning' },
   rejected: { icon: CircleAlert, iconTone: 'error' },
   cancelled: { icon: Ban, iconTone: 'muted' },
 };
 
-function describeResult(result: UploadResult): string {
+function describeResult(result: UploadJobResult): string {
   switch (result.status) {
     case 'uploaded':
       return result.audio.fileName === result.name

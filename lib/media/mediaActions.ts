@@ -49,11 +49,11 @@ async function uploadThenSave(upload: Promise<void>, save: () => Promise<void>):
 /** Uploads a checked file and adds it to the library, where the Song editor can attach it. */
 export async function uploadNewTrack(
   services: TrackServices,
-  uploadTrack: TrackUploader,
+  uploadAudio: TrackUploader,
   attachment: Attachment,
 ): Promise<AudioFile> {
   const { library, trackStore } = services;
-  await uploadThenSave(uploadTrack(attachment.audio, attachment.track.uri), () =>
+  await uploadThenSave(uploadAudio(attachment.audio, attachment.track.uri), () =>
     saveAttachment(library, trackStore, attachment, (getChanges) => library.update(getChanges)),
   );
   await publishRecords(services, [attachment.audio]);
@@ -63,13 +63,13 @@ export async function uploadNewTrack(
 /** Uploads a track that this device holds and the account does not. */
 export async function uploadDeviceTrack(
   services: TrackServices,
-  uploadTrack: TrackUploader,
+  uploadAudio: TrackUploader,
   track: MediaTrack,
 ): Promise<AudioFile> {
   const { library } = services;
   const [audio] = findLocalRecords(library, track);
   if (!audio) throw new Refusal('This track is no longer on this device.');
-  await uploadThenSave(uploadTrack(audio), () =>
+  await uploadThenSave(uploadAudio(audio), () =>
     library.update(() => findLocalRecords(library, track).map(createUploadRequest)),
   );
   await publishRecords(services, findLocalRecords(library, track));

@@ -55,7 +55,11 @@ export function listMediaTracks(
   const songs = mergeRecords(library, 'song', remote?.songs);
   const songsByAudioId = groupBy(songs, ({ audioFileId }) => audioFileId);
 
-  function createTrack(id: string, sizeBytes: number, status: MediaTrack['status']): MediaTrack {
+  function createMediaTrack(
+    id: string,
+    sizeBytes: number,
+    status: MediaTrack['status'],
+  ): MediaTrack {
     const records = recordsByObjectName.get(id) ?? [];
     const audio = records.find(({ deleted }) => !deleted) ?? records[0];
     const linkedSongs = records
@@ -81,7 +85,7 @@ export function listMediaTracks(
   const tracksById = new Map(
     remote?.storedTracks.map(({ name, sizeBytes }) => [
       name,
-      createTrack(name, sizeBytes, 'stored'),
+      createMediaTrack(name, sizeBytes, 'stored'),
     ]),
   );
   for (const [id, records] of recordsByObjectName) {
@@ -89,7 +93,7 @@ export function listMediaTracks(
     if (!localRecords[0] || tracksById.has(id)) continue;
     const status = localRecords.some(isUploadPending) ? 'pending' : 'deviceOnly';
     if (remote || status === 'pending') {
-      tracksById.set(id, createTrack(id, localRecords[0].sizeBytes, status));
+      tracksById.set(id, createMediaTrack(id, localRecords[0].sizeBytes, status));
     }
   }
   return [...tracksById.values()].sort((first, second) => compareNames(first.name, second.name));

@@ -9,12 +9,12 @@ import { DeferredUploadError } from './mediaActions';
 
 export interface UploadJob {
   name: string;
-  run(uploadTrack: TrackUploader): Promise<AudioFile>;
+  run(uploadAudio: TrackUploader): Promise<AudioFile>;
   /** Frees the job's temporary file. Called once, whether or not the job ran. */
   release?(): void;
 }
 
-export type UploadResult = { name: string } & (
+export type UploadJobResult = { name: string } & (
   | { status: 'uploaded'; audio: AudioFile }
   | { status: 'deferred' | 'rejected'; message: string }
   | { status: 'cancelled' }
@@ -22,10 +22,10 @@ export type UploadResult = { name: string } & (
 
 interface UploadQueueOptions {
   signal: AbortSignal;
-  onResult(result: UploadResult): void;
+  onResult(result: UploadJobResult): void;
 }
 
-function toFailedResult(name: string, error: unknown): UploadResult {
+function toFailedResult(name: string, error: unknown): UploadJobResult {
   if (getErrorCode(error) === 'cancelled') return { name, status: 'cancelled' };
   return error instanceof DeferredUploadError
     ? { name, status: 'deferred', message: explain(error.cause) }
@@ -38,14 +38,14 @@ export async function runUploadQueue(
   jobs: readonly UploadJob[],
   { signal, onResult }: UploadQueueOptions,
 ): Promise<void> {
-  const uploadTrack = createTrackUploader(services, signal);
+  const uploadAudio = createTrackUploader(services, signal);
   let connectionError: AccountError | undefined;
 
   // Once the connection has failed, the remaining jobs do not each wait for a timeout.
   const uploadWhileConnected: TrackUploader = async (audio, sourceUri) => {
     if (connectionError) throw connectionError;
     try {
-      await uploadTrack(audio, sourceUri);
+      await uploadAudio(audio, sourceUri);
     } catch (error) {
       if (error instanceof AccountError) connectionError = error;
       throw error;

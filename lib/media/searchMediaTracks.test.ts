@@ -1,4 +1,4 @@
-import { searchMediaTracks } from './searchTracks';
+import { searchMediaTracks } from './searchMediaTracks';
 
 const tracks = [
   { id: 'attached', audio: { fileName: 'Café mix.mp3' }, songs: [{ title: 'Low Tide' }] },
