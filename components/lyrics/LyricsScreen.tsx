@@ -1,4 +1,4 @@
-import { lyricsBodyProblem } from '@shared/lyricsDocument';
+import { lyricsBodyProblem } from '@shared/lyricsBodyProblem';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 

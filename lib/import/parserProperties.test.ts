@@ -1,4 +1,4 @@
-import { lyricsBodyProblem } from '@shared/lyricsDocument';
+import { lyricsBodyProblem } from '@shared/lyricsBodyProblem';
 import { songSchema } from '@shared/records';
 import * as fc from 'fast-check';
 

@@ -1,4 +1,4 @@
-import { lyricsBodyProblem } from '@shared/lyricsDocument';
+import { lyricsBodyProblem } from '@shared/lyricsBodyProblem';
 import { recordSchemas, type RecordKind, type RecordOf } from '@shared/records';
 
 import { Refusal } from '@/lib/refusal';

@@ -1,6 +1,7 @@
 import { lyricColors } from '@/constants/colors';
 import { bodyFromPlainText } from '@/lib/lyrics/plainText';
-import { documentOf, lyricColorNames, lyricsBodyProblem } from '@shared/lyricsDocument';
+import { lyricsBodyProblem } from '@shared/lyricsBodyProblem';
+import { documentOf, lyricColorNames } from '@shared/lyricsDocument';
 
 const problemWith = (text) => lyricsBodyProblem(bodyFromPlainText(text));
 const bodyOf = (...content) => JSON.stringify({ type: 'doc', content });

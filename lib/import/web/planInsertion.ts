@@ -1,4 +1,5 @@
-import { documentOf, type LyricsBlock, lyricsBodyProblem } from '@shared/lyricsDocument';
+import { lyricsBodyProblem } from '@shared/lyricsBodyProblem';
+import { documentOf, type LyricsBlock } from '@shared/lyricsDocument';
 import { pageRanges } from '@shared/pageRanges';
 
 import { appendPages } from '@/lib/lyrics/appendPages';
