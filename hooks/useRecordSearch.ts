@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { visitInSlices } from '@/lib/search/inSlices';
 import { indexLyrics } from '@/lib/search/lyricSearch';
+import { indexNames } from '@/lib/search/nameSearch';
 import { searchRecords } from '@/lib/search/recordSearch';
 
 import { useRecords } from './useRecords';
@@ -20,6 +21,8 @@ export function useRecordSearch<Kind extends RecordKind>(
       lyricsById.get((kind === 'lyrics' ? record.id : record.lyricsId) ?? '');
   }, [allLyrics, kind]);
 
+  // Both indexes are built in the background, so that the first keystroke does not build them.
+  useEffect(() => visitInSlices(records, indexNames), [records]);
   const [isIndexed, setIsIndexed] = useState(false);
   useEffect(() => visitInSlices(allLyrics, indexLyrics, () => setIsIndexed(true)), [allLyrics]);
 

@@ -1,8 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { typography } from '@/constants/typography';
 import { usePalette } from '@/contexts/PaletteContext';
+
+const variantStyles = StyleSheet.create(typography);
 
 export type Tone = 'text' | 'second' | 'muted' | 'accent' | 'success' | 'warning' | 'error';
 
@@ -24,7 +26,7 @@ export function AppText({
       maxFontSizeMultiplier={2}
       // Unlike `View`, React Native's `Text` does not pass `aria-live` to TalkBack.
       accessibilityLiveRegion={rest['aria-live'] === 'off' ? 'none' : rest['aria-live']}
-      style={[typography[variant], { color: palette[tone] }, style]}
+      style={[variantStyles[variant], { color: palette[tone] }, style]}
       {...rest}
     />
   );

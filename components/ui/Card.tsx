@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { colors, shadows, type Palette } from '@/constants/colors';
+import { colors, paperPalette, shadows, stagePalette, type Palette } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { DarkSurface, usePalette } from '@/contexts/PaletteContext';
 
-export function frostedSurface(palette: Palette): ViewStyle {
+function createFrostedStyle(palette: Palette): ViewStyle {
   return {
     backgroundColor: palette.card,
     borderWidth: 1,
@@ -15,12 +15,23 @@ export function frostedSurface(palette: Palette): ViewStyle {
   };
 }
 
-export const blackSurface: ViewStyle = {
-  backgroundColor: colors.stageCard,
-  borderWidth: 1,
-  borderColor: colors.stageCard,
-  boxShadow: shadows.raised,
-};
+// Created once: react-native-web compiles an inline style again on every render of every row.
+const surfaces = StyleSheet.create({
+  paper: createFrostedStyle(paperPalette),
+  stage: createFrostedStyle(stagePalette),
+  black: {
+    backgroundColor: colors.stageCard,
+    borderWidth: 1,
+    borderColor: colors.stageCard,
+    boxShadow: shadows.raised,
+  },
+});
+
+export const blackSurface: ViewStyle = surfaces.black;
+
+export function frostedSurface(palette: Palette): ViewStyle {
+  return palette === stagePalette ? surfaces.stage : surfaces.paper;
+}
 
 export function Card({ style, ...rest }: ViewProps): ReactNode {
   return <View style={[styles.card, frostedSurface(usePalette()), style]} {...rest} />;

@@ -16,6 +16,9 @@ import { useRowTabOrder } from '@/hooks/useRowTabOrder';
 import { RestWhileCovered } from './RestWhileCovered';
 import { updateScrollTabStop } from './updateScrollTabStop';
 
+/** FlashList's native default. Its web default of 500 renders half of a tablet's rows off screen. */
+const DRAW_DISTANCE = 250;
+
 export interface RowListHandle {
   centreRow(index: number): void;
 }
@@ -72,6 +75,7 @@ export function RowList<Row extends { id: string }>({
           <FlashList
             ref={list}
             data={rows}
+            drawDistance={DRAW_DISTANCE}
             ListHeaderComponent={header}
             initialScrollIndex={firstRowIndex}
             keyExtractor={(row) => row.id}

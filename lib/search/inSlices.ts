@@ -5,7 +5,7 @@ const SLICE_MS = 4;
 export function visitInSlices<Item>(
   items: readonly Item[],
   visit: (item: Item) => unknown,
-  onDone: () => void,
+  onDone?: () => void,
 ): () => void {
   const remaining = items.values();
   let timer = setTimeout(visitSlice);
@@ -14,7 +14,7 @@ export function visitInSlices<Item>(
     const deadline = Date.now() + SLICE_MS;
     do {
       const { done, value } = remaining.next();
-      if (done) return onDone();
+      if (done) return onDone?.();
       visit(value);
     } while (Date.now() < deadline);
     timer = setTimeout(visitSlice);

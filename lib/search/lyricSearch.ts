@@ -29,7 +29,8 @@ const getDisplayLines = memoizeByRecord(getSungLines);
 
 function indexText(text: string): TextIndex {
   const spaced = replacePunctuation(foldText(text), ' ').replace(/[^\S\n]+/g, ' ');
-  return { spaced, compact: spaced.replace(/ /g, '') };
+  // In V8, `replace` returns a rope of one node per word, which the first search must flatten.
+  return { spaced, compact: spaced.split(' ').join('') };
 }
 
 /** The searchable form of `lyrics`. Calling it early takes that work out of the first search. */

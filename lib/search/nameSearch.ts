@@ -12,8 +12,8 @@ function getNames(record: NamedRecord): string {
   return 'name' in record ? record.name : record.fileName;
 }
 
-// Indexed with and without punctuation, so that "!!!", "acdc" and "obladi" all match.
-const indexNames = memoizeByRecord((record: NamedRecord) => {
+/** The names with and without punctuation, so that "!!!", "acdc" and "obladi" all match. */
+export const indexNames = memoizeByRecord((record: NamedRecord) => {
   const folded = foldText(getNames(record));
   return `${folded} ${replacePunctuation(folded, '')}`;
 });
