@@ -1,9 +1,28 @@
-import { createStore, entries, getMany, promisifyRequest } from 'idb-keyval';
+import { createStore, getMany, promisifyRequest } from 'idb-keyval';
 
 import type { SharedStorage, StorageWrite } from '@/lib/library/journaledRecordStore';
+import type { BatchListener } from '@/lib/library/recordStore';
 
 import { newId } from './newId';
 import { requestPersistentStorage } from './persistentStorage';
+
+const READ_BATCH_SIZE = 200;
+
+async function readInBatches(objectStore: IDBObjectStore, onBatch: BatchListener): Promise<void> {
+  async function readBatch(keys: readonly IDBValidKey[]): Promise<void> {
+    const range = IDBKeyRange.bound(keys[0], keys.at(-1));
+    const texts = await promisifyRequest<string[]>(objectStore.getAll(range));
+    onBatch(texts.map((text, index) => [String(keys[index]), text]));
+  }
+
+  // Every request is queued at once, so the browser keeps reading while `onBatch` runs.
+  const allKeys = await promisifyRequest(objectStore.getAllKeys());
+  const reads: Promise<void>[] = [];
+  for (let offset = 0; offset < allKeys.length; offset += READ_BATCH_SIZE) {
+    reads.push(readBatch(allKeys.slice(offset, offset + READ_BATCH_SIZE)));
+  }
+  await Promise.all(reads);
+}
 
 function applyWrites(objectStore: IDBObjectStore, writes: readonly StorageWrite[]): Promise<void> {
   for (const [key, text] of writes) {
@@ -22,7 +41,8 @@ export function openIndexedDbStorage(databaseName: string, storeName: string): S
   const writerId = newId();
 
   return {
-    readAll: () => entries<string, string>(store),
+    readInBatches: (onBatch) =>
+      store('readonly', (objectStore) => readInBatches(objectStore, onBatch)),
     read: (keys) => getMany<string | undefined>([...keys], store),
     runExclusive: async (task) => navigator.locks.request(databaseName, task),
 

@@ -27,7 +27,7 @@ export interface Entry<Kind extends RecordKind = RecordKind> {
 
 export type UnreadableReason = 'damaged' | 'newerFormat';
 
-const versioned = z.looseObject({ format: z.int() });
+const versioned = z.object({ format: z.int() });
 const envelope = z.object({
   kind: z.enum(recordKinds),
   record: z.unknown(),
@@ -82,8 +82,8 @@ export function entryToRow(entry: Entry): StoredRow {
 
 export function entryFromText(text: string): Entry | UnreadableReason {
   try {
-    const stored = versioned.parse(JSON.parse(text));
-    if (stored.format > storageFormat) return 'newerFormat';
+    const stored: unknown = JSON.parse(text);
+    if (versioned.parse(stored).format > storageFormat) return 'newerFormat';
     const entry = envelope.parse(stored);
     const schema = recordSchemas[entry.kind];
     return {

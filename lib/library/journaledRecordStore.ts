@@ -1,11 +1,17 @@
-import type { ExternalChanges, RecordStore, StoredRow, TabCoordinator } from './recordStore';
+import type {
+  BatchListener,
+  ExternalChanges,
+  RecordStore,
+  StoredRow,
+  TabCoordinator,
+} from './recordStore';
 
 /** A key with its new text, or with undefined to remove it. */
 export type StorageWrite = readonly [key: string, text: string | undefined];
 
 /** Key-value storage that several tabs have open. Each read and each write is one transaction. */
 export interface SharedStorage extends Omit<TabCoordinator, 'readExternalChanges'> {
-  readAll(): Promise<readonly StoredRow[]>;
+  readInBatches(onBatch: BatchListener): Promise<void>;
   read(keys: readonly string[]): Promise<readonly (string | undefined)[]>;
   write(writes: readonly StorageWrite[]): Promise<void>;
 }
@@ -27,10 +33,19 @@ function getJournalKey(revision: number): string {
 export function createJournaledRecordStore(storage: SharedStorage): RecordStore {
   let knownRevision = 0;
 
+  async function readInBatches(onBatch: BatchListener): Promise<void> {
+    let revisionText: string | undefined;
+    await storage.readInBatches((rows) => {
+      revisionText ??= rows.find(([key]) => key === REVISION_KEY)?.[1];
+      onBatch(rows.filter(([key]) => !key.startsWith(JOURNAL_PREFIX)));
+    });
+    knownRevision = Number(revisionText ?? 0);
+  }
+
   async function readAll(): Promise<StoredRow[]> {
-    const rows = await storage.readAll();
-    knownRevision = Number(rows.find(([key]) => key === REVISION_KEY)?.[1] ?? 0);
-    return rows.filter(([key]) => !key.startsWith(JOURNAL_PREFIX));
+    const allRows: StoredRow[] = [];
+    await readInBatches((rows) => allRows.push(...rows));
+    return allRows;
   }
 
   async function write(writes: readonly StorageWrite[]): Promise<void> {
@@ -75,6 +90,7 @@ export function createJournaledRecordStore(storage: SharedStorage): RecordStore 
 
   return {
     readAll,
+    readInBatches,
     write,
     remove: (keys) => write(keys.map((key) => [key, undefined])),
     tabs: {

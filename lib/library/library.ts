@@ -69,12 +69,16 @@ export class Library {
 
   readonly subscribe = this.listeners.subscribe;
 
-  constructor(
+  private constructor(
     private readonly store: RecordStore,
     private readonly now: () => number,
-    rows: readonly StoredRow[],
-  ) {
-    this.cacheRows(rows);
+  ) {}
+
+  static async open(store: RecordStore, now: () => number = Date.now): Promise<Library> {
+    const library = new Library(store, now);
+    if (store.readInBatches) await store.readInBatches((rows) => library.cacheRows(rows));
+    else library.cacheRows(await store.readAll());
+    return library;
   }
 
   /** Why each unreadable row was skipped. Those rows stay on the device, untouched. */
@@ -248,9 +252,4 @@ export class Library {
   }
 }
 
-export async function openLibrary(
-  store: RecordStore,
-  now: () => number = Date.now,
-): Promise<Library> {
-  return new Library(store, now, await store.readAll());
-}
+export const openLibrary = Library.open;

@@ -1,5 +1,7 @@
 export type StoredRow = readonly [key: string, text: string];
 
+export type BatchListener = (rows: readonly StoredRow[]) => void;
+
 /** What other tabs wrote since this store last read or wrote. */
 export interface ExternalChanges {
   rows: readonly StoredRow[];
@@ -19,6 +21,8 @@ export interface TabCoordinator {
 /** Where one band's records live on the device: one key per record. */
 export interface RecordStore {
   readAll(): Promise<readonly StoredRow[]>;
+  /** Reads what `readAll` does, so that one batch can be parsed while the next is being read. */
+  readInBatches?(onBatch: BatchListener): Promise<void>;
   /** Writes every row, or none. */
   write(rows: readonly StoredRow[]): Promise<void>;
   remove(keys: readonly string[]): Promise<void>;

@@ -10,7 +10,7 @@ async function openTwoTabs() {
   const rows = new Map();
   let lockQueue = Promise.resolve();
   const storage = {
-    readAll: jest.fn(async () => [...rows]),
+    readInBatches: jest.fn(async (onBatch) => [...rows].forEach((row) => onBatch([row]))),
     read: async (keys) => keys.map((key) => rows.get(key)),
     async write(writes) {
       for (const [key, text] of writes) {
@@ -87,12 +87,12 @@ test.each([
   const { first, second, storage } = await openTwoTabs();
   await removeSong(first, await addSong(second));
   for (let count = 1; count < missedCount; count += 1) await addSong(first, `Take ${count}`);
-  storage.readAll.mockClear();
+  storage.readInBatches.mockClear();
 
   await refresh(second);
 
   expect(second.list('song')).toEqual(first.list('song'));
-  expect(storage.readAll).toHaveBeenCalledTimes(expectedFullReadCount);
+  expect(storage.readInBatches).toHaveBeenCalledTimes(expectedFullReadCount);
 });
 
 test('a tab drops its records after the storage was cleared', async () => {
