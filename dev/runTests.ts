@@ -25,9 +25,11 @@ const CHECKS: Record<string, () => void> = {
     run('npx', ['playwright', 'test'], localServer());
   },
   phones: exportPhoneBundles,
+  cycles: () =>
+    run('npx', ['eslint', '--rule', 'import/no-cycle: [error, {ignoreExternal: true}]']),
 };
 
-const USUAL_CHECKS = Object.keys(CHECKS).filter((name) => name !== 'phones');
+const USUAL_CHECKS = Object.keys(CHECKS).filter((name) => !['phones', 'cycles'].includes(name));
 
 script(() => {
   const startMs = performance.now();
