@@ -58,7 +58,11 @@ export function SyncControls(): ReactNode {
     }
     // A change that the server already has moves nothing, but stays pending until a sync.
     return pendingCount === 0 && Object.values(counts).every((count) => count === 0) ? (
-      <Banner status="success" message="This device is up to date" detail={detail} />
+      <Banner
+        status="success"
+        message="This device is up to date"
+        detail={lastSyncAt ? detail : 'There is nothing to sync'}
+      />
     ) : (
       <Banner status="info" icon={RefreshCw} message="Ready to sync" detail={detail} />
     );
