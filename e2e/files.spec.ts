@@ -109,12 +109,12 @@ test('Undo links deleted lyrics to their song again', async ({ page }) => {
 test('opening Performance dismisses the Undo toast', async ({ page }) => {
   await openFileManager(page);
   await deleteItem(page, 'Beacon');
-  await expect(getButton(page, 'Undo')).toBeVisible();
-  await getButton(page, 'Songs').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await button(page, 'Songs').click();
   await page.getByTestId('song-list').getByText('Anchor').click();
   await expect(page.getByTestId('stage-title')).toHaveText('Anchor');
   // Shorter than the toast's own timeout.
-  await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 2000 });
+  await expect(button(page, 'Undo')).toBeHidden({ timeout: 2000 });
 });
 
 test('deleting the last setlist disables the toolbar', async ({ page }) => {

@@ -1,12 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 
 import { CrashScreen } from './CrashScreen';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
-test('the error screen needs no provider, and restarts the app', () => {
+test('the error screen needs no provider, and restarts the app', async () => {
   render(<CrashScreen />);
   fireEvent.press(screen.getByRole('button', { name: 'Restart Footlines' }));
-  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1));
 });

@@ -31,8 +31,18 @@ export function LyricsSection({ songId, form, link, saveAndOpen }: SongEditing):
           detail={summariseLyrics(lyrics)}
           actions={
             <>
-              <PartAction icon={Pencil} label="Edit lyrics" onPress={() => saveAndOpen(`/lyrics/${lyrics.id}`)} />
-              <PartAction kind="outline" icon={Unlink} label="Unlink" aria-label="Unlink lyrics" onPress={() => link('lyricsId', '')} />
+              <PartAction
+                icon={Pencil}
+                label="Edit lyrics"
+                onPress={() => saveAndOpen(`/lyrics/${lyrics.id}`)}
+              />
+              <PartAction
+                kind="outline"
+                icon={Unlink}
+                label="Unlink"
+                aria-label="Unlink lyrics"
+                onPress={() => link('lyricsId', '')}
+              />
             </>
           }
         />
@@ -44,8 +54,17 @@ export function LyricsSection({ songId, form, link, saveAndOpen }: SongEditing):
           detail="The words, split into pages for the stage."
           actions={
             <>
-              <PartAction icon={Pencil} label="Write lyrics" onPress={() => saveAndOpen(`/lyrics/new?song=${songId}`)} />
-              <PartAction kind="outline" icon={Link} label="Choose existing" onPress={() => setIsChoosing(true)} />
+              <PartAction
+                icon={Pencil}
+                label="Write lyrics"
+                onPress={() => saveAndOpen(`/lyrics/new?song=${songId}`)}
+              />
+              <PartAction
+                kind="outline"
+                icon={Link}
+                label="Choose existing"
+                onPress={() => setIsChoosing(true)}
+              />
             </>
           }
         />
