@@ -55,13 +55,13 @@ export async function checkTrack(file: ChosenFile, probes: TrackProbes): Promise
     if (format === 'm4a' && isAppleLossless(bytes)) {
       refuse(`is Apple Lossless, which many phones and browsers cannot play. ${EXPORT_ADVICE}`);
     }
-    const durationMs =
-      (await probes.lengthMs(uri)) ??
+    const [durationMs, hash] = await Promise.all([probes.lengthMs(uri), probes.sha256(bytes)]);
+    if (durationMs === undefined) {
       refuse(`does not play on this device, and may be damaged. ${EXPORT_ADVICE}`);
+    }
 
     const isMisnamed = !name.toLowerCase().endsWith(format);
     const fileName = isMisnamed ? name.replace(EXTENSION, `.${format}`) : name;
-    const hash = await probes.sha256(bytes);
     return { facts: { fileName, sizeBytes, durationMs, hash }, format, uri, release };
   } catch (error) {
     release();

@@ -23,6 +23,7 @@ export interface ItemOutcome extends ImportItem {
 }
 
 const BATCH_SIZE = 100;
+const CONCURRENT_BATCH_COUNT = 3;
 
 function getTrackToStore({ track, action }: ImportItem): NewTrack | undefined {
   return action.type === 'update' && !action.parts.includes('track') ? undefined : track?.file;
@@ -64,6 +65,22 @@ async function importBatch(
   }
 }
 
+function getTrackHash(batch: readonly ImportItem[]): string | undefined {
+  return batch.find(({ track }) => track)?.track?.file.facts.hash;
+}
+
+/** Batches with the same track hash run in sequence, so that the later one finds its audio record. */
+function groupConcurrentBatches(batches: readonly ImportItem[][]): ImportItem[][][] {
+  const groups: ImportItem[][][] = [];
+  for (const batch of batches) {
+    const group = groups.at(-1);
+    const hasSameHash = group?.some((other) => getTrackHash(other) === getTrackHash(batch));
+    if (group && group.length < CONCURRENT_BATCH_COUNT && !hasSameHash) group.push(batch);
+    else groups.push([batch]);
+  }
+  return groups;
+}
+
 /** Imports `items` until done or aborted, and returns the outcome of each, in order. Never rejects. */
 export async function runImport(
   items: readonly ImportItem[],
@@ -72,17 +89,16 @@ export async function runImport(
 ): Promise<ItemOutcome[]> {
   const pendingItems = items.filter(({ action }) => action.type !== 'skip');
   const outcomesById = new Map<string, ItemOutcome>();
-  // A track ends its batch, so that a later item with the same audio finds its record.
-  for (const batch of splitByWeight(pendingItems, BATCH_SIZE, ({ track }) =>
-    track ? BATCH_SIZE : 1,
-  )) {
+  const batches = splitByWeight(pendingItems, BATCH_SIZE, ({ track }) => (track ? BATCH_SIZE : 1));
+  for (const group of groupConcurrentBatches(batches)) {
     if (signal?.aborted) break;
     onProgress?.({
-      name: batch[0]?.title ?? '',
+      name: group[0]?.[0]?.title ?? '',
       completedCount: outcomesById.size,
       totalCount: pendingItems.length,
     });
-    for (const outcome of await importBatch(batch, target)) outcomesById.set(outcome.id, outcome);
+    const outcomes = await Promise.all(group.map((batch) => importBatch(batch, target)));
+    for (const outcome of outcomes.flat()) outcomesById.set(outcome.id, outcome);
   }
   return items.map(
     (item) =>
