@@ -18,6 +18,8 @@ import { updateScrollTabStop } from './updateScrollTabStop';
 
 /** FlashList's native default. Its web default of 500 renders half of a tablet's rows off screen. */
 const DRAW_DISTANCE = 250;
+/** Each keystroke renders every mounted row again, so a search mounts fewer rows off screen. */
+const SEARCH_DRAW_DISTANCE = 100;
 
 export interface RowListHandle {
   centreRow(index: number): void;
@@ -75,7 +77,7 @@ export function RowList<Row extends { id: string }>({
           <FlashList
             ref={list}
             data={rows}
-            drawDistance={DRAW_DISTANCE}
+            drawDistance={query ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
             ListHeaderComponent={header}
             initialScrollIndex={firstRowIndex}
             keyExtractor={(row) => row.id}
