@@ -59,13 +59,13 @@ export const [SyncProvider, useSync] = createContextHook(() => {
     setProgress(undefined);
     setResults([]);
     clearError();
-    const sync = (): Promise<SyncSummary> =>
+    const runDeviceSync = (): Promise<SyncSummary> =>
       runSync(createDevice(localData, signal), {
         signal,
         onProgress: setProgress,
         onResults: (added) => setResults((previous) => addResults(previous, added)),
       });
-    const summary = await syncLock.tryRun(localId, sync, cancelSync);
+    const summary = await syncLock.tryRun(localId, runDeviceSync, cancelSync);
     if (!summary) throw new Refusal('This device is already syncing, perhaps in another tab.');
     return summary;
   }

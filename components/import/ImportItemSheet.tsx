@@ -58,7 +58,7 @@ export function ImportItemSheet({
     setIsPairing(false);
   }
 
-  const submit = (): void => void handleSubmit(saveName)();
+  const submitForm = (): void => void handleSubmit(saveName)();
 
   if (isPairing && lyrics) {
     return (
@@ -89,21 +89,21 @@ export function ImportItemSheet({
       title="Check this song"
       // Closing keeps a valid name too, so that typed text is not lost.
       onClose={() => void handleSubmit(saveName, onClose)()}
-      footer={<Button label="Done" onPress={submit} />}
+      footer={<Button label="Done" onPress={submitForm} />}
     >
       <FormField
         control={control}
         name="title"
         label="Title"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <FormField
         control={control}
         name="artist"
         label="Artist"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {lyrics && (
         <MenuRow

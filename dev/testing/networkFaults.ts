@@ -6,8 +6,8 @@ const realFetch = globalThis.fetch;
 /** Applies `fault` to every request whose URL contains `urlPart`, until `clearFaults`. */
 export function injectFault(urlPart: string, fault: Fault): void {
   globalThis.fetch = (input: RequestInfo | URL, init?: RequestInit) => {
-    const forward = (): Promise<Response> => realFetch(input, init);
-    return String(input).includes(urlPart) ? fault(forward, init) : forward();
+    const forwardRequest = (): Promise<Response> => realFetch(input, init);
+    return String(input).includes(urlPart) ? fault(forwardRequest, init) : forwardRequest();
   };
 }
 

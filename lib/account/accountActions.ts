@@ -26,7 +26,7 @@ export async function checkAccount(store: AccountStore, signal?: AbortSignal): P
 }
 
 /** Replaces the session with a new one, as `issue_recovery_code` and `delete_account` require. */
-async function reauthenticate(store: AccountStore, password: string): Promise<Account> {
+async function reauthenticateBand(store: AccountStore, password: string): Promise<Account> {
   const account = store.requireAccount();
   const { api, settings } = await store.platform.loadServerApi();
   const signedIn = await api
@@ -60,7 +60,7 @@ async function issueCode(store: AccountStore, account: Account): Promise<void> {
 }
 
 export async function replaceRecoveryCode(store: AccountStore, password: string): Promise<void> {
-  await issueCode(store, await reauthenticate(store, password));
+  await issueCode(store, await reauthenticateBand(store, password));
 }
 
 /** Dismisses the recovery card and deletes any stored code. */
@@ -78,13 +78,13 @@ export async function changePassword(
   change: PasswordChange,
 ): Promise<{ areOthersSignedOut: boolean }> {
   if (change.password === change.currentPassword) throw new AccountError('samePassword');
-  const account = await reauthenticate(store, change.currentPassword);
+  const account = await reauthenticateBand(store, change.currentPassword);
   try {
     await store.callServer((band, api) => api.setPassword(band, change));
   } catch (error) {
     if (getErrorCode(error) !== 'unreachable') throw error;
     // The update may have been applied with its response lost. A sign-in verifies that.
-    if (!(await didSucceed(reauthenticate(store, change.password)))) {
+    if (!(await didSucceed(reauthenticateBand(store, change.password)))) {
       throw new AccountError('unreachable', { detail: 'The new password may already be in use.' });
     }
   }
@@ -100,7 +100,7 @@ export async function deleteAccount(
   store: AccountStore,
   { password, removeData }: { password: string; removeData: boolean },
 ): Promise<void> {
-  const account = await reauthenticate(store, password);
+  const account = await reauthenticateBand(store, password);
   // The kept library can be opened again only with a password that matches this digest.
   if (!removeData) await refreshPasswordDigest(store, password);
   try {

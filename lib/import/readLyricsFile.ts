@@ -30,7 +30,7 @@ export function readLyricsFile(
   fileName: string,
   createId: () => string,
 ): (LyricsSource | RejectedSource)[] {
-  const reject = (reason: string): RejectedSource => ({
+  const createRejection = (reason: string): RejectedSource => ({
     kind: 'rejected',
     id: createId(),
     fileName,
@@ -40,15 +40,17 @@ export function readLyricsFile(
   const text = ensureString(bytes);
   if (BINARY_CONTENT.test(text) || DOCUMENT_SIGNATURE.test(text)) {
     return [
-      reject('This is not plain text, despite its name. Save it again as plain text (UTF-8).'),
+      createRejection(
+        'This is not plain text, despite its name. Save it again as plain text (UTF-8).',
+      ),
     ];
   }
   const songs = parseSongText(text, fileName).filter((song) => song.title || hasWords(song));
-  if (songs.length === 0) return [reject('There are no lyrics in this file.')];
+  if (songs.length === 0) return [createRejection('There are no lyrics in this file.')];
 
   return songs.map((song, index) => {
     const { title, artist } = resolveSongName(song, fileName);
-    if (!hasWords(song)) return reject(`There are no lyrics for “${title}” in this file.`);
+    if (!hasWords(song)) return createRejection(`There are no lyrics for “${title}” in this file.`);
     try {
       return {
         kind: 'lyrics',
@@ -61,7 +63,7 @@ export function readLyricsFile(
         ...buildLyricsBody(song),
       };
     } catch (error) {
-      return reject(explain(error));
+      return createRejection(explain(error));
     }
   });
 }

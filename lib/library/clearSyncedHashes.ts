@@ -11,6 +11,6 @@ async function rewriteSyncedRows(store: RecordStore): Promise<void> {
 
 /** Marks every record in `store` as pending. A `Library` open on `store` must be reopened. */
 export function clearSyncedHashes(store: RecordStore): Promise<void> {
-  const task = (): Promise<void> => rewriteSyncedRows(store);
-  return store.tabs ? store.tabs.runExclusive(task) : task();
+  const rewriteRows = (): Promise<void> => rewriteSyncedRows(store);
+  return store.tabs ? store.tabs.runExclusive(rewriteRows) : rewriteRows();
 }

@@ -172,10 +172,10 @@ export class Library {
   /** Loads other tabs' writes as they happen. Returns the function that stops it. */
   watchOtherTabs(): (() => void) | undefined {
     // A failed refresh is retried by the next write, which reports the error.
-    const refresh = (): void =>
+    const loadExternalChanges = (): void =>
       void this.runExclusive(async () => undefined).catch(() => undefined);
-    refresh();
-    return this.store.tabs?.subscribeToWrites(refresh);
+    loadExternalChanges();
+    return this.store.tabs?.subscribeToWrites(loadExternalChanges);
   }
 
   private applyExternalChanges({ rows, removedKeys }: ExternalChanges): void {

@@ -16,8 +16,9 @@ async function openStaleEditor(externalFields) {
   await library.save([{ kind: 'song', record: { id, title: 'Low Tide', note: 'Capo 2' } }]);
   const base = library.get('song', id);
   await library.save([{ kind: 'song', record: { ...base, ...externalFields } }]);
-  const save = (fields) => saveEdit(library, { kind: 'song', base, edited: { id, ...fields } });
-  return { library, base, save };
+  const saveFields = (fields) =>
+    saveEdit(library, { kind: 'song', base, edited: { id, ...fields } });
+  return { library, base, save: saveFields };
 }
 
 test('keeps an external change to another field', async () => {

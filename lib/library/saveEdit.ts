@@ -35,11 +35,16 @@ function planEdit<Kind extends NamedKind>(
   // The schema rejects a new record that lacks a required field.
   const editedVersion = { ...baseVersion, ...edited } as Draft<Kind>;
   // Deleting or restoring a linked record is not an edit, so it must not cause a conflict.
-  const refresh = (version: Draft<Kind>): Draft<Kind> => refreshLinks(library, kind, version);
+  const refreshVersionLinks = (version: Draft<Kind>): Draft<Kind> =>
+    refreshLinks(library, kind, version);
   const { merged, conflictingFields } =
     baseVersion && current
-      ? mergeFields(refresh(baseVersion), refresh(editedVersion), refresh(current))
-      : { merged: refresh(editedVersion), conflictingFields: [] };
+      ? mergeFields(
+          refreshVersionLinks(baseVersion),
+          refreshVersionLinks(editedVersion),
+          refreshVersionLinks(current),
+        )
+      : { merged: refreshVersionLinks(editedVersion), conflictingFields: [] };
 
   const nameError = validateName(library, kind, { id: edited.id, name: nameOf(kind, merged) });
   if (nameError) throw new Refusal(nameError.message);

@@ -25,7 +25,7 @@ async function openTwoTabs() {
   return { first: await openTab(), second: await openTab(), openTab, storage, rows };
 }
 
-const refresh = (library) => library.update(() => []);
+const loadExternalChanges = (library) => library.update(() => []);
 
 async function addSong(library, title = 'Low Tide') {
   const id = randomUUID();
@@ -76,7 +76,7 @@ test('an edit keeps the synced hash that the other tab stored', async () => {
 test('a row that the other tab removed leaves the library and its pending list', async () => {
   const { first, second } = await openTwoTabs();
   await removeSong(first, await addSong(second));
-  await refresh(second);
+  await loadExternalChanges(second);
   expect([second.list('song'), second.pending()]).toEqual([[], []]);
 });
 
@@ -89,7 +89,7 @@ test.each([
   for (let count = 1; count < missedCount; count += 1) await addSong(first, `Take ${count}`);
   storage.readInBatches.mockClear();
 
-  await refresh(second);
+  await loadExternalChanges(second);
 
   expect(second.list('song')).toEqual(first.list('song'));
   expect(storage.readInBatches).toHaveBeenCalledTimes(expectedFullReadCount);
@@ -99,7 +99,7 @@ test('a tab drops its records after the storage was cleared', async () => {
   const { first, rows } = await openTwoTabs();
   await addSong(first);
   rows.clear();
-  await refresh(first);
+  await loadExternalChanges(first);
   expect(first.list('song')).toEqual([]);
 });
 

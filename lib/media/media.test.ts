@@ -42,9 +42,9 @@ async function runJobs(jobs, { signal } = new AbortController()) {
 }
 
 function createFileJob(name, track = createRandomTrack(name)) {
-  const run = (uploader) =>
+  const runUpload = (uploader) =>
     uploadNewTrack(laptop, uploader, attachmentOf(laptop.library, track, randomUUID()));
-  return { name, hash: track.facts.hash, run, release: jest.fn() };
+  return { name, hash: track.facts.hash, run: runUpload, release: jest.fn() };
 }
 
 describe('listing', () => {

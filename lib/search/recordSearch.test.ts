@@ -4,27 +4,27 @@ import { bodyFromPlainText } from '@/lib/lyrics/plainText';
 
 import { findMatchedLine, searchRecords } from './recordSearch';
 
-const song = (title, artist, words) => ({
+const createSongFixture = (title, artist, words) => ({
   title,
   artist,
   lyrics: words && { body: bodyFromPlainText(words) },
 });
-const search = (songs, query) => searchRecords(songs, query, ({ lyrics }) => lyrics);
+const searchSongs = (songs, query) => searchRecords(songs, query, ({ lyrics }) => lyrics);
 
-const anchor = song(
+const anchor = createSongFixture(
   'Anchor',
   'The Night Ferries',
   '[Chorus]\nHold the [Am7]rope, my love\n---\nTwenty-one red kites',
 );
 const songs = [
-  song('!!!'),
+  createSongFixture('!!!'),
   anchor,
-  song('Déjà Vu', 'Søren Weiß'),
-  song('Don’t Stop the Boat', 'AB/CD'),
-  song('La-Di-Da'),
-  song('Red Kite', 'The Night Ferries'),
-  song('Ёлка', 'Паром'),
-  song('夜の港'),
+  createSongFixture('Déjà Vu', 'Søren Weiß'),
+  createSongFixture('Don’t Stop the Boat', 'AB/CD'),
+  createSongFixture('La-Di-Da'),
+  createSongFixture('Red Kite', 'The Night Ferries'),
+  createSongFixture('Ёлка', 'Паром'),
+  createSongFixture('夜の港'),
 ];
 
 test.each([
@@ -49,11 +49,11 @@ test.each([
   ['paragraph', []],
   ['.*', []],
 ])('%j finds %j', (query, titles) => {
-  expect(search(songs, query).map(({ title }) => title)).toEqual(titles);
+  expect(searchSongs(songs, query).map(({ title }) => title)).toEqual(titles);
 });
 
 test('an empty query lists every song', () => {
-  expect(search(songs, '  ')).toBe(songs);
+  expect(searchSongs(songs, '  ')).toBe(songs);
 });
 
 test('a song found by its lyrics gives the line, and one found by name does not', () => {
@@ -73,14 +73,14 @@ test('any song is found at every step of typing its title', () => {
   const title = fc.oneof(fc.string({ unit: 'grapheme' }), fc.string());
   const property = fc.property(title, fc.nat(10), (text, typed) => {
     const query = [...text].slice(0, typed).join('');
-    expect(search([song(text)], query)).toHaveLength(1);
+    expect(searchSongs([createSongFixture(text)], query)).toHaveLength(1);
   });
   fc.assert(property, { seed: 7, numRuns: 1000 });
 });
 
 describe.each([
-  ['title', (text) => song(text)],
-  ['lyric line', (text) => song('0', undefined, text)],
+  ['title', (text) => createSongFixture(text)],
+  ['lyric line', (text) => createSongFixture('0', undefined, text)],
 ])('in a %s', (_field, createSong) => {
   test.each([
     ['wait for me', 'Wait...for me'],
@@ -101,19 +101,19 @@ describe.each([
     ['항구', '밤의 항구'],
     ['harbour', 'har\u00ADbour'],
   ])('%j matches %j', (query, text) => {
-    expect(search([createSong(text)], query)).toHaveLength(1);
+    expect(searchSongs([createSong(text)], query)).toHaveLength(1);
   });
 
   test.each([
     ['कुल', 'कल'],
     ['ดี', 'ดู'],
   ])('%j does not match %j, which has another vowel', (query, text) => {
-    expect(search([createSong(text)], query)).toEqual([]);
+    expect(searchSongs([createSong(text)], query)).toEqual([]);
   });
 });
 
 test('a lyric match does not start inside a word', () => {
-  expect(search([anchor], 'hero')).toEqual([]);
+  expect(searchSongs([anchor], 'hero')).toEqual([]);
 });
 
 test('setlists and tracks match by name', () => {
@@ -132,7 +132,7 @@ test('consecutive words of a line match, whatever separates them', () => {
     (words, lineSeparator, querySeparator, offset) => {
       const line = words.join(lineSeparator);
       const query = words.slice(offset % words.length).join(querySeparator);
-      const record = song('0', undefined, `0\n${line}`);
+      const record = createSongFixture('0', undefined, `0\n${line}`);
       expect(findMatchedLine(record, record.lyrics, query.toUpperCase())).toBe(line);
     },
   );

@@ -43,12 +43,14 @@ export function saveSong(
   { id, base, edits, attachment }: SongEdit,
 ): Promise<EditResult> {
   const edit = { kind: 'song', base, edited: { id, ...edits } } as const;
-  const save = (getAttachmentChanges: () => Change[]): Promise<EditResult> =>
+  const saveRecords = (getAttachmentChanges: () => Change[]): Promise<EditResult> =>
     saveEdit(library, edit, (editChanges) => [
       ...planTrackChanges(library, id, editChanges),
       ...getAttachmentChanges(),
     ]);
-  return attachment ? saveAttachment(library, trackStore, attachment, save) : save(() => []);
+  return attachment
+    ? saveAttachment(library, trackStore, attachment, saveRecords)
+    : saveRecords(() => []);
 }
 
 /**

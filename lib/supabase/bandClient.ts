@@ -5,7 +5,7 @@ import { type AccountStorage, sessionKey } from '@/lib/account/accountPlatform';
 
 import { withClient } from './client';
 import { ServerError, unwrapResponse } from './serverError';
-import { createErrorResponse, serverFetch } from './serverFetch';
+import { createErrorResponse, fetchFromServer } from './serverFetch';
 import type { ServerSettings } from './serverSettings';
 import { rejectOnAbort } from './timeouts';
 
@@ -56,12 +56,12 @@ export function withBandClient<Result>(
   /** Overrides the SDK's `Authorization`, which holds any stored session or else the anon key. */
   async function fetchWithBandToken(url: RequestInfo | URL, init?: RequestInit): Promise<Response> {
     // A refresh is never cancelled: its response holds the only copy of the rotated refresh token.
-    if (String(url).includes('/auth/v1/token')) return serverFetch(url, init);
+    if (String(url).includes('/auth/v1/token')) return fetchFromServer(url, init);
     const token = await requireToken().catch(() => null);
     if (token === null) return createErrorResponse();
     const headers = new Headers(init?.headers);
     headers.set('Authorization', `Bearer ${token}`);
-    return serverFetch(url, { ...init, headers }, caller.signal);
+    return fetchFromServer(url, { ...init, headers }, caller.signal);
   }
 
   async function runCall(): Promise<Result> {

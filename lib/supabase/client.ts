@@ -2,7 +2,7 @@ import { createClient, type SupabaseClient, type SupportedStorage } from '@supab
 
 import { type AccountStorage, sessionKey } from '@/lib/account/accountPlatform';
 
-import { serverFetch } from './serverFetch';
+import { fetchFromServer } from './serverFetch';
 import { toAccountError } from './serverError';
 import type { ServerSettings } from './serverSettings';
 
@@ -27,7 +27,7 @@ export function createMemoryStorage(session?: string): AccountStorage {
  */
 export async function withClient<Result>(
   settings: ServerSettings,
-  { storage, fetch = serverFetch }: ClientOptions,
+  { storage, fetch = fetchFromServer }: ClientOptions,
   operation: (client: SupabaseClient) => Promise<Result>,
 ): Promise<Result> {
   const client = createClient(settings.supabaseUrl, settings.supabaseAnonKey, {

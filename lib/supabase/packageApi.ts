@@ -7,7 +7,7 @@ import { Refusal } from '@/lib/refusal';
 import type { BandConnection } from './bandClient';
 import { createMemoryStorage, withClient } from './client';
 import { unwrapResponse } from './serverError';
-import { type BodyConsumer, serverFetch } from './serverFetch';
+import { type BodyConsumer, fetchFromServer } from './serverFetch';
 import type { ServerSettings } from './serverSettings';
 
 const functionName = 'build-package';
@@ -51,7 +51,7 @@ export async function downloadPackagePart<Result>(
 
   let consumption: Promise<Result> | undefined;
   const streamingFetch: typeof fetch = (url, init) =>
-    serverFetch(url, init, signal, (body, onChunk) => {
+    fetchFromServer(url, init, signal, (body, onChunk) => {
       consumption = consumeBody(body, onChunk);
       return consumption;
     });

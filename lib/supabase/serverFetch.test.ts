@@ -1,6 +1,6 @@
 import { clearFaults, injectFault } from '@/dev/testing/networkFaults';
 
-import { serverFetch } from './serverFetch';
+import { fetchFromServer } from './serverFetch';
 
 const origin = 'https://band.example';
 const noResponseStatus = 599;
@@ -32,7 +32,7 @@ function streamResponse(chunks, intervalMs) {
 }
 
 async function fetchAndAdvance(path, elapsedMs, init?) {
-  const response = serverFetch(origin + path, init);
+  const response = fetchFromServer(origin + path, init);
   await jest.advanceTimersByTimeAsync(elapsedMs);
   return response;
 }
@@ -63,7 +63,7 @@ it('streams each chunk to consumeBody as it arrives', async () => {
   streamResponse(Array(3).fill('a'), 100_000);
   const chunkTimesMs = [];
   const startMs = Date.now();
-  const response = serverFetch(
+  const response = fetchFromServer(
     `${origin}/functions/v1/zip`,
     {},
     undefined,

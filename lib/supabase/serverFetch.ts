@@ -57,7 +57,7 @@ async function bufferBody(response: Response, onProgress: () => void): Promise<v
  * response: the SDK would otherwise retry for 30 seconds, or parse a captive portal's page as data.
  * With `consumeBody`, a successful body is streamed to it, and the returned response is empty.
  */
-export async function serverFetch(
+export async function fetchFromServer(
   input: RequestInfo | URL,
   init: RequestInit = {},
   callerSignal?: AbortSignal,

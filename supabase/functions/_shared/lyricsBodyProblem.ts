@@ -2,7 +2,7 @@ import { limits } from './limits.ts';
 import { documentOf } from './lyricsDocument.ts';
 import { blockText, pageRanges } from './pageRanges.ts';
 
-function overLimit(count: number, limit: number, unit: string): string | undefined {
+function describeExceededLimit(count: number, limit: number, unit: string): string | undefined {
   if (count <= limit) return undefined;
   const [has, allowed] = [count, limit].map((figure) => figure.toLocaleString('en-GB'));
   return `These lyrics have ${has} ${unit}, and the limit is ${allowed}. Split them into two songs.`;
@@ -24,8 +24,8 @@ export function lyricsBodyProblem(body: string): string | undefined {
   const characters = blocks.reduce((sum, block) => sum + [...blockText(block)].length, 0);
   // Line ends count too, so that empty lines cannot grow a body without bound.
   return (
-    overLimit(characters + blocks.length - 1, limits.lyricsCharacters, 'characters') ??
-    overLimit(pageRanges(blocks).length, limits.lyricsPages, 'pages') ??
+    describeExceededLimit(characters + blocks.length - 1, limits.lyricsCharacters, 'characters') ??
+    describeExceededLimit(pageRanges(blocks).length, limits.lyricsPages, 'pages') ??
     getSizeProblem(body)
   );
 }
