@@ -219,8 +219,11 @@ test('a page break splits a line, keeps selected words and goes with Backspace',
 }) => {
   await openLyrics(page, ['Row home']);
   await page.keyboard.press('End');
-  for (let step = 0; step < 4; step++) await page.keyboard.press('Shift+ArrowLeft');
-  await expect(lyricsText(page).locator('.highlight-background')).toHaveText('home');
+  // The editor redraws the selection asynchronously, which can overwrite a press sent before it.
+  for (const expectedSelection of ['e', 'me', 'ome', 'home']) {
+    await page.keyboard.press('Shift+ArrowLeft');
+    await expect(lyricsText(page).locator('.highlight-background')).toHaveText(expectedSelection);
+  }
   await pressTool(page, 'Page break');
   expect(await lines(page)).toEqual(['Row ', 'home']);
   expect(await breakLabels(page)).toEqual(['Page 2']);
