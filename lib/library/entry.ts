@@ -1,6 +1,7 @@
 import { recordKinds, recordSchemas, type RecordKind, type RecordOf } from '@shared/records';
 import * as z from 'zod';
 
+import { getCompiledSchema } from './compiledSchema';
 import type { StoredRow } from './recordStore';
 
 const storageFormat = 1;
@@ -83,9 +84,9 @@ export function entryToRow(entry: Entry): StoredRow {
 export function entryFromText(text: string): Entry | UnreadableReason {
   try {
     const stored: unknown = JSON.parse(text);
-    if (versioned.parse(stored).format > storageFormat) return 'newerFormat';
-    const entry = envelope.parse(stored);
-    const schema = recordSchemas[entry.kind];
+    if (getCompiledSchema(versioned).parse(stored).format > storageFormat) return 'newerFormat';
+    const entry = getCompiledSchema(envelope).parse(stored);
+    const schema = getCompiledSchema(recordSchemas[entry.kind]);
     return {
       ...entry,
       record: schema.parse(entry.record),

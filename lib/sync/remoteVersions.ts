@@ -2,8 +2,8 @@ import { documentOf, documentSchema } from '@shared/lyricsDocument';
 import { recordKinds, recordSchemas, type RecordKind } from '@shared/records';
 import * as z from 'zod';
 
+import { getCompiledSchema } from '@/lib/library/compiledSchema';
 import type { Entry } from '@/lib/library/entry';
-import { memoizeByRecord } from '@/lib/memoizeByRecord';
 
 import { getManifestKey } from './manifest';
 import type { ManifestEntry, RecordServer, RemoteRow, VersionId } from './recordServer';
@@ -46,19 +46,13 @@ export function createUnreadableResult(
   };
 }
 
-// A compiled schema applies the same rules several times faster. Lazy, to keep it out of start-up.
-const compileRecordSchema = memoizeByRecord((schema: (typeof recordSchemas)[RecordKind]) =>
-  z.compile(schema),
-);
-const compileDocumentSchema = memoizeByRecord((schema: typeof documentSchema) => z.compile(schema));
-
 function isReadableBody(body: string): boolean {
-  return documentOf(body, compileDocumentSchema(documentSchema)) !== undefined;
+  return documentOf(body, getCompiledSchema(documentSchema)) !== undefined;
 }
 
 function parseVersion(remote: ManifestEntry, row: RemoteRow): RemoteVersion | undefined {
   const kind = recordKinds.find((knownKind) => knownKind === remote.kind);
-  const record = kind && compileRecordSchema(recordSchemas[kind]).safeParse(row.record).data;
+  const record = kind && getCompiledSchema(recordSchemas[kind]).safeParse(row.record).data;
   if (!record) return undefined;
   if (kind === 'lyrics' && 'body' in record && !isReadableBody(String(record.body)))
     return undefined;
