@@ -8,6 +8,7 @@ import { bandKey } from '@/lib/storage/bandKey';
 import { createStoredValue } from '@/lib/storage/storedValue';
 import { connectRecordServer } from '@/lib/sync/connectRecordServer';
 import type { SyncCounts } from '@/lib/sync/countChanges';
+import type { ManifestCache } from '@/lib/sync/manifest';
 import { runSync, type SyncProgress, type SyncSummary } from '@/lib/sync/runSync';
 import type { SyncDevice } from '@/lib/sync/syncDevice';
 import { addResults, type SyncResult } from '@/lib/sync/syncResult';
@@ -37,6 +38,7 @@ export const [SyncProvider, useSync] = createContextHook(() => {
   // Not the mutation's `reset`, which would also detach it from a sync in progress.
   const clearError = useCallback(() => setError(null), []);
   const abortController = useRef<AbortController>(undefined);
+  const manifestCache = useRef<ManifestCache>({});
 
   useEffect(() => {
     void state.load();
@@ -50,7 +52,7 @@ export const [SyncProvider, useSync] = createContextHook(() => {
 
   function createDevice(localData: LocalData, signal: AbortSignal): SyncDevice {
     const server = connectRecordServer(accountStore, signal);
-    return { ...localData, server, state, now: Date.now };
+    return { ...localData, server, state, manifestCache: manifestCache.current, now: Date.now };
   }
 
   async function syncExclusively(localData: LocalData): Promise<SyncSummary> {

@@ -5,6 +5,7 @@ import { openLibrary, type Library } from '@/lib/library/library';
 import { createStoredValue } from '@/lib/storage/storedValue';
 import { connectRecordServer } from '@/lib/sync/connectRecordServer';
 import { countChanges, type SyncCounts } from '@/lib/sync/countChanges';
+import type { ManifestCache } from '@/lib/sync/manifest';
 import type { RecordServer } from '@/lib/sync/recordServer';
 import { runSync, type SyncOptions } from '@/lib/sync/runSync';
 import type { SyncDevice } from '@/lib/sync/syncDevice';
@@ -39,6 +40,7 @@ export class SyncTestDevice {
   readClock: () => number = Date.now;
   /** Runs before each write of records or sync state. Throw to fail the write. */
   beforeWrite: () => void = () => undefined;
+  private readonly manifestCache: ManifestCache = {};
 
   private constructor(private readonly testDevice: TestDevice) {}
 
@@ -95,7 +97,7 @@ export class SyncTestDevice {
     signal,
     intercept = (_, send) => send(),
   }: TestSyncOptions): SyncDevice {
-    const { account, library, trackStore, transport, now } = this;
+    const { account, library, trackStore, transport, manifestCache, now } = this;
     const { storage } = this.testDevice;
     const { readChanges, readRecords, saveRecords } = connectRecordServer(account, signal);
     const setItem: typeof storage.setItem = async (key, value) => {
@@ -104,6 +106,7 @@ export class SyncTestDevice {
     };
     return {
       library,
+      manifestCache,
       now,
       state: createStoredValue({ ...storage, setItem }, 'sync', syncStateSchema),
       tracks: createTrackSync(

@@ -15,8 +15,9 @@ export interface SyncCounts {
 
 /** Counts what a sync would do. Writes nothing, on the device or the server. */
 export async function countChanges(device: SyncDevice): Promise<SyncCounts> {
-  const { library, server, tracks, state, now } = device;
+  const { library, server, tracks, state, manifestCache, now } = device;
   const manifest = await readManifest(server, library.entries, await loadCursor(state));
+  manifestCache.manifest = manifest;
   const missingTracks = await tracks.listMissingTracks();
   const plan = planSync(library.entries, manifest, now());
 

@@ -10,6 +10,16 @@ export interface Manifest extends Omit<ManifestPage, 'entries' | 'more'> {
   entries: ReadonlyMap<string, ManifestEntry>;
 }
 
+/** Passes the manifest that `countChanges` read to the next sync. */
+export interface ManifestCache {
+  manifest?: Manifest;
+}
+
+interface ReadOptions {
+  requiredKeys?: readonly string[];
+  cachedManifest?: Manifest;
+}
+
 export type LocalEntries = ReadonlyMap<string, Entry>;
 
 export function getManifestKey({ kind, id }: Pick<ManifestEntry, 'kind' | 'id'>): string {
@@ -28,6 +38,21 @@ async function readAllPages(
     for (const entry of page.entries) entries.set(getManifestKey(entry), entry);
   } while (page.more);
   return { ...page, since, entries };
+}
+
+/** Reuses the entries of a complete `cachedManifest` if one request shows that they are current. */
+async function readCompleteManifest(
+  server: RecordServer,
+  knownRevision: number,
+  cachedManifest: Manifest | undefined,
+): Promise<Manifest> {
+  if (cachedManifest?.since === 0) {
+    const { revision, purgeRevision, entries } = cachedManifest;
+    const page = await server.readChanges(revision, knownRevision);
+    const isCurrent = page.revision === revision && page.purgeRevision === purgeRevision;
+    if (isCurrent) return { ...page, since: 0, entries };
+  }
+  return readAllPages(server, 0, knownRevision);
 }
 
 function countLiveEntries({ entries }: Manifest): number {
@@ -62,7 +87,7 @@ export async function readManifest(
   server: RecordServer,
   localEntries: LocalEntries,
   cursor: number,
-  requiredKeys: readonly string[] = [],
+  { requiredKeys = [], cachedManifest }: ReadOptions = {},
 ): Promise<Manifest> {
   const knownRevision = Math.max(cursor, getHighestRevision(localEntries));
   if (cursor > 0) {
@@ -75,7 +100,7 @@ export async function readManifest(
     if (isSufficient) return changes;
   }
 
-  const manifest = await readAllPages(server, 0, knownRevision);
+  const manifest = await readCompleteManifest(server, knownRevision, cachedManifest);
   // Absence from the complete manifest can delete a record, so a partial listing is a failed read.
   if (countLiveEntries(manifest) < manifest.liveCount) throw new AccountError('unreachable');
   return manifest;

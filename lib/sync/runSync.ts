@@ -46,12 +46,12 @@ class SyncRun {
   ) {}
 
   async run(): Promise<SyncSummary> {
-    const { library, server, tracks, state, now } = this.device;
+    const { tracks, state, now } = this.device;
     this.cursor = await loadCursor(state);
 
     let isOutdated = true;
     for (let round = 0; isOutdated && round < maxRoundCount; round += 1) {
-      const manifest = await readManifest(server, library.entries, this.cursor, this.outdatedKeys);
+      const manifest = await this.loadManifest();
       const pull = await this.pullChanges(manifest);
       const push = await this.pushChanges(manifest.revision);
       isOutdated = pull.isOutdated || push.isOutdated;
@@ -61,6 +61,15 @@ class SyncRun {
     this.throwIfCancelled();
     await state.update({ lastSyncAt: new Date(now()).toISOString() });
     return { isCaughtUp: !isOutdated && this.blockedKeys.size === 0 };
+  }
+
+  private loadManifest(): Promise<Manifest> {
+    const { library, server, manifestCache } = this.device;
+    const cachedManifest = manifestCache.manifest;
+    // Used once, so that a round that finds it outdated is followed by a fresh read.
+    manifestCache.manifest = undefined;
+    const options = { requiredKeys: this.outdatedKeys, cachedManifest };
+    return readManifest(server, library.entries, this.cursor, options);
   }
 
   private async pullChanges(manifest: Manifest): Promise<{ isOutdated: boolean }> {

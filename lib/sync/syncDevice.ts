@@ -1,6 +1,7 @@
 import type { Library } from '@/lib/library/library';
 import type { StoredValue } from '@/lib/storage/storedValue';
 
+import type { ManifestCache } from './manifest';
 import type { RecordServer } from './recordServer';
 import type { SyncState } from './syncState';
 import type { TrackSync } from './trackSync';
@@ -11,6 +12,7 @@ export interface SyncDevice {
   server: RecordServer;
   tracks: TrackSync;
   state: StoredValue<SyncState>;
+  manifestCache: ManifestCache;
   now: () => number;
 }
 
