@@ -54,6 +54,11 @@ export const pedalTroubles = [
       'Some pedals sleep, and the first press only wakes them. After a break, wake yours before the song starts.',
   },
   {
+    trouble: 'A press just after typing is missed',
+    remedy:
+      'On a phone or tablet, a search box keeps the pedal’s keys for 4 seconds after you type. Tap Search on the keyboard, or tap a song, to get them back sooner.',
+  },
+  {
     trouble: 'Holding a switch opens nothing',
     remedy:
       'Some pedals cannot hold a key. “Set up my pedal” finds that out, and gives you another way to open a song by foot.',
