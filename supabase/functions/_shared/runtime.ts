@@ -11,6 +11,7 @@ declare const Deno: {
     type: DnsRecordType,
     options: { signal: AbortSignal },
   ): Promise<string[]>;
+  createHttpClient(options: { allowHost: boolean }): unknown;
   errors: { NotFound: ErrorConstructor };
 };
 
@@ -40,4 +41,10 @@ export async function resolveHostname(hostname: string, signal: AbortSignal): Pr
     }
   }
   return (await Promise.all([resolveRecords('A'), resolveRecords('AAAA')])).flat();
+}
+
+/** Returns a `fetch` that sends the `Host` header of `init`. The global `fetch` drops it. */
+export function createFetchWithHostHeader(): (url: URL, init: RequestInit) => Promise<Response> {
+  const clientOptions = { client: Deno.createHttpClient({ allowHost: true }) };
+  return (url, init) => fetch(url, { ...init, ...clientOptions });
 }

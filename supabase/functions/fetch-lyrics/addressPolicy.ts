@@ -24,16 +24,19 @@ function isPublicIp(ip: string): boolean {
   return address.range() === 'unicast';
 }
 
-/** Throws unless `url` is http(s) on its default port, and all its IP addresses are public. */
-export async function assertPublicUrl(
+/**
+ * Returns the IP addresses of `url` as URL hosts, or `url.host` itself for a test host. Throws unless
+ * `url` is http(s) on its default port, and all its IP addresses are public.
+ */
+export async function resolveAllowedHosts(
   url: URL,
   policy: AddressPolicy,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<string[]> {
   if (!['http:', 'https:'].includes(url.protocol) || url.username || url.password) {
     throw new PageError('blockedAddress', 'Expected an http(s) URL without credentials.');
   }
-  if (policy.testHosts.includes(url.host)) return;
+  if (policy.testHosts.includes(url.host)) return [url.host];
   if (url.port !== '') {
     throw new PageError('blockedAddress', `Expected the default port, received ${url.port}.`);
   }
@@ -46,4 +49,5 @@ export async function assertPublicUrl(
   if (!ips.every(isPublicIp)) {
     throw new PageError('blockedAddress', `${hostname} has a non-public IP address.`);
   }
+  return ips.map((ip) => (ipaddr.IPv6.isValid(ip) ? `[${ip}]` : ip));
 }

@@ -4,6 +4,7 @@ import { downloadPage } from './downloadPage';
 
 // Every test injects the resolver and `fetch`, so nothing is sent to any address in this file.
 const PUBLIC_IP = '93.184.215.14';
+const PUBLIC_IPV6 = '2606:2800:220:1::1';
 const NON_PUBLIC_IPS = [
   ...['0.0.0.0', '10.0.0.1', '100.64.0.1', '127.0.0.1', '169.254.169.254', '172.16.0.1'],
   ...['192.0.0.1', '192.168.1.1', '198.18.0.1', '224.0.0.1', '240.0.0.1', '255.255.255.255'],
@@ -50,7 +51,7 @@ describe('addresses', () => {
 
   test('accepts a public IPv6 address', async () => {
     const network = createNetwork();
-    network.resolveHostname.mockResolvedValue(['2606:2800:220:1::1']);
+    network.resolveHostname.mockResolvedValue([PUBLIC_IPV6]);
     expect(await getErrorCode(network)).toBeUndefined();
   });
 
@@ -124,6 +125,50 @@ describe('redirects', () => {
     const network = createNetwork();
     network.fetch.mockImplementation(async () => createRedirect('/song'));
     expect(await getErrorCode(network)).toBe('tooManyRedirects');
+  });
+});
+
+describe('DNS rebinding', () => {
+  test.each([
+    [PUBLIC_IP, `http://${PUBLIC_IP}/song?id=7`],
+    [PUBLIC_IPV6, `http://[${PUBLIC_IPV6}]/song?id=7`],
+  ])('an http request goes to the checked address %s', async (ip, expectedUrl) => {
+    const network = createNetwork();
+    network.resolveHostname.mockResolvedValueOnce([ip]).mockResolvedValue(['10.0.0.1']);
+    await downloadPage('http://lyrics.example/song?id=7', network);
+    expect(getRequestedUrls(network)).toEqual([expectedUrl]);
+  });
+
+  test('an http request names the site in its Host header', async () => {
+    const network = createNetwork();
+    await downloadPage('http://lyrics.example/song', network);
+    expect(network.fetch.mock.calls[0][1].headers.Host).toBe('lyrics.example');
+  });
+
+  test('a redirect from https to http goes to the checked address', async () => {
+    const network = createNetwork(createRedirect('http://other.example/new'));
+    await downloadPage('https://lyrics.example/old', network);
+    expect(getRequestedUrls(network)[1]).toBe(`http://${PUBLIC_IP}/new`);
+  });
+
+  test('a relative redirect keeps the Host header', async () => {
+    const network = createNetwork(createRedirect('/new'));
+    await downloadPage('http://lyrics.example/old', network);
+    expect(network.fetch.mock.calls[1][1].headers.Host).toBe('lyrics.example');
+  });
+
+  test('a path that starts with two slashes cannot replace the checked address', async () => {
+    const network = createNetwork();
+    await downloadPage('http://lyrics.example//other.example/', network);
+    expect(getRequestedUrls(network)).toEqual([`http://${PUBLIC_IP}//other.example/`]);
+  });
+
+  test('the next checked address is tried when a connection fails', async () => {
+    const network = createNetwork();
+    network.resolveHostname.mockResolvedValue([PUBLIC_IP, PUBLIC_IPV6]);
+    network.fetch.mockRejectedValueOnce(new TypeError('Connection refused'));
+    await downloadPage('http://lyrics.example/', network);
+    expect(getRequestedUrls(network)).toEqual([`http://${PUBLIC_IP}/`, `http://[${PUBLIC_IPV6}]/`]);
   });
 });
 

@@ -1,11 +1,7 @@
 import { hasScheme, webPageLimits } from '../_shared/webPageProtocol.ts';
-import { type AddressPolicy, assertPublicUrl } from './addressPolicy.ts';
 import { PageError } from './pageError.ts';
 import { type PageContent, readResponse } from './readResponse.ts';
-
-export interface Network extends AddressPolicy {
-  fetch: (url: URL, init: RequestInit) => Promise<Response>;
-}
+import { type Network, sendRequest } from './sendRequest.ts';
 
 interface DownloadedPage extends PageContent {
   url: string;
@@ -13,10 +9,6 @@ interface DownloadedPage extends PageContent {
 
 const MAX_REDIRECT_COUNT = 5;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
-const REQUEST_HEADERS = {
-  Accept: 'text/html, application/xhtml+xml, text/plain;q=0.9',
-  'User-Agent': 'Mozilla/5.0 (compatible; Footlines lyrics import)',
-};
 
 /** Follows redirects itself, so that every target is checked before it is requested. */
 async function followRedirects(
@@ -26,9 +18,7 @@ async function followRedirects(
 ): Promise<Response> {
   let url = initialUrl;
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
-    await assertPublicUrl(url, network, signal);
-    const init: RequestInit = { headers: REQUEST_HEADERS, redirect: 'manual', signal };
-    const response = await network.fetch(url, init);
+    const response = await sendRequest(url, network, signal);
     const location = response.headers.get('Location');
     if (!REDIRECT_STATUSES.includes(response.status) || location === null) return response;
     await response.body?.cancel();
