@@ -1,6 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { isBarMark, isChord, isChordLine } from '@/lib/reading/chords';
+import { labelOf } from '@/lib/reading/labels';
 
 const TAB_WIDTH = 8;
 const TOKEN = /[^\s|]+|\|/g;
@@ -17,10 +18,9 @@ export function isBareChordLine(line: string): boolean {
   return tokens.every((token) => isChord(token) || isBarMark(token)) && tokens.some(isChord);
 }
 
-/** True if `lines` have one unambiguous line of bare chords, or several different ambiguous ones. */
-export function isChordSheet(lines: readonly string[]): boolean {
-  const candidates = new Set(lines.filter(isBareChordLine));
-  return candidates.size > 1 || [...candidates].some(isChordLine);
+/** True if `line` has words, and is neither a bracketed label nor a line of chords. */
+export function isLyricLine(line: string): boolean {
+  return /\p{L}/u.test(line) && !isBareChordLine(line) && !isChordLine(line) && !labelOf(line);
 }
 
 /** `G  D | x2` becomes `[G] [D] | x2`. */

@@ -1,5 +1,6 @@
 import { labelOf } from '@/lib/reading/labels';
 
+import { isAmbiguousLabel } from './ambiguousLabels';
 import { getDirectiveLabel, type Directive } from './chordProDirective';
 import { countCharacters, PAGE_BREAK } from './parsedSong';
 import { formatLabel, mentionsSection, normalizeLabel } from './sectionLabels';
@@ -28,8 +29,7 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
   // The lines of the open notation section, which only its end directive discards.
   let notationLines: string[] | undefined;
 
-  function addText(text: string): void {
-    const normalized = normalizeLabel(text);
+  function addLines(normalized: readonly string[]): void {
     const replacesLabel =
       provisionalLabelIndex === lines.length - 1 && labelOf(normalized[0] ?? '');
     if (replacesLabel) lines.pop();
@@ -37,9 +37,16 @@ export function convertToLines(tokens: readonly (Directive | string)[]): string[
     lines.push(...normalized);
   }
 
+  function addText(text: string): void {
+    const repeatsLabel = formatLabel(text).toLowerCase() === lines.at(-1)?.toLowerCase();
+    // An ambiguous label is left to `normalizeLabels`, which also has the lines after it.
+    addLines(isAmbiguousLabel(text) && !repeatsLabel ? [text] : normalizeLabel(text));
+  }
+
   function handleCommentDirective(text: string): void {
-    if (labelOf(normalizeLabel(text)[0] ?? '')) {
-      addText(text);
+    const normalized = normalizeLabel(text);
+    if (labelOf(normalized[0] ?? '')) {
+      addLines(normalized);
     } else if (mentionsSection(text) && !lines.at(-1)) {
       provisionalLabelIndex = lines.length;
       lines.push(formatLabel(text));

@@ -1,5 +1,6 @@
 import { labelOf } from '@/lib/reading/labels';
 
+import { normalizeLabels } from './ambiguousLabels';
 import type { ParsedSong } from './parsedSong';
 import { mentionsSection, normalizeLabel } from './sectionLabels';
 import { paginateTimedLines, type TimedLine } from './timedPages';
@@ -49,12 +50,15 @@ function readTimedLines(lines: readonly string[]): TimedLine[] {
   const timedLines: TimedLine[] = [];
   let pendingLabels: string[] = [];
   let isAfterBlankLine = false;
+  const contentLines = removeIdTags(lines);
+  const textsByLine = normalizeLabels(contentLines.map(getText));
 
-  for (const line of removeIdTags(lines)) {
-    const texts = normalizeLabel(getText(line));
-    const isLabel = labelOf(texts[0] ?? '') !== undefined;
+  for (const [index, line] of contentLines.entries()) {
     const timesMs = getTimesMs(line).sort((first, second) => first - second);
     const isUntimed = timesMs.length === 0;
+    // A section name without a timestamp is never sung.
+    const texts = isUntimed ? normalizeLabel(getText(line)) : (textsByLine[index] ?? []);
+    const isLabel = labelOf(texts[0] ?? '') !== undefined;
     if (isUntimed && (isLabel || !texts[0])) {
       if (isLabel) pendingLabels.push(...texts);
       isAfterBlankLine = true;

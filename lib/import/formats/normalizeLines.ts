@@ -1,15 +1,17 @@
 import { inlineChords } from '@/lib/reading/chords';
 import { labelOf } from '@/lib/reading/labels';
 
+import { findSungWordIndexes, isChordSheet } from './ambiguousChords';
+import { normalizeLabels } from './ambiguousLabels';
 import {
   bracketChords,
   canMergeChords,
   isBareChordLine,
-  isChordSheet,
+  isLyricLine,
   mergeChords,
   splitChordGroups,
 } from './chordLines';
-import { normalizeLabel } from './sectionLabels';
+import { PAGE_BREAK } from './parsedSong';
 
 /** A decorative rule. A shorter run of hyphens is a page break. */
 const DIVIDER = /^(?:-{20,}|[=*_~#]{3,})$/;
@@ -28,22 +30,25 @@ function isTablature(line: string): boolean {
   );
 }
 
-function isLyricLine(line: string): boolean {
-  return (
-    /\p{L}/u.test(line) &&
-    !isBareChordLine(line) &&
-    !labelOf(line) &&
-    inlineChords(line).length === 0
-  );
+/** Splits `lines` into verses. Each blank line, page break and label is a group of its own. */
+function splitVerses(lines: readonly string[]): string[][] {
+  const verses: string[][] = [[]];
+  for (const line of lines) {
+    if (!line || line === PAGE_BREAK || labelOf(line)) verses.push([line], []);
+    else verses.at(-1)?.push(line);
+  }
+  return verses;
 }
 
-function convertBareChords(lines: readonly string[]): string[] {
+function convertBareChords(verse: readonly string[]): string[] {
+  const sungWordIndexes = findSungWordIndexes(verse);
   const converted: string[] = [];
-  for (let index = 0; index < lines.length; index += 1) {
-    const [line = '', nextLine = ''] = [lines[index], lines[index + 1]];
-    if (!isBareChordLine(line)) {
+  for (let index = 0; index < verse.length; index += 1) {
+    const [line = '', nextLine = ''] = [verse[index], verse[index + 1]];
+    const isAboveWords = isLyricLine(nextLine) || sungWordIndexes.has(index + 1);
+    if (!isBareChordLine(line) || sungWordIndexes.has(index)) {
       converted.push(line);
-    } else if (canMergeChords(line) && isLyricLine(nextLine)) {
+    } else if (isAboveWords && canMergeChords(line) && inlineChords(nextLine).length === 0) {
       converted.push(mergeChords(line, nextLine));
       index += 1;
     } else {
@@ -55,11 +60,12 @@ function convertBareChords(lines: readonly string[]): string[] {
 
 /** Rewrites labels and chords in the editor's notation, and removes tablature and dividers. */
 export function normalizeLines(sourceLines: readonly string[]): string[] {
-  const lines = sourceLines
+  const contentLines = sourceLines
     .filter((line) => !isTablature(line))
-    .map((line) => (DIVIDER.test(line.trim()) ? '' : splitChordGroups(line)))
-    .flatMap(normalizeLabel);
-  const converted = isChordSheet(lines) ? convertBareChords(lines) : lines;
+    .map((line) => (DIVIDER.test(line.trim()) ? '' : splitChordGroups(line)));
+  const lines = normalizeLabels(contentLines).flat();
+  const verses = splitVerses(lines);
+  const converted = isChordSheet(verses) ? verses.flatMap(convertBareChords) : lines;
   // Runs of spaces only aligned the words with the chords.
   return converted.map((line) => line.trim().replace(/[ \t]+/g, ' '));
 }

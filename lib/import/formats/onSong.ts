@@ -2,6 +2,7 @@ import { inlineChords } from '@/lib/reading/chords';
 import { labelOf } from '@/lib/reading/labels';
 
 import type { SongName } from '../parseFileName';
+import { normalizeLabels } from './ambiguousLabels';
 import { isBareChordLine } from './chordLines';
 import { collectFields, hasAmbiguousName, parseField } from './headerFields';
 import { isTitleCase, matchFileName } from './headings';
@@ -79,7 +80,7 @@ export function parseOnSong(lines: readonly string[], file: FileHints): ParsedSo
     0,
   );
   // An unknown tag may be a singer's line, such as "Ann: Row me home", unless the first label follows.
-  const [firstLine = ''] = normalizeLabel(bodyLines[contentIndex] ?? '');
+  const [firstLine = ''] = normalizeLabels(bodyLines.slice(contentIndex)).flat();
   const isMetadataOnly = file.hasOnSongExtension || !!labelOf(firstLine);
   const sungLines = isMetadataOnly ? [] : tagLines.filter((line) => !parseField(line));
   const content = [...sungLines, '', ...bodyLines.slice(contentIndex)].map((line, index, all) => {
