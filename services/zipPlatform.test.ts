@@ -129,6 +129,63 @@ describe('import', () => {
   });
 });
 
+describe('an extraction in progress', () => {
+  const spyOnFreeBytes = () => jest.spyOn(Paths, 'availableDiskSpace', 'get');
+
+  /** Runs `useDiskSpace` and then one second of timers before the native extraction ends. */
+  function interceptExtraction(useDiskSpace) {
+    const extract = unzip.getMockImplementation();
+    unzip.mockImplementationOnce(async (source, target, { signal }) => {
+      await extract(source, target);
+      useDiskSpace(new Directory('file:///', target));
+      jest.advanceTimersByTime(1000);
+      if (signal.aborted) throw new Error('Operation cancelled');
+    });
+  }
+
+  function writeUndeclaredBytes(outputDirectory) {
+    new File(outputDirectory, 'notes.txt').write(new Uint8Array(1e6));
+    spyOnFreeBytes().mockReturnValue(1e9 - 1e6);
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['setTimeout'] });
+    spyOnFreeBytes().mockReturnValue(1e9);
+  });
+  afterEach(() => {
+    jest.useRealTimers();
+    spyOnFreeBytes().mockRestore();
+  });
+
+  test('is cancelled when it writes more than the zip declares', async () => {
+    interceptExtraction(writeUndeclaredBytes);
+    await expect(importPickedFiles(await createTask(), handWrittenPackage)).rejects.toThrow(
+      'damaged',
+    );
+  });
+
+  test('leaves nothing in the cache after it writes more than the zip declares', async () => {
+    interceptExtraction(writeUndeclaredBytes);
+    await expect(importPickedFiles(await createTask(), handWrittenPackage)).rejects.toThrow();
+    expect(listCachedFiles()).toEqual([]);
+  });
+
+  test('continues when another app uses the disk space', async () => {
+    interceptExtraction(() => spyOnFreeBytes().mockReturnValue(5e8));
+    const task = await createTask();
+    await importPickedFiles(task, handWrittenPackage);
+    expect(task.library.list('song')).toHaveLength(2);
+  });
+
+  test('is cancelled by the signal of its task', async () => {
+    const controller = new AbortController();
+    interceptExtraction(() => controller.abort());
+    const task = { ...(await createTask()), signal: controller.signal };
+    await expect(importPickedFiles(task, handWrittenPackage)).rejects.toThrow();
+    expect(unzip.mock.calls[0][2].signal.aborted).toBe(true);
+  });
+});
+
 describe('export', () => {
   async function createSampleTask() {
     const task = await createTask();

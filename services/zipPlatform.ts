@@ -9,6 +9,10 @@ import type { ZipEntry, ZipFile, ZipInput, ZipPlatform } from '@/lib/package/zip
 import { Refusal } from '@/lib/refusal';
 
 import { createCacheDirectory, deleteCacheItem } from './packageCache';
+import { watchDirectorySize } from './watchDirectorySize';
+
+/** The disk space that an entry may use beyond its content: a partial block and its directories. */
+const ENTRY_OVERHEAD_BYTES = 8192;
 
 /** react-native-zip-archive takes plain paths: it does not percent-decode a `file://` URI. */
 function getNativePath({ uri }: File | Directory): string {
@@ -24,14 +28,25 @@ function getExtractedFile(directory: Directory, entryPath: string): File {
 async function extractZip(
   file: File,
   outputDirectory: Directory,
-  unpackedBytes: number,
+  entries: readonly { size: number }[],
   signal: AbortSignal,
 ): Promise<void> {
+  const unpackedBytes = entries.reduce((total, entry) => total + entry.size, 0);
   // iOS reports a full disk only as "failed to write extracted file".
   if (unpackedBytes > Paths.availableDiskSpace) {
     throw new Error(`ENOSPC: extraction needs ${unpackedBytes} bytes.`);
   }
-  await unzip(getNativePath(file), getNativePath(outputDirectory), { signal });
+
+  // The native extractors have no size limit. iOS cancels at once, and Android after the entry.
+  const maxBytes = unpackedBytes + entries.length * ENTRY_OVERHEAD_BYTES;
+  const sizeLimit = new AbortController();
+  const stopWatching = watchDirectorySize(outputDirectory, maxBytes, () => sizeLimit.abort());
+  try {
+    const options = { signal: AbortSignal.any([signal, sizeLimit.signal]) };
+    await unzip(getNativePath(file), getNativePath(outputDirectory), options);
+  } finally {
+    stopWatching();
+  }
 }
 
 async function listEntries(
@@ -40,7 +55,6 @@ async function listEntries(
   signal: AbortSignal,
 ): Promise<ZipEntry[]> {
   const entries = await listContents(getNativePath(file));
-  const unpackedBytes = entries.reduce((total, entry) => total + entry.size, 0);
   let extraction: Promise<void> | undefined;
 
   return entries.map(({ path, size, isDirectory, isEncrypted }) => ({
@@ -50,7 +64,7 @@ async function listEntries(
     isEncrypted,
     async readBytes() {
       // The first read extracts the whole zip, because each native call scans all of its entries.
-      extraction ??= extractZip(file, outputDirectory, unpackedBytes, signal);
+      extraction ??= extractZip(file, outputDirectory, entries, signal);
       await extraction;
       const extractedFile = getExtractedFile(outputDirectory, path);
       // The native extractors do not stop at the declared size.
