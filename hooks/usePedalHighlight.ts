@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { PedalAction } from '@/lib/pedal/pedalMap';
@@ -35,13 +35,16 @@ export function usePedalHighlight<Row extends { id: string }>({
   // A press moves the highlight before it can be known to be a long one.
   const rowBeforePress = useRef<Row>(undefined);
 
-  function open(row: Row | undefined): void {
-    if (!row) return;
-    // A search field that kept the focus would keep the pedal's keys on the next screen.
-    Keyboard.dismiss();
-    choose({ id: row.id, query });
-    onOpen(row);
-  }
+  const open = useCallback(
+    (row: Row | undefined): void => {
+      if (!row) return;
+      // A search field that kept the focus would keep the pedal's keys on the next screen.
+      Keyboard.dismiss();
+      choose((previous) => ({ ...previous, id: row.id }));
+      onOpen(row);
+    },
+    [onOpen],
+  );
 
   function onPress(action: PedalAction): void {
     rowBeforePress.current = rows[index];

@@ -12,7 +12,8 @@ import { OpeningHint } from './OpeningHint';
 
 interface PedalListProps<Row> {
   rows: readonly Row[];
-  renderRow: (row: Row, state: { highlighted: boolean; onPress: () => void }) => ReactNode;
+  /** `state.onOpen` changes only when the `onOpen` prop does, so a row can be memoised. */
+  renderRow: (row: Row, state: { highlighted: boolean; onOpen: (row: Row) => void }) => ReactNode;
   onOpen: (row: Row) => void;
   empty: ReactNode;
   query?: string;
@@ -52,9 +53,7 @@ export function PedalList<Row extends { id: string }>({
         ref={list}
         testID={testID}
         rows={rows}
-        renderRow={(row) =>
-          renderRow(row, { highlighted: row === rows[index], onPress: () => open(row) })
-        }
+        renderRow={(row) => renderRow(row, { highlighted: row === rows[index], onOpen: open })}
         empty={empty}
         query={query}
         columnStyle={useColumnStyle()}

@@ -1,7 +1,7 @@
 import type { Song } from '@shared/records';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { MenuRow, type MenuRowProps } from '@/components/ui/MenuRow';
 import { useRecord } from '@/hooks/useRecords';
@@ -14,6 +14,9 @@ interface SongRowProps extends Partial<MenuRowProps> {
   query?: string;
 }
 
+// `query` changes on every keystroke, but the text of most rows does not.
+const MemoizedMenuRow = memo(MenuRow);
+
 /** A song's title and artist, with a track icon and the track's length when it has one. */
 export function SongRow({ song, query = '', ...row }: SongRowProps): ReactNode {
   const audio = useRecord('audio', song.audioFileId);
@@ -23,7 +26,7 @@ export function SongRow({ song, query = '', ...row }: SongRowProps): ReactNode {
   const withoutTrack = lyrics ? 'Lyrics only' : 'No lyrics';
 
   return (
-    <MenuRow
+    <MemoizedMenuRow
       icon={audio ? AudioLines : FileText}
       iconTone={audio ? 'accent' : 'second'}
       title={song.title}

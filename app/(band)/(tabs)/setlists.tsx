@@ -29,10 +29,11 @@ export default function SetlistPickerScreen(): ReactNode {
           testID="setlist-list"
           rows={setlists}
           onOpen={({ id }) => openSetlist(id)}
-          renderRow={(setlist, state) => (
+          renderRow={(setlist, { highlighted, onOpen }) => (
             <SetlistRow
               setlist={setlist}
-              {...state}
+              highlighted={highlighted}
+              onPress={() => onOpen(setlist)}
               actions={
                 <>
                   {/* Keyed, because the list recycles its rows. */}

@@ -5,10 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { PedalList } from '@/components/pedal/PedalList';
-import { SongRow } from '@/components/song/SongRow';
+import { SongListRow } from '@/components/song/SongListRow';
 import { NoSongFound, SongSearchPill } from '@/components/song/SongSearch';
 import { AppText } from '@/components/ui/AppText';
-import { EditButton } from '@/components/ui/EditButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { PedalArea } from '@/contexts/PedalAreaContext';
@@ -50,12 +49,7 @@ export default function SongListScreen(): ReactNode {
           query={query}
           onOpen={performSong}
           renderRow={(song, state) => (
-            <SongRow
-              song={song}
-              query={query}
-              {...state}
-              actions={<EditButton name={song.title} onPress={() => editSong(song.id)} />}
-            />
+            <SongListRow song={song} query={query} {...state} onEdit={editSong} />
           )}
           empty={
             hasSongs ? (
