@@ -31,13 +31,8 @@ export interface ScreenProps extends PropsWithChildren {
 
 /** The centred content column with its gutters. */
 export function useColumnStyle(wide = false): ViewStyle {
-  const isWideScreen = useBreakpoint() === 'wide';
-  return {
-    width: '100%',
-    maxWidth: wide && isWideScreen ? contentWidths.wide : contentWidths.column,
-    alignSelf: 'center',
-    paddingHorizontal: isWideScreen ? spacing.section : spacing.gutter,
-  };
+  if (useBreakpoint() !== 'wide') return styles.compactColumn;
+  return wide ? styles.twoPaneColumn : styles.column;
 }
 
 export function Screen({
@@ -86,7 +81,17 @@ export function Screen({
   );
 }
 
+const columnStyle: ViewStyle = {
+  width: '100%',
+  maxWidth: contentWidths.column,
+  alignSelf: 'center',
+  paddingHorizontal: spacing.section,
+};
+
 const styles = StyleSheet.create({
+  column: columnStyle,
+  compactColumn: { ...columnStyle, paddingHorizontal: spacing.gutter },
+  twoPaneColumn: { ...columnStyle, maxWidth: contentWidths.wide },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   pinned: { gap: spacing.inner, paddingBottom: spacing.inner },

@@ -5,12 +5,11 @@ import { memoizeByRecord } from '@/lib/memoizeByRecord';
 
 import { foldText, replacePunctuation } from './searchText';
 
-/** Folded text in two forms, each with the line breaks of its source. */
 interface TextIndex {
-  /** One space between words. */
-  spaced: string;
-  /** No spaces. */
-  compact: string;
+  /** The folded text with its line breaks, without spaces or punctuation. */
+  letters: string;
+  /** 1 at each offset of `letters` where a word starts. */
+  wordStartFlags: Uint8Array;
 }
 
 export interface LyricMatcher {
@@ -28,9 +27,15 @@ function getSungLines(lyrics: Lyrics): string[] {
 const getDisplayLines = memoizeByRecord(getSungLines);
 
 function indexText(text: string): TextIndex {
-  const spaced = replacePunctuation(foldText(text), ' ').replace(/[^\S\n]+/g, ' ');
-  // In V8, `replace` returns a rope of one node per word, which the first search must flatten.
-  return { spaced, compact: spaced.split(' ').join('') };
+  const words = replacePunctuation(foldText(text), ' ').match(/\S+|\n/g) ?? [];
+  const letters = words.join('');
+  const wordStartFlags = new Uint8Array(letters.length);
+  let offset = 0;
+  for (const word of words) {
+    wordStartFlags[offset] = 1;
+    offset += word.length;
+  }
+  return { letters, wordStartFlags };
 }
 
 /** The searchable form of `lyrics`. Calling it early takes that work out of the first search. */
@@ -43,23 +48,26 @@ export const indexLyrics = memoizeByRecord((lyrics: Lyrics) =>
  * A match starts at a word, except in scripts without case, many of which do not space their words.
  */
 export function createLyricMatcher(query: string): LyricMatcher {
-  const letters = indexText(query.replace(/\n/g, ' ')).compact;
-  const anchor = /^\p{Lu}/u.test(letters) ? '(?:^|\\s)' : '';
-  // `letters` has no punctuation, so it needs no escaping.
-  const pattern = new RegExp(anchor + [...letters].join(' ?'));
+  const queryLetters = indexText(query.replace(/\n/g, ' ')).letters;
+  const needsWordStart = /^\p{Lu}/u.test(queryLetters);
 
-  function matches(lyrics: Lyrics): boolean {
-    if (letters === '') return false;
-    const { spaced, compact } = indexLyrics(lyrics);
-    // `includes` rejects most lyrics far faster than the pattern can.
-    return compact.includes(letters) && pattern.test(spaced);
+  /** The offset of the first match in the index of `lyrics`, or -1. */
+  function findOffset(lyrics: Lyrics): number {
+    if (queryLetters === '') return -1;
+    const { letters, wordStartFlags } = indexLyrics(lyrics);
+    let offset = letters.indexOf(queryLetters);
+    while (needsWordStart && offset !== -1 && !wordStartFlags[offset]) {
+      offset = letters.indexOf(queryLetters, offset + 1);
+    }
+    return offset;
   }
 
   function findLine(lyrics: Lyrics): string | undefined {
-    if (!matches(lyrics)) return undefined;
-    const indexedLines = indexLyrics(lyrics).spaced.split('\n');
-    return getDisplayLines(lyrics)[indexedLines.findIndex((line) => pattern.test(line))]?.trim();
+    const offset = findOffset(lyrics);
+    if (offset === -1) return undefined;
+    const lineIndex = indexLyrics(lyrics).letters.slice(0, offset).split('\n').length - 1;
+    return getDisplayLines(lyrics)[lineIndex]?.trim();
   }
 
-  return { matches, findLine };
+  return { matches: (lyrics) => findOffset(lyrics) !== -1, findLine };
 }
