@@ -1,8 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { DismissButton } from '@/components/ui/DismissButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useAccount } from '@/contexts/AccountContext';
 import { dismissOrphanedLibraryNotice } from '@/lib/account/orphanedLibraries';
@@ -23,13 +22,7 @@ export function OrphanedLibraryNotice(): ReactNode {
           detail="The old password brings back the songs kept here"
           onPress={() => setIsSheetOpen(true)}
           actions={
-            <IconButton
-              kind="bare"
-              tone="second"
-              icon={X}
-              label="Dismiss this note"
-              onPress={() => void dismissOrphanedLibraryNotice(accountStore)}
-            />
+            <DismissButton onPress={() => void dismissOrphanedLibraryNotice(accountStore)} />
           }
         />
       )}

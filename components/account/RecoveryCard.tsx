@@ -1,11 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
+import { DismissButton } from '@/components/ui/DismissButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { spacing } from '@/constants/layout';
@@ -54,16 +53,8 @@ export function RecoveryCard(): ReactNode {
           icon={KeyRound}
           iconTone="warning"
           title="The recovery code was replaced"
-          detail="Another device made a new one. The code shown here no longer works."
-          actions={
-            <IconButton
-              kind="bare"
-              tone="second"
-              icon={X}
-              label="Dismiss this note"
-              onPress={() => void acknowledgeRecoveryState(accountStore)}
-            />
-          }
+          detail="Another device made a new one. The old code no longer works."
+          actions={<DismissButton onPress={() => void acknowledgeRecoveryState(accountStore)} />}
         />
       )}
       {isSheetOpen && <NewCodeSheet onClose={() => setIsSheetOpen(false)} />}

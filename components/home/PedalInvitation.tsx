@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { DismissButton } from '@/components/ui/DismissButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { usePedalDevice } from '@/contexts/PedalContext';
 import { useToast } from '@/contexts/ToastContext';
@@ -34,15 +33,7 @@ export function PedalInvitation(): ReactNode {
       title="Using a pedal?"
       detail="Set it up in three presses"
       onPress={() => router.navigate({ pathname: '/pedal', params: { wizard: 'open' } })}
-      actions={
-        <IconButton
-          kind="bare"
-          tone="second"
-          icon={X}
-          label="Dismiss the invitation"
-          onPress={dismiss}
-        />
-      }
+      actions={<DismissButton label="Dismiss the invitation" onPress={dismiss} />}
     />
   );
 }

@@ -1,9 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { DismissButton } from '@/components/ui/DismissButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useResume } from '@/contexts/ResumeContext';
 import { useLibrarySlice } from '@/hooks/useRecords';
@@ -29,15 +28,7 @@ export function ResumeRow(): ReactNode {
       detail={detail}
       detailLines={2}
       onPress={() => resume(point)}
-      actions={
-        <IconButton
-          kind="bare"
-          tone="second"
-          icon={X}
-          label="Forget this place"
-          onPress={() => save(undefined)}
-        />
-      }
+      actions={<DismissButton label="Forget this place" onPress={() => save(undefined)} />}
     />
   );
 }
