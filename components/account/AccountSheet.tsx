@@ -16,7 +16,10 @@ interface AccountSheetProps extends PropsWithChildren, ClosableProps {
   summary: string;
 }
 
-/** Ignores `onClose` while an account mutation is pending, so its result is always displayed. */
+/**
+ * Ignores `onClose` while an account mutation is pending, so its result is always displayed.
+ * A result that replaces a form needs its own `key`: only a newly mounted sheet takes focus.
+ */
 export function AccountSheet({ title, summary, onClose, children }: AccountSheetProps): ReactNode {
   const isBusy = useIsMutating(accountMutation) > 0;
   return (

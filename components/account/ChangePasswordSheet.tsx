@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { Section } from '@/components/ui/Section';
 import { useAccount, useBand } from '@/contexts/AccountContext';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { changePassword } from '@/lib/account/accountActions';
@@ -33,8 +34,9 @@ export function ChangePasswordSheet({ onClose }: ClosableProps): ReactNode {
 
   return (
     <AccountSheet
+      key="result"
       title="Password changed"
-      summary="Tell the band the new password. The old recovery code no longer works, so keep a new one."
+      summary="Tell the band the new password. The old recovery code no longer works."
       onClose={onClose}
     >
       {!outcome.areOthersSignedOut && (
@@ -45,7 +47,9 @@ export function ChangePasswordSheet({ onClose }: ClosableProps): ReactNode {
         />
       )}
       {recovery.kind === 'unsaved' ? (
-        <RecoveryCodePanel code={recovery.code} onSaved={onClose} />
+        <Section title="Your new recovery code">
+          <RecoveryCodePanel code={recovery.code} onSaved={onClose} />
+        </Section>
       ) : (
         <>
           <Banner

@@ -19,6 +19,7 @@ export function NewCodeSheet({ onClose }: ClosableProps): ReactNode {
 
   return isIssued && recovery.kind === 'unsaved' ? (
     <AccountSheet
+      key="result"
       title="Your new recovery code"
       summary="Keep it somewhere safe, off this device. Anyone who has it and the username can set a new password."
       onClose={onClose}

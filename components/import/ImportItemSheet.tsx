@@ -72,6 +72,8 @@ export function ImportItemSheet({
   if (isPairing) {
     return (
       <Sheet
+        // Without a key, React reuses the sheet below and focus is lost with its content.
+        key="songChoice"
         tall
         title="Add the track to"
         onClose={() => setIsPairing(false)}
