@@ -1,47 +1,53 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/layout';
 import { useOpenToast } from '@/contexts/ToastContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useIsUncovered } from '@/hooks/useOverlays';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { BlackCard } from './Card';
+import { ToastButton } from './ToastButton';
 
-const aboveTabBar = 100;
+const TAB_BAR_CLEARANCE = 100;
+/** Beside a button, a 120-character title would wrap to eight lines on a small phone. */
+const MAX_LINES_WITH_ACTION = 3;
 
-/** Shows the message that `useToast` gave, clear of the tab bar and the page-turn corner. */
+function useToastPosition(): ViewStyle {
+  const insets = useSafeAreaInsets();
+  const breakpoint = useBreakpoint();
+  const isUncovered = useIsUncovered();
+  if (breakpoint === 'wide') {
+    return { left: sizes.rail + spacing.section, bottom: insets.bottom + spacing.section };
+  }
+  const left = insets.left + spacing.gutter;
+  return isUncovered
+    ? { left, bottom: insets.bottom + TAB_BAR_CLEARANCE }
+    : { left, top: insets.top + spacing.row };
+}
+
+/** Shows the `useToast` message, clear of the tab bar, the page-turn corner and a sheet's controls. */
 export function Toast(): ReactNode {
   const { toast, setToast } = useOpenToast();
-  const insets = useSafeAreaInsets();
-  const isWide = useBreakpoint() === 'wide';
-  const place = isWide
-    ? { left: sizes.rail + spacing.section, bottom: insets.bottom + spacing.section }
-    : { left: insets.left + spacing.gutter, bottom: insets.bottom + aboveTabBar };
+  const position = useToastPosition();
   const action = toast?.action;
   useAnnouncement(toast?.message);
 
   return (
-    <View aria-live="polite" style={[styles.place, place]}>
+    <View aria-live="polite" style={[styles.container, position]}>
       {toast && (
         <BlackCard style={[styles.toast, !action && styles.passive]}>
-          <AppText variant="note" style={styles.message}>
+          <AppText
+            variant="note"
+            numberOfLines={action ? MAX_LINES_WITH_ACTION : undefined}
+            style={styles.message}
+          >
             {toast.message}
           </AppText>
-          {action && (
-            <Button
-              kind="tinted"
-              size="pill"
-              label={action.label}
-              onPress={() => {
-                setToast(undefined);
-                action.onPress();
-              }}
-            />
-          )}
+          {action && <ToastButton action={action} onDismiss={() => setToast(undefined)} />}
         </BlackCard>
       )}
     </View>
@@ -49,7 +55,7 @@ export function Toast(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: {
+  container: {
     position: 'absolute',
     right: '17%',
     maxWidth: 560,
