@@ -11,7 +11,7 @@ import { Tappable, type TappableProps } from './Tappable';
 
 type ButtonKind = 'primary' | 'outline' | 'tinted' | 'plain';
 
-interface ButtonProps extends Omit<TappableProps, 'children'> {
+export interface ButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
   icon?: LucideIcon;
   kind?: ButtonKind;
