@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { typography } from '@/constants/typography';
 import { useOpenQuestion } from '@/contexts/ConfirmContext';
 import { PaletteContext } from '@/contexts/PaletteContext';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
@@ -11,6 +12,9 @@ import { Button } from './Button';
 import { FocusableScrollView } from './FocusableScrollView';
 import { Overlay } from './Overlay';
 import { OverlayHeading } from './OverlayHeading';
+
+/** A longer title is set in smaller type, so that the message stays visible on a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 60;
 
 /** Shows the question that `useConfirm` asked. Long text scrolls; the buttons stay visible. */
 export function ConfirmDialog(): ReactNode {
@@ -30,7 +34,9 @@ export function ConfirmDialog(): ReactNode {
         style={!isLandscapePhone && styles.narrowDialog}
       >
         <FocusableScrollView contentContainerStyle={styles.content}>
-          <OverlayHeading>{title}</OverlayHeading>
+          <OverlayHeading style={title.length > MAX_LARGE_TITLE_LENGTH && typography.barTitle}>
+            {title}
+          </OverlayHeading>
           <AppText tone="second">{message}</AppText>
         </FocusableScrollView>
         <View style={[styles.buttons, isLandscapePhone && styles.buttonRow]}>
