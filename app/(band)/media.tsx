@@ -1,3 +1,4 @@
+import { limits } from '@shared/limits';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,9 +15,11 @@ import { spacing } from '@/constants/layout';
 import { useMediaDeletion } from '@/hooks/useMediaDeletion';
 import { useMediaList } from '@/hooks/useMediaList';
 import { useMediaUploads } from '@/hooks/useMediaUploads';
+import { formatSize } from '@/lib/audio/formatSize';
 import { searchMediaTracks } from '@/lib/media/searchMediaTracks';
 
 const MIN_SEARCHABLE_COUNT = 7;
+const DROP_HINT = `mp3 or m4a files of up to ${formatSize(limits.trackBytes)} each`;
 
 export default function MediaScreen(): ReactNode {
   const list = useMediaList();
@@ -55,7 +58,7 @@ export default function MediaScreen(): ReactNode {
   );
 
   return (
-    <DropZone title="Drop to upload" hint="mp3 or m4a files" onDrop={uploads.uploadFiles}>
+    <DropZone title="Drop to upload" hint={DROP_HINT} onDrop={uploads.uploadFiles}>
       <Screen
         title="Manage Account Media"
         scroll={false}

@@ -2,7 +2,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { CSSProperties, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, tint } from '@/constants/colors';
+import { colors, paperPalette } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useFileDrop } from '@/hooks/useFileDrop';
 
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     padding: spacing.gutter,
-    backgroundColor: tint(colors.page, 0.96),
+    backgroundColor: colors.page,
     pointerEvents: 'none',
   },
   outline: {
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.crimson,
+    backgroundColor: paperPalette.card,
   },
 });
