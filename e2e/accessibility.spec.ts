@@ -3,8 +3,15 @@ import { test as signedOutTest } from '@playwright/test';
 import { getSongFilePath } from '@/dev/fixtures/songFiles';
 
 import { seedLibrary, trackPath } from './support';
-import { getButton, getRecoveryCode, submitPassword, test } from './support/account';
+import {
+  getButton,
+  getRecoveryCode,
+  submitPassword,
+  submitPasswordChange,
+  test,
+} from './support/account';
 import { expectNoDialogViolations, expectNoViolations } from './support/axe';
+import { dragFiles } from './support/dropFiles';
 import { chooseImportFiles } from './support/importFiles';
 import { lyricsText } from './support/lyricsEditor';
 import { startImport } from './support/package';
@@ -111,6 +118,22 @@ test.describe('axe, remaining screens and sheets', () => {
     await expectNoViolations(page, 'Your new recovery code');
   });
 
+  test('Password changed', async ({ page, login }) => {
+    const sheet = await submitPasswordChange(page, login.password);
+    await getRecoveryCode(sheet).waitFor();
+    await expectNoViolations(page, 'Password changed');
+  });
+
+  test('Password changed, without a new recovery code', async ({ page, login }) => {
+    await page.route(/issue_recovery_code|sign_out_other_devices/, (route) => route.abort());
+    await submitPasswordChange(page, login.password);
+    await button(page, 'Done').waitFor();
+    await expectNoViolations(page, 'Password changed');
+    await button(page, 'Done').click();
+    await getButton(page, 'Get a recovery code').waitFor();
+    await expectNoViolations(page, 'Recovery code notice');
+  });
+
   test('pedal sheets', async ({ page }) => {
     await getButton(page, 'Pedal Setup Default keys').click();
     await expectNoDialogViolations(button(page, 'Set up my pedal'));
@@ -177,9 +200,28 @@ test.describe('axe, remaining screens and sheets', () => {
 
   test('Import files', async ({ page }) => {
     await expectNoRouteViolations(page, '/import', 'Choose files');
+    const dropFiles = await dragFiles(getButton(page, 'Choose files'), [
+      { name: 'Low Tide.txt', buffer: Buffer.from('Row me home') },
+    ]);
+    await page.getByText('Drop to add').waitFor();
+    await expectNoViolations(page, 'Drop overlay');
+    await dropFiles();
+    await getButton(page, /^Low Tide/).waitFor();
     await chooseImportFiles(page, [getSongFilePath('lrc'), trackPath('tone-8s.mp3')]);
     await expectNoDialogViolations(getButton(page, /^Night Ferry/));
     await expectNoViolations(page, 'Import preview');
+    for (const [rowName, openerName, sheetTitle] of [
+      [/^Night Ferry/, 'Change the track', 'Choose a track'],
+      ['tone-8s.mp3', 'Choose the song', 'Add the track to'],
+    ]) {
+      await getButton(page, rowName).click();
+      await getButton(page, openerName).click();
+      await page.getByRole('dialog', { name: sheetTitle }).waitFor();
+      await expectNoViolations(page, sheetTitle);
+      await page.keyboard.press('Escape');
+      await button(page, 'Done').click();
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    }
     await button(page, 'Import').click();
     await button(page, 'Show songs').waitFor();
     await expectNoViolations(page, 'Import results');

@@ -9,20 +9,14 @@ import {
   getRecoveryCode,
   openBandSheet,
   submitPassword,
+  submitPasswordChange,
   test,
 } from './support/account';
+import { expectNoViolations } from './support/axe';
 import { signOut, submitLogin } from './support/signIn';
 
 const library = { songs: [{ title: 'Low Tide', pages: ['One'], track: 'tone-3s.mp3' }] };
 const newPassword = newTestLogin().password;
-
-async function submitPasswordChange(page, currentPassword) {
-  const sheet = await openBandSheet(page, 'Change password');
-  await sheet.getByLabel('Current password', { exact: true }).fill(currentPassword);
-  await sheet.getByLabel('New password', { exact: true }).fill(newPassword);
-  await page.keyboard.press('Enter');
-  return sheet;
-}
 
 async function deleteAccount(page, password) {
   await openBandSheet(page, 'Delete the account');
@@ -77,7 +71,8 @@ test('after a password change, other devices need the new password', async ({
   login,
   secondDevice,
 }) => {
-  await expect(await submitPasswordChange(page, login.password)).toContainText('Password changed');
+  const sheet = await submitPasswordChange(page, login.password, newPassword);
+  await expect(sheet).toContainText('Password changed');
 
   await expectSessionEnded(secondDevice);
   await getButton(secondDevice, 'Sign in again to sync').click();
@@ -95,12 +90,14 @@ test('a deleted account’s songs reach a new account only with the old password
   await deleteAccount(page, login.password);
   await createBand(page, { ...login, password: newPassword });
   await expect(page.getByText('0 changes pending')).toBeVisible();
+  await expectNoViolations(page, 'Orphaned library notice');
 
   await getButton(page, 'Had this username before?').click();
   const oldPasswordField = page.getByLabel('Old password', { exact: true });
   await oldPasswordField.fill(newPassword);
   await oldPasswordField.press('Enter');
   await expect(page.getByRole('alert')).toContainText('holds no deleted account’s songs');
+  await expectNoViolations(page, 'Orphaned library error');
   await oldPasswordField.fill(login.password);
   await oldPasswordField.press('Enter');
   await expect(page.getByText('The songs were added to this account')).toBeVisible();
@@ -149,6 +146,8 @@ test('sign-out removes even fully synced data only after confirmation', async ({
   const sheet = await openBandSheet(page, 'Sign out this device');
   await sheet.getByRole('switch').click();
   await getButton(sheet, 'Sign out and remove data').click();
+  await page.getByRole('alertdialog').waitFor();
+  await expectNoViolations(page, 'Confirmation over a sheet');
   await getButton(page.getByRole('alertdialog'), 'Cancel').click();
   expect((await countStoredItems(page)).tracks).toBe(1);
 

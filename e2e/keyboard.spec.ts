@@ -1,4 +1,14 @@
-import { expect, seedLibrary, test } from './support';
+import { getSongFilePath } from '@/dev/fixtures/songFiles';
+
+import { expect, seedLibrary, test, trackPath } from './support';
+import {
+  getButton,
+  getRecoveryCode,
+  openBandSheet,
+  submitPassword,
+  submitPasswordChange,
+} from './support/account';
+import { chooseImportFiles } from './support/importFiles';
 import { lyricsText } from './support/lyricsEditor';
 import { button } from './support/stage';
 
@@ -35,6 +45,27 @@ async function getTabOrder(firstControl) {
 async function openPerformance(page) {
   const ids = await seedLibrary(page, library);
   await page.goto(`/perform?song=${ids.songs.Anchor}`);
+}
+
+/** A sheet's focus target is the layer that contains its dialog. */
+async function expectSheetFocused(page, title) {
+  await expect(page.locator(':focus').getByRole('dialog', { name: title })).toBeVisible();
+}
+
+async function openImportPreview(page) {
+  await page.goto('/import');
+  await chooseImportFiles(page, [getSongFilePath('lrc'), trackPath('tone-8s.mp3')]);
+}
+
+/** Deletes a song in File Manager, then focuses a list row while the Undo toast is open. */
+async function openUndoToast(page) {
+  await seedLibrary(page, { songs: ['Anchor', 'Beacon', 'Current'].map((title) => ({ title })) });
+  await button(page, 'Files').click();
+  await button(page, 'Actions for Current').click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('alertdialog'), 'Delete').click();
+  await button(page, 'Undo').waitFor();
+  await button(page, 'Actions for Anchor').focus();
 }
 
 test('a control reached by Tab has a focus ring', async ({ page }) => {
@@ -101,4 +132,58 @@ test('Tab enters and leaves the lyrics editor’s frame', async ({ page }) => {
   await page.goto('/lyrics/new');
   await tabToAndPress(lyricsText(page), 'Tab');
   await expect(button(page, 'Import from web')).toBeFocused();
+});
+
+test('the "Password changed" sheet takes focus', async ({ page, login }) => {
+  await submitPasswordChange(page, login.password);
+  await expectSheetFocused(page, 'Password changed');
+});
+
+test('a new recovery code is acknowledged by keyboard', async ({ page, login }) => {
+  const sheet = await openBandSheet(page, 'New recovery code');
+  await submitPassword(page, login.password);
+  await expectSheetFocused(page, 'Your new recovery code');
+  await tabToAndPress(button(sheet, 'It’s saved'), 'Enter');
+  await expect(getRecoveryCode(page)).toHaveCount(0);
+});
+
+test('imported lyrics are paired with a track by keyboard', async ({ page }) => {
+  await openImportPreview(page);
+  await tabToAndPress(getButton(page, /^Night Ferry/), 'Enter');
+  await tabToAndPress(getButton(page, 'Change the track'), 'Enter');
+  await expectSheetFocused(page, 'Choose a track');
+  await tabToAndPress(getButton(page.getByRole('dialog'), 'tone-8s.mp3'), 'Enter');
+  await tabToAndPress(button(page, 'Done'), 'Enter');
+  await expect(getButton(page, /^Night Ferry/)).toContainText('Track 0:08');
+});
+
+test('an imported track is paired with a song by keyboard', async ({ page }) => {
+  await seedLibrary(page, library);
+  await openImportPreview(page);
+  await tabToAndPress(getButton(page, 'tone-8s.mp3'), 'Enter');
+  await tabToAndPress(getButton(page, 'Choose the song'), 'Enter');
+  await expectSheetFocused(page, 'Add the track to');
+  await tabToAndPress(getButton(page, /^Anchor/), 'Enter');
+  await tabToAndPress(button(page, 'Done'), 'Enter');
+  await expect(page.getByText('New track for your song “Anchor”')).toBeVisible();
+});
+
+test('a toast’s button is the next Tab stop', async ({ page }) => {
+  await openUndoToast(page);
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Undo')).toBeFocused();
+});
+
+test('Tab returns from a toast’s button to the previous control', async ({ page }) => {
+  await openUndoToast(page);
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Actions for Anchor')).toBeFocused();
+});
+
+test('pressing a toast’s button returns focus to the previous control', async ({ page }) => {
+  await openUndoToast(page);
+  await tabToAndPress(button(page, 'Undo'), 'Enter');
+  await button(page, 'Actions for Current').waitFor();
+  await expect(button(page, 'Actions for Anchor')).toBeFocused();
 });

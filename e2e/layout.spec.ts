@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import { limits } from '@shared/limits';
 
 import { expect, seedLibrary, test } from './support';
-import { getButton } from './support/account';
+import { getButton, submitPasswordChange } from './support/account';
 
 const longTitle = 'Night Ferry '.repeat(20).slice(0, limits.titleLength).trim();
 const viewports = [
@@ -21,6 +21,30 @@ test('Start Playback is visible without scrolling on a new account', async ({ pa
   await expect(page.getByTestId('recovery-code')).toBeVisible();
 
   await expectFullyVisibleOnSmallScreens(page.getByRole('button', { name: 'Start Playback' }));
+});
+
+test('the last Home tile is visible under the recovery card', async ({ page }) => {
+  await expect(page.getByTestId('recovery-code')).toBeVisible();
+
+  await expect(getButton(page, 'Pedal Setup')).toBeInViewport();
+});
+
+test('a toast does not cover a bottom sheet', async ({ page, context, login }) => {
+  await context.grantPermissions(['clipboard-write']);
+  const sheet = await submitPasswordChange(page, login.password);
+  await getButton(sheet, 'Copy').click();
+
+  const toastBox = await page.getByText('Recovery code copied').boundingBox();
+  const sheetBox = await sheet.boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(sheetBox.y);
+});
+
+test('the library actions of File Manager are visible without scrolling', async ({ page }) => {
+  await page.goto('/files');
+
+  for (const name of ['Import files', 'Import package', 'Export library', 'Recently deleted']) {
+    await expectFullyVisibleOnSmallScreens(getButton(page, name));
+  }
 });
 
 test('the action of an empty list is visible without scrolling', async ({ page }) => {

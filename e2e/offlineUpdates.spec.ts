@@ -1,4 +1,5 @@
 import { expect, seedLibrary } from './support';
+import { expectNoViolations } from './support/axe';
 import { faults, test } from './support/host';
 import { signOut, submitLogin } from './support/signIn';
 import { button, expectPlace, press } from './support/stage';
@@ -49,6 +50,7 @@ test('an update waits for a song and an unsaved edit in other tabs', async ({
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await locateUpdateBanner(page).click();
   await expect(locateUpdateBanner(page)).toContainText('open in another tab or window');
+  await expectNoViolations(page, 'Update notice');
 
   await press(stage, 'PageDown');
   await expectPlace(stage, 'Low Tide', '3/3');

@@ -9,6 +9,14 @@ import { recordHash } from '@/lib/library/recordHash';
 
 const localSong = { id: '00000000-0000-4000-8000-000000000001', title: 'Low Tide' };
 const remoteSong = { id: '00000000-0000-4000-8000-000000000002', title: 'Red Kite' };
+const emptyManifestPage = {
+  entries: [],
+  more: false,
+  revision: 0,
+  purgeRevision: 0,
+  restoredRevision: null,
+  liveCount: 0,
+};
 
 /** A server that holds `song` at revision 1, and accepts every upload. */
 function mockServerWithSong(song) {
@@ -16,11 +24,9 @@ function mockServerWithSong(song) {
   const entry = { kind: 'song', id: song.id, deleted: false, revision: 1, sizeBytes: 512 };
   return mockServerApi({
     readChanges: jest.fn().mockResolvedValue({
+      ...emptyManifestPage,
       entries: [{ ...entry, hash: recordHash(record) }],
-      more: false,
       revision: 1,
-      purgeRevision: 0,
-      restoredRevision: null,
       liveCount: 1,
     }),
     readRecords: jest.fn().mockResolvedValue([{ revision: 1, record, history: null }]),
@@ -70,6 +76,14 @@ it('lists the results by name and resets the counts', async () => {
   expect(uploadRow).toHaveTextContent(/Low Tide.*Song uploaded/);
   expect(getCounts()).toEqual(['0', '0', '0']);
   expect(screen.getByText('This device is up to date')).toBeOnTheScreen();
+});
+
+it('says that there is nothing to sync for a new band', async () => {
+  await AsyncStorage.clear();
+  await seedBand([]);
+  mockServerApi({ readChanges: jest.fn().mockResolvedValue(emptyManifestPage) });
+  await renderApp('/sync');
+  expect(screen.getByText('There is nothing to sync')).toBeOnTheScreen();
 });
 
 it('is not up to date while a change that the server already has is pending', async () => {

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
-import type { TestLogin } from '@/dev/logins';
+import { newTestLogin, type TestLogin } from '@/dev/logins';
 import { TestDevice } from '@/dev/testing/testDevice';
 import { accountKey, sessionKey } from '@/lib/account/accountPlatform';
 
@@ -59,6 +59,19 @@ export async function openBandSheet(page: Page, rowTitle: string): Promise<Locat
 export async function submitPassword(page: Page, password: string): Promise<void> {
   await passwordField(page).fill(password);
   await passwordField(page).press('Enter');
+}
+
+/** Navigates from Home, submits the "Change password" form, and returns its sheet. */
+export async function submitPasswordChange(
+  page: Page,
+  currentPassword: string,
+  newPassword = newTestLogin().password,
+): Promise<Locator> {
+  const sheet = await openBandSheet(page, 'Change password');
+  await sheet.getByLabel('Current password', { exact: true }).fill(currentPassword);
+  await sheet.getByLabel('New password', { exact: true }).fill(newPassword);
+  await page.keyboard.press('Enter');
+  return sheet;
 }
 
 export function expireAccessToken(page: Page): Promise<void> {
