@@ -11,17 +11,19 @@ const actionToastMs = 8000;
 
 export const [ToastProvider, useOpenToast] = createContextHook(() => {
   const [toast, setToast] = useState<ToastMessage>();
+  // The toast whose button has keyboard focus. Its timeout restarts when the focus leaves.
+  const [focusedToast, setFocusedToast] = useState<ToastMessage>();
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || toast === focusedToast) return;
     const timer = setTimeout(
       () => setToast(undefined),
       toast.action ? actionToastMs : plainToastMs,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, focusedToast]);
 
-  return { toast, setToast };
+  return { toast, setToast, setFocusedToast };
 });
 
 /** Shows a passing message; `undefined` takes it away early. */

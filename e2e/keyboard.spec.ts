@@ -174,6 +174,18 @@ test('a toast’s button is the next Tab stop', async ({ page }) => {
   await expect(button(page, 'Undo')).toBeFocused();
 });
 
+test('a toast does not time out while its button has focus', async ({ page }) => {
+  await page.clock.install();
+  await openUndoToast(page);
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Undo')).toBeFocused();
+
+  await page.clock.fastForward(60_000);
+  await page.keyboard.press('Enter');
+
+  await expect(button(page, 'Actions for Current')).toBeVisible();
+});
+
 test('Tab returns from a toast’s button to the previous control', async ({ page }) => {
   await openUndoToast(page);
   await page.keyboard.press('Tab');

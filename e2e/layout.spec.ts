@@ -39,6 +39,18 @@ test('a toast does not cover a bottom sheet', async ({ page, context, login }) =
   expect(toastBox.y + toastBox.height).toBeLessThan(sheetBox.y);
 });
 
+test('a toast over a sheet is not inert, so that it is announced', async ({
+  page,
+  context,
+  login,
+}) => {
+  await context.grantPermissions(['clipboard-write']);
+  await getButton(await submitPasswordChange(page, login.password), 'Copy').click();
+
+  await expect(page.getByText('Recovery code copied')).toBeVisible();
+  expect(await page.locator('[inert]').getByText('Recovery code copied').count()).toBe(0);
+});
+
 test('the library actions of File Manager are visible without scrolling', async ({ page }) => {
   await page.goto('/files');
 

@@ -20,8 +20,7 @@ function redirectNextTab(control: HTMLElement): () => void {
   }
 
   function handleKeyDown(event: KeyboardEvent): void {
-    // The control is inert while a sheet or dialog is open.
-    if (event.key !== 'Tab' || event.defaultPrevented || control.closest('[inert]')) return;
+    if (event.key !== 'Tab' || event.defaultPrevented) return;
     if (previousElement) {
       window.removeEventListener('keydown', handleKeyDown, true);
       if (restoreFocus()) cancelEvent(event);

@@ -17,7 +17,11 @@ document.addEventListener('focusin', recordFocus);
 
 function keepFocusInFront(layers: Iterable<Element>): void {
   const front = openOverlays.at(-1);
-  for (const layer of layers) layer.toggleAttribute('inert', !!front && layer !== front);
+  for (const layer of layers) {
+    // A screen reader does not announce an inert live region, such as the toast's.
+    if (layer.hasAttribute('aria-live')) continue;
+    layer.toggleAttribute('inert', !!front && layer !== front);
+  }
 }
 
 /** Escape dismisses the overlay, Tab stays inside it, and focus goes back where it was. */

@@ -31,9 +31,10 @@ function useToastPosition(): ViewStyle {
 
 /** Shows the `useToast` message, clear of the tab bar, the page-turn corner and a sheet's controls. */
 export function Toast(): ReactNode {
-  const { toast, setToast } = useOpenToast();
+  const { toast, setToast, setFocusedToast } = useOpenToast();
   const position = useToastPosition();
-  const action = toast?.action;
+  // An open sheet or dialog is modal, so no control may lie outside it.
+  const action = useIsUncovered() ? toast?.action : undefined;
   useAnnouncement(toast?.message);
 
   return (
@@ -47,7 +48,14 @@ export function Toast(): ReactNode {
           >
             {toast.message}
           </AppText>
-          {action && <ToastButton action={action} onDismiss={() => setToast(undefined)} />}
+          {action && (
+            <ToastButton
+              action={action}
+              onDismiss={() => setToast(undefined)}
+              onFocus={() => setFocusedToast(toast)}
+              onBlur={() => setFocusedToast(undefined)}
+            />
+          )}
         </BlackCard>
       )}
     </View>

@@ -8,10 +8,12 @@ import { Button } from './Button';
 interface ToastButtonProps {
   action: { label: string; onPress: () => void };
   onDismiss: () => void;
+  onFocus: () => void;
+  onBlur: () => void;
 }
 
 /** A toast's action. It is the next Tab stop, so that a keyboard reaches it before the timeout. */
-export function ToastButton({ action, onDismiss }: ToastButtonProps): ReactNode {
+export function ToastButton({ action, onDismiss, ...focusProps }: ToastButtonProps): ReactNode {
   const buttonRef = useRef<View>(null);
   useNextTabStop(buttonRef, action);
 
@@ -21,6 +23,13 @@ export function ToastButton({ action, onDismiss }: ToastButtonProps): ReactNode 
   }
 
   return (
-    <Button ref={buttonRef} kind="tinted" size="pill" label={action.label} onPress={runAction} />
+    <Button
+      ref={buttonRef}
+      kind="tinted"
+      size="pill"
+      label={action.label}
+      onPress={runAction}
+      {...focusProps}
+    />
   );
 }
