@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { connectDatabase } from '@/dev/testing/database';
+import { clearFaults, dropRequest, dropResponse, injectFault } from '@/dev/testing/networkFaults';
 import { backUpBand, purgeBandTombstones } from '@/dev/testing/syncDatabase';
 import { createSyncedBand, editRecord, getNames, syncInOrder } from '@/dev/testing/syncFixtures';
 import { deleteRecord } from '@/lib/library/deletion';
@@ -18,10 +19,21 @@ let phone, tablet, ids, bandId;
 const addSong = ({ library }, title) =>
   library.save([{ kind: 'song', record: { id: randomUUID(), title } }]);
 
+async function readServerTitles() {
+  const rows = await sql`
+    select record ->> 'title' as title from songs
+    where band_id = ${bandId} and record ->> 'deleted' = 'false' order by title`;
+  return rows.map(({ title }) => title);
+}
+
+const setRecordQuota = (bytes) =>
+  sql`update private.bands set record_quota_bytes = ${bytes} where id = ${bandId}`;
+
 beforeEach(async () => {
   ({ phone, tablet, ids } = await createSyncedBand());
   bandId = phone.account.requireAccount().id;
 });
+afterEach(clearFaults);
 afterAll(() => sql.end());
 
 describe('a tablet that was away for 45 days, while a song was deleted and purged', () => {
@@ -107,6 +119,25 @@ describe('a tablet that was away for 45 days, while a song was deleted and purge
   });
 });
 
+// The purge removes the history that distinguishes the two faults, so both must keep the edit.
+test.each([
+  ['request', dropRequest],
+  ['response', dropResponse],
+])('an edit whose %s was lost is kept after its song is deleted and purged', async (_, fault) => {
+  await editRecord(tablet, 'song', ids.song, { note: 'Capo 2' });
+  injectFault('save_records', fault);
+  await expect(tablet.sync()).rejects.toMatchObject({ code: 'unreachable' });
+  clearFaults();
+  await phone.sync();
+  await deleteRecord(phone.library, 'song', ids.song);
+  await phone.sync();
+  await purgeBandTombstones(sql, bandId);
+
+  await syncInOrder(tablet, phone);
+
+  expect(phone.library.get('song', ids.song).note).toBe('Capo 2');
+});
+
 describe('a record that is saved again after only this device purged its tombstone', () => {
   beforeEach(async () => {
     const record = phone.library.get('song', ids.otherSong);
@@ -129,13 +160,6 @@ describe('a record that is saved again after only this device purged its tombsto
 });
 
 describe('a server restored from a backup', () => {
-  const readServerTitles = async () => {
-    const rows = await sql`
-      select record ->> 'title' as title from songs
-      where band_id = ${bandId} and record ->> 'deleted' = 'false' order by title`;
-    return rows.map(({ title }) => title);
-  };
-
   test.each([
     ['a new song', () => addSong(phone, 'Encore'), ['Encore', 'Low Tide', 'Red Kite']],
     ['an edit', () => editRecord(phone, 'song', ids.song, { title: 'Ebb' }), ['Ebb', 'Red Kite']],
@@ -215,13 +239,57 @@ describe('a record that this app version cannot read', () => {
 });
 
 test('a full account rejects a new record, which stays pending', async () => {
-  await sql`update private.bands set record_quota_bytes = 1 where id = ${bandId}`;
+  await setRecordQuota(1);
   await addSong(phone, 'Encore');
 
   expect(await phone.sync()).toMatchObject([
     { name: 'Encore', outcome: 'rejected', message: expect.stringContaining('storage is full') },
   ]);
   expect(phone.library.pending()).toHaveLength(1);
+});
+
+describe('a conflict copy that a full account rejects', () => {
+  let results;
+
+  beforeEach(async () => {
+    await editRecord(phone, 'song', ids.song, { title: 'Older' });
+    await phone.sync();
+    tablet.clockOffsetMs = 60_000;
+    await editRecord(tablet, 'song', ids.song, { title: 'Newer' });
+    await setRecordQuota(1);
+    results = await tablet.sync();
+  });
+
+  test('is reported with its original and the reason', () => {
+    const rejection = { outcome: 'rejected', message: expect.stringContaining('storage is full') };
+    expect(results).toMatchObject([
+      { name: 'Older (conflict)', ...rejection },
+      { name: 'Newer', ...rejection },
+    ]);
+  });
+
+  test('leaves the losing version on the server, also after a retry', async () => {
+    await tablet.sync();
+    expect(await readServerTitles()).toEqual(['Older', 'Red Kite']);
+  });
+
+  test('does not block an edit to another record', async () => {
+    await editRecord(tablet, 'song', ids.otherSong, { title: 'Red Kites' });
+    await tablet.sync();
+    expect(await readServerTitles()).toContain('Red Kites');
+  });
+
+  test('is uploaded with its original once the quota is raised', async () => {
+    await setRecordQuota(null);
+    await syncInOrder(tablet, phone);
+    expect(getNames(phone, 'song')).toEqual(['Newer', 'Older (conflict)', 'Red Kite']);
+  });
+
+  test('stops blocking its original once it is deleted', async () => {
+    await deleteRecord(tablet.library, 'song', results[0].id);
+    await tablet.sync();
+    expect(await readServerTitles()).toEqual(['Newer', 'Red Kite']);
+  });
 });
 
 test('an ended session fails the sync and deletes nothing', async () => {

@@ -22,9 +22,14 @@ export interface UploadedBatch extends Omit<SaveResponse, 'results'> {
   outdatedKeys: string[];
 }
 
-/** A conflict copy goes first, so the server holds it before the version it copies is replaced. */
-function getUploadRank({ kind, record }: Entry): number {
-  return record.conflictOf && !record.deleted ? -1 : getTransferRank(kind, record.deleted);
+function isNewConflictCopy({ record, syncedHash }: Entry): boolean {
+  return record.conflictOf !== undefined && !record.deleted && syncedHash === undefined;
+}
+
+function createBatches(entries: readonly Entry[]): Entry[][] {
+  const getRank = ({ kind, record }: Entry): number => getTransferRank(kind, record.deleted);
+  const ordered = [...entries].sort((first, second) => getRank(first) - getRank(second));
+  return splitIntoBatches(ordered, maxBatchCount, ({ record }) => JSON.stringify(record).length);
 }
 
 function toUpload({ kind, record, syncedHash }: Entry): RecordUpload {
@@ -86,25 +91,49 @@ async function wasServerRestored(
   return restoredRevision !== null;
 }
 
-/** Uploads pending `entries` by compare-and-swap. An entry edited in the meantime stays pending. */
+/** A rejection for each of `originals` that has one of `copies` rejected in `results`. */
+function createOriginalRejections(
+  originals: readonly Entry[],
+  copies: readonly Entry[],
+  results: readonly SyncResult[],
+): SyncResult[] {
+  const messagesByOriginalKey = new Map<string, string | undefined>();
+  for (const { key, outcome, message } of results) {
+    const copy = outcome === 'rejected' && copies.find((entry) => getRowKey(entry) === key);
+    if (copy) messagesByOriginalKey.set(`${copy.kind}/${copy.record.conflictOf}`, message);
+  }
+  return [...messagesByOriginalKey].flatMap(([key, message]) => {
+    const original = originals.find((entry) => getRowKey(entry) === key);
+    return original ? createResult(original, 'rejected', message) : [];
+  });
+}
+
+/**
+ * Uploads pending `entries` by compare-and-swap. An entry edited in the meantime stays pending.
+ * Conflict copies go first, in their own requests. The original of a rejected copy is not sent,
+ * because it would replace the server's only copy of the losing version.
+ */
 export async function uploadRecords(
   library: Library,
   server: RecordServer,
   entries: readonly Entry[],
   onBatch: (batch: UploadedBatch) => void,
 ): Promise<void> {
-  const ordered = [...entries].sort(
-    (first, second) => getUploadRank(first) - getUploadRank(second),
-  );
-  const getSize = (entry: Entry): number => JSON.stringify(entry.record).length;
-  for (const batch of splitIntoBatches(ordered, maxBatchCount, getSize)) {
-    const sentEntries = await markSent(library, batch);
+  const copies = entries.filter(isNewConflictCopy);
+  const originals = entries.filter((entry) => !isNewConflictCopy(entry));
+  const blockedKeys = new Set<string>();
+  for (const batch of [...createBatches(copies), ...createBatches(originals)]) {
+    const unblockedEntries = batch.filter((entry) => !blockedKeys.has(getRowKey(entry)));
+    const sentEntries = await markSent(library, unblockedEntries);
     if (sentEntries.length === 0) continue;
     const response = await server.saveRecords(sentEntries.map(toUpload));
     if (await wasServerRestored(library, server, response)) {
       // Storing a revision issued after the restore would hide the restore from `readManifest`.
       return onBatch({ ...response, results: [], outdatedKeys: sentEntries.map(getRowKey) });
     }
-    onBatch(await applyResponse(library, sentEntries, response));
+    const uploaded = await applyResponse(library, sentEntries, response);
+    const rejections = createOriginalRejections(originals, copies, uploaded.results);
+    for (const { key } of rejections) blockedKeys.add(key);
+    onBatch({ ...uploaded, results: [...uploaded.results, ...rejections] });
   }
 }
