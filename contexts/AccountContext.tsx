@@ -26,6 +26,7 @@ export const [AccountProvider, useAccount] = createContextHook(() => {
     const { bandName, createdAt } = account;
     const { localId, recovery, isCreatedOnDevice } = getLocalBand(bands, account);
     const band = {
+      accountId: account.id,
       bandName,
       createdAt,
       localId,

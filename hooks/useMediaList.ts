@@ -25,7 +25,7 @@ export interface MediaList {
 
 export function useMediaList(): MediaList {
   const { account, library } = useTrackServices();
-  const { localId, hasSessionEnded } = useBand();
+  const { accountId, localId, hasSessionEnded } = useBand();
   const queryClient = useQueryClient();
   const queryKey = ['media', localId, hasSessionEnded];
   const { data, error, isFetching, refetch } = useQuery({
@@ -41,9 +41,9 @@ export function useMediaList(): MediaList {
   // `library` is mutable. Its pending list is a new array after every write.
   const libraryVersion = useLibrarySlice(() => library.pending());
   const tracks = useMemo(
-    () => listMediaTracks(library, storedHashes ?? new Set(), data),
+    () => listMediaTracks(library, accountId, storedHashes ?? new Set(), data),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- See `libraryVersion`.
-    [library, libraryVersion, storedHashes, data],
+    [library, accountId, libraryVersion, storedHashes, data],
   );
 
   return {

@@ -17,6 +17,7 @@ const audio = {
   fileName: 'tide.mp3',
   hash: 'ab'.repeat(32),
   sizeBytes: 4 * 1024 * 1024,
+  updatedAt: '2027-01-01T00:00:00.000Z',
 };
 const song = {
   id: '00000000-0000-4000-8000-000000000002',

@@ -29,7 +29,8 @@ afterAll(() => sql.end());
 
 async function listTracks({ account, library, trackStore }) {
   const deviceHashes = await findStoredHashes(trackStore, library.list('audio'));
-  return listMediaTracks(library, deviceHashes, await fetchRemoteMedia(account));
+  const bandId = account.requireAccount().id;
+  return listMediaTracks(library, bandId, deviceHashes, await fetchRemoteMedia(account));
 }
 
 const listStatuses = async (device) =>
@@ -216,5 +217,89 @@ describe('delete', () => {
     ]);
     await phone.sync();
     expect(await phone.trackStore.has(audio.hash)).toBe(true);
+  });
+
+  test('marking the record does not undo an earlier deletion of its song', async () => {
+    const { songId } = await addSongWithTrack(laptop, 'A');
+    await syncInOrder(laptop, phone);
+    await deleteRecord(phone.library, 'song', songId);
+    await deleteFirstTrack(laptop);
+
+    await syncInOrder(phone, laptop);
+    expect(laptop.library.list('audio')).toEqual([]);
+  });
+
+  test('another band that receives the record and the file uploads the track', async () => {
+    const track = createRandomTrack('A.mp3');
+    await addSongWithTrack(laptop, 'A', track);
+    await laptop.sync();
+    await deleteFirstTrack(laptop);
+    const [otherBandDevice] = await createTrackDevices();
+    const [record] = laptop.library.list('audio');
+    await otherBandDevice.trackStore.keep(record.hash, 'mp3', track.uri);
+    await otherBandDevice.library.save([{ kind: 'audio', record }]);
+
+    await otherBandDevice.sync();
+    expect(await listStatuses(otherBandDevice)).toEqual(['A.mp3: stored']);
+  });
+
+  describe('followed by a restore of a backup that predates the track', () => {
+    let restoreBackup;
+
+    beforeEach(async () => {
+      restoreBackup = await backUpBand(sql, laptop.account.requireAccount().id);
+    });
+
+    // `backUpBand` covers only records. A real restore also loses the newer Storage objects.
+    const removeStorageObject = ({ hash }) =>
+      laptop.account.callServer((band, api) => api.removeStoredTracks(band, [`${hash}.mp3`]));
+
+    test('the deleting device does not upload the track again', async () => {
+      await addSongWithTrack(laptop, 'A');
+      await laptop.sync();
+      await deleteFirstTrack(laptop);
+      await restoreBackup();
+
+      await laptop.sync();
+      expect(await listStatuses(laptop)).toEqual(['A.mp3: deviceOnly']);
+    });
+
+    test('a device that has synced since the deletion does not upload the track again', async () => {
+      await addSongWithTrack(laptop, 'A');
+      await laptop.sync();
+      await deleteFirstTrack(phone);
+      await laptop.sync();
+      await restoreBackup();
+
+      await laptop.sync();
+      expect(await listStatuses(laptop)).toEqual(['A.mp3: deviceOnly']);
+    });
+
+    test.each([
+      ['a song’s track', () => addSongWithTrack(laptop, 'A'), ['A.mp3: deviceOnly']],
+      ['an unused track', () => runJobs([createFileJob('A.mp3')]), []],
+    ])('the deletion of %s reaches a device that missed it', async (_, addTrack, expected) => {
+      await addTrack();
+      await syncInOrder(laptop, phone);
+      await deleteFirstTrack(laptop);
+      await restoreBackup();
+
+      await syncInOrder(laptop, phone);
+      expect(await listStatuses(phone)).toEqual(expected);
+    });
+
+    test('a track that was attached again after the deletion is uploaded', async () => {
+      const track = createRandomTrack('A.mp3');
+      const { audio } = await addSongWithTrack(laptop, 'A', track);
+      await laptop.sync();
+      await deleteFirstTrack(laptop);
+      await addSongWithTrack(laptop, 'Reprise', track);
+      await laptop.sync();
+      await restoreBackup();
+      await removeStorageObject(audio);
+
+      await laptop.sync();
+      expect(await listStatuses(laptop)).toEqual(['A.mp3: stored']);
+    });
   });
 });

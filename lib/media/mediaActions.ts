@@ -10,6 +10,7 @@ import { findSongsUsing } from '@/lib/library/references';
 import { Refusal } from '@/lib/refusal';
 import { saveAttachment, type Attachment } from '@/lib/song/saveSong';
 import { connectRecordServer } from '@/lib/sync/connectRecordServer';
+import { createDeletedUpload } from '@/lib/sync/tracks/deletedUpload';
 import type { TrackServices } from '@/lib/sync/tracks/trackServices';
 import type { TrackUploader } from '@/lib/sync/tracks/trackUploader';
 import { uploadRecords } from '@/lib/sync/uploadRecords';
@@ -89,6 +90,19 @@ function storeRemoteRecords(library: Library, track: MediaTrack): Promise<void> 
   });
 }
 
+/** Stores the deletion in the track's records, so that it survives a restore of the server. */
+function markUploadDeleted({ account, library }: TrackServices, track: MediaTrack): Promise<void> {
+  const bandId = account.requireAccount().id;
+  return library.update(() =>
+    findLocalRecords(library, track).map((audio) => {
+      // The server's version can hold an upload request that this device has not synced.
+      const latestVersion = track.records.find(({ id }) => id === audio.id) ?? audio;
+      const deletedUpload = createDeletedUpload(latestVersion, bandId);
+      return createChange('audio', { ...audio, deletedUpload });
+    }),
+  );
+}
+
 /** Deletes the track's records, unless a song uses it. */
 export function deleteUnusedRecords(library: Library, track: MediaTrack): Promise<void> {
   return library.update(() => {
@@ -102,9 +116,9 @@ export function deleteUnusedRecords(library: Library, track: MediaTrack): Promis
 /** Removes the stored object. Songs keep their link, so a device that holds the file still plays it. */
 export async function deleteStoredTrack(services: TrackServices, track: MediaTrack): Promise<void> {
   await services.account.callServer((band, api) => api.removeStoredTracks(band, [track.id]));
-  if (track.songs.length === 0) await storeRemoteRecords(services.library, track);
+  await storeRemoteRecords(services.library, track);
+  await markUploadDeleted(services, track);
   const records = findLocalRecords(services.library, track);
   await deleteUnusedRecords(services.library, track);
-  // A live record that stayed pending would make the next sync upload the file again.
   await publishRecords(services, records);
 }

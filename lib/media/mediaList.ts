@@ -5,6 +5,7 @@ import { groupBy } from '@/lib/groupBy';
 import { isPending } from '@/lib/library/entry';
 import type { Library } from '@/lib/library/library';
 import { compareNames } from '@/lib/library/names';
+import { isUploadDeleted } from '@/lib/sync/tracks/deletedUpload';
 import { needsUpload } from '@/lib/sync/tracks/selectUploads';
 
 import type { RemoteMedia } from './remoteMedia';
@@ -47,6 +48,7 @@ function mergeRecords<Kind extends 'song' | 'audio'>(
  */
 export function listMediaTracks(
   library: Library,
+  bandId: string,
   deviceHashes: ReadonlySet<string>,
   remote: RemoteMedia | undefined,
 ): MediaTrack[] {
@@ -79,7 +81,8 @@ export function listMediaTracks(
 
   function isUploadPending(audio: AudioFile): boolean {
     const entry = library.getEntry('audio', audio.id);
-    return entry !== undefined && isPending(entry) && needsUpload(audio, entry.syncedRecord);
+    if (!entry || !isPending(entry) || isUploadDeleted(audio, bandId)) return false;
+    return needsUpload(audio, entry.syncedRecord);
   }
 
   const tracksById = new Map(

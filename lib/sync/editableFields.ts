@@ -44,6 +44,8 @@ export function getEditableFields(
   } else if (kind === 'autoturn') {
     delete fields.songId;
     delete fields.deletedWithSong;
+  } else if (kind === 'audio') {
+    delete fields.deletedUpload;
   }
   return fields;
 }

@@ -20,7 +20,10 @@ export interface SyncPlan {
 
 /** Such a tombstone is not uploaded: an audio record on the server implies that its file was sent. */
 export function isUnsentTrackDeletion({ kind, record, syncedHash, sentHash }: Entry): boolean {
-  return kind === 'audio' && record.deleted && syncedHash === undefined && sentHash === undefined;
+  if (kind !== 'audio' || !record.deleted) return false;
+  // A server restore clears the sync state, but `deletedUpload` still proves that the file was sent.
+  const wasFileSent = 'deletedUpload' in record && record.deletedUpload !== undefined;
+  return syncedHash === undefined && sentHash === undefined && !wasFileSent;
 }
 
 /** Returns `local` with what the manifest proves about its last-synced and sent versions. */

@@ -2,6 +2,7 @@ import type { AudioFile } from '@shared/records';
 
 import { findStoredHashes } from '@/lib/audio/storedHashes';
 
+import { isUploadDeleted } from './deletedUpload';
 import type { TrackServices } from './trackServices';
 
 /**
@@ -19,7 +20,9 @@ export async function selectUploads(
   signal: AbortSignal,
 ): Promise<AudioFile[]> {
   const storedHashes = await findStoredHashes(trackStore, pendingRecords);
-  const candidates = pendingRecords.filter(({ hash }) => storedHashes.has(hash));
+  const candidates = pendingRecords.filter(
+    (audio) => storedHashes.has(audio.hash) && !isUploadDeleted(audio, account.requireAccount().id),
+  );
   const wasSynced = ({ id }: AudioFile): boolean =>
     library.getEntry('audio', id)?.syncedHash !== undefined;
   if (!candidates.some(wasSynced)) return candidates;

@@ -85,6 +85,10 @@ export const audioFileSchema = stamped.extend({
   hash: z.hash('sha256').toLowerCase(),
   /** Set when the user asks to upload the track again. A new value makes other devices retry it. */
   uploadRequestedAt: z.iso.datetime({ offset: true }).optional(),
+  /** The band and the `uploadRequestedAt` of the upload that Manage Account Media deleted. */
+  deletedUpload: z
+    .looseObject({ bandId: z.string(), requestedAt: z.string().optional() })
+    .optional(),
   /** On a tombstone: the song whose editor removed or replaced this track. */
   detachedFromSongId: id.optional(),
 });
