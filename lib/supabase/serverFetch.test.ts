@@ -94,6 +94,80 @@ it('derives the timeout of a FormData upload from the size of its parts', async 
   expect(response.status).toBe(noResponseStatus);
 });
 
+describe('a 50 MB upload in a browser', () => {
+  const body = new FormData();
+  body.append('', new Blob([new Uint8Array(50_000_000)]));
+  let request;
+
+  class FakeXmlHttpRequest extends EventTarget {
+    upload = new EventTarget();
+    status = 0;
+    open = jest.fn();
+    setRequestHeader = jest.fn();
+    send = jest.fn(() => (request = this));
+    abort = jest.fn(() => this.dispatchEvent(new Event('loadend')));
+  }
+
+  function sendResponse(status, responseText = '{}', contentType = 'application/json') {
+    Object.assign(request, { status, responseText, getResponseHeader: () => contentType });
+    request.dispatchEvent(new Event('loadend'));
+  }
+
+  const url = `${origin}/storage/v1/object/audio/track`;
+  const startUpload = (signal?) =>
+    fetchFromServer(url, { method: 'POST', headers: { Authorization: 'Bearer a' }, body }, signal);
+
+  beforeEach(() => {
+    globalThis.XMLHttpRequest = FakeXmlHttpRequest;
+  });
+  afterEach(() => {
+    delete globalThis.XMLHttpRequest;
+  });
+
+  it('sends the method, headers and body that the SDK passed', () => {
+    void startUpload();
+    expect(request.open).toHaveBeenCalledWith('POST', url);
+    expect(request.setRequestHeader.mock.calls).toEqual([['authorization', 'Bearer a']]);
+    expect(request.send.mock.calls[0][0]).toBe(body);
+  });
+
+  it('times out after 60 seconds without progress', async () => {
+    const response = startUpload();
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect((await response).status).toBe(noResponseStatus);
+  });
+
+  it('continues for two hours while it makes progress', async () => {
+    const response = startUpload();
+    for (let elapsedMs = 0; elapsedMs < 7_200_000; elapsedMs += 50_000) {
+      await jest.advanceTimersByTimeAsync(50_000);
+      request.upload.dispatchEvent(new Event('progress'));
+    }
+    sendResponse(200);
+    expect((await response).status).toBe(200);
+  });
+
+  it('is aborted by the caller’s signal', () => {
+    const controller = new AbortController();
+    void startUpload(controller.signal);
+    controller.abort();
+    expect(request.abort).toHaveBeenCalled();
+  });
+
+  it('returns the status and body of a Storage error', async () => {
+    const pendingResponse = startUpload();
+    sendResponse(400, '{"statusCode":"409"}');
+    const response = await pendingResponse;
+    expect([response.status, await response.json()]).toEqual([400, { statusCode: '409' }]);
+  });
+
+  it('treats a captive portal’s page as no response', async () => {
+    const response = startUpload();
+    sendResponse(200, '<html></html>', 'text/html');
+    expect((await response).status).toBe(noResponseStatus);
+  });
+});
+
 it('allows two minutes for an Edge Function', async () => {
   respondAfter(120_000);
   expect((await fetchAndAdvance('/functions/v1/build-package', 120_000)).status).toBe(200);

@@ -1,11 +1,14 @@
 import { limits } from '@shared/limits';
 
+import { sendFormData } from './sendFormData';
 import { rejectOnAbort, responseTimeoutMs } from './timeouts';
 
 // The response timeout of hosted Edge Functions.
 const functionTimeoutMs = 150_000;
 // `fetch` reports no upload progress, so an upload's timeout is derived from its size.
 const minUploadBytesPerMs = 16;
+// Progress events count bytes that enter the send buffer, which a slow connection takes long to drain.
+const uploadIdleTimeoutMs = 60_000;
 
 /** A synthetic status for "no response". No server sends it, and the SDK does not retry it. */
 const noResponseStatus = 599;
@@ -80,9 +83,21 @@ export async function fetchFromServer(
     timer = setTimeout(abortRequest, timeoutMs);
   }
 
+  function sendRequest(): Promise<Response> {
+    const { body } = init;
+    const totalTimeoutMs = idleTimeoutMs + estimateBodySize(body) / minUploadBytesPerMs;
+    // The SDK sends a browser's track as FormData. Node has no XMLHttpRequest.
+    if (body instanceof FormData && typeof XMLHttpRequest !== 'undefined') {
+      const timeoutMs = Math.min(totalTimeoutMs, uploadIdleTimeoutMs);
+      restartTimer(timeoutMs);
+      return sendFormData(url, { ...init, body, signal }, () => restartTimer(timeoutMs));
+    }
+    restartTimer(totalTimeoutMs);
+    return fetch(url, { ...init, signal });
+  }
+
   try {
-    restartTimer(idleTimeoutMs + estimateBodySize(init.body) / minUploadBytesPerMs);
-    const response = await fetch(url, { ...init, signal });
+    const response = await sendRequest();
     if (isOutage(url, response)) {
       abortRequest();
       return createErrorResponse(gatewayStatuses.find((status) => status === response.status));
