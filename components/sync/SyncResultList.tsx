@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { RowList } from '@/components/ui/RowList';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { countOf } from '@/lib/format';
-import type { SyncResult } from '@/lib/sync/syncResult';
+import { selectFirstResults, sortResults, type SyncResult } from '@/lib/sync/syncResult';
 
 import { SyncResultRow } from './SyncResultRow';
 
@@ -14,11 +14,16 @@ const maxInlineCount = 12;
 
 export function SyncResultList({ results }: { results: readonly SyncResult[] }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const inlineResults = useMemo(() => selectFirstResults(results, maxInlineCount), [results]);
+  const sheetResults = useMemo(
+    () => (isSheetOpen ? sortResults(results) : []),
+    [isSheetOpen, results],
+  );
   if (results.length === 0) return null;
 
   return (
     <Section title="Results">
-      {results.slice(0, maxInlineCount).map((result) => (
+      {inlineResults.map((result) => (
         <SyncResultRow key={result.key} result={result} />
       ))}
       {results.length > maxInlineCount && (
@@ -32,7 +37,7 @@ export function SyncResultList({ results }: { results: readonly SyncResult[] }):
       {isSheetOpen && (
         <Sheet tall title="Results" onClose={() => setIsSheetOpen(false)}>
           <RowList
-            rows={results.map((result) => ({ id: result.key, result }))}
+            rows={sheetResults.map((result) => ({ id: result.key, result }))}
             renderRow={({ result }) => <SyncResultRow result={result} />}
             empty={null}
             columnStyle={{}}

@@ -71,7 +71,7 @@ it('lists the results by name and resets the counts', async () => {
   await renderApp('/sync');
   await pressButton('Sync now');
 
-  const [downloadRow, uploadRow] = screen.getAllByTestId('sync-result');
+  const [uploadRow, downloadRow] = screen.getAllByTestId('sync-result');
   expect(downloadRow).toHaveTextContent(/Red Kite.*Song downloaded/);
   expect(uploadRow).toHaveTextContent(/Low Tide.*Song uploaded/);
   expect(getCounts()).toEqual(['0', '0', '0']);

@@ -1,7 +1,7 @@
 import type { RecordKind } from '@shared/records';
 
 import { getRowKey, type Entry } from '@/lib/library/entry';
-import { nameOf } from '@/lib/library/names';
+import { compareNames, nameOf } from '@/lib/library/names';
 
 export type SyncOutcome =
   | 'downloaded'
@@ -52,7 +52,7 @@ const outcomePriorities: Record<SyncOutcome, number> = {
 
 const getPriority = ({ outcome }: SyncResult): number => outcomePriorities[outcome];
 
-/** Returns `previous` and `added` with one result for each record, by descending priority. */
+/** Returns `previous` and `added` with one result for each record, unsorted. */
 export function addResults(
   previous: readonly SyncResult[],
   added: readonly SyncResult[],
@@ -64,7 +64,26 @@ export function addResults(
       resultsByKey.set(result.key, result);
     }
   }
-  return [...resultsByKey.values()].sort(
-    (first, second) => getPriority(second) - getPriority(first),
-  );
+  return [...resultsByKey.values()];
+}
+
+function compareResults(first: SyncResult, second: SyncResult): number {
+  return getPriority(second) - getPriority(first) || compareNames(first.name, second.name);
+}
+
+/** Returns `results` by descending priority, then by name. */
+export function sortResults(results: readonly SyncResult[]): SyncResult[] {
+  return [...results].sort(compareResults);
+}
+
+/** The first `maxCount` of `sortResults(results)`, with about one comparison for each result. */
+export function selectFirstResults(results: readonly SyncResult[], maxCount: number): SyncResult[] {
+  let selected: SyncResult[] = [];
+  for (const result of results) {
+    const lastSelected = selected[maxCount - 1];
+    if (!lastSelected || compareResults(result, lastSelected) < 0) {
+      selected = sortResults([...selected, result]).slice(0, maxCount);
+    }
+  }
+  return selected;
 }
