@@ -11,22 +11,29 @@ export function getTransferRank(kind: string, isDeleted: boolean): number {
   return isDeleted ? 2 * kindsByDependency.length - index : index;
 }
 
-/** Splits `items` in order, by `maxCount` and by size. An oversized item gets its own batch. */
+/** Splits `items` in order, by `maxCount` records and by size. An oversized item gets its own batch. */
 export function splitIntoBatches<Item>(
   items: readonly Item[],
   maxCount: number,
   getSizeBytes: (item: Item) => number,
+  getRecordCount: (item: Item) => number = () => 1,
 ): Item[][] {
   const batches: Item[][] = [];
+  let batchRecordCount = 0;
   let batchBytes = 0;
   for (const item of items) {
     const batch = batches.at(-1);
+    const recordCount = getRecordCount(item);
     const sizeBytes = getSizeBytes(item);
-    if (batch && batch.length < maxCount && batchBytes + sizeBytes <= maxBatchBytes) {
+    const fitsBatch =
+      batchRecordCount + recordCount <= maxCount && batchBytes + sizeBytes <= maxBatchBytes;
+    if (batch && fitsBatch) {
       batch.push(item);
+      batchRecordCount += recordCount;
       batchBytes += sizeBytes;
     } else {
       batches.push([item]);
+      batchRecordCount = recordCount;
       batchBytes = sizeBytes;
     }
   }

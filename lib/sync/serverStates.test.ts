@@ -292,6 +292,23 @@ describe('a conflict copy that a full account rejects', () => {
   });
 });
 
+test('an upload that stops between requests does not save a conflict copy alone', async () => {
+  await editRecord(phone, 'setlist', ids.setlist, { name: 'Older' });
+  await phone.sync();
+  tablet.clockOffsetMs = 60_000;
+  await editRecord(tablet, 'setlist', ids.setlist, { name: 'Newer' });
+  // One short of a full request, so that the copy fits in it and the original does not.
+  const songs = Array.from({ length: 199 }, () => ({ id: randomUUID(), title: 'Encore' }));
+  await tablet.library.save(songs.map((record) => ({ kind: 'song', record })));
+  injectFault('save_records', dropResponse);
+  await expect(tablet.sync()).rejects.toMatchObject({ code: 'unreachable' });
+  clearFaults();
+
+  await phone.sync();
+
+  expect(getNames(phone, 'setlist')).toEqual(['Older']);
+});
+
 test('an ended session fails the sync and deletes nothing', async () => {
   await sql`delete from auth.sessions where user_id = ${bandId}`;
   await expect(tablet.sync()).rejects.toMatchObject({ code: 'sessionEnded' });

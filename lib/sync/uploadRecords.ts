@@ -1,3 +1,4 @@
+import { groupBy } from '@/lib/groupBy';
 import { getRowKey, isPending, markSynced, type Entry } from '@/lib/library/entry';
 import type { Library } from '@/lib/library/library';
 import { serializeContent } from '@/lib/library/recordHash';
@@ -22,14 +23,28 @@ export interface UploadedBatch extends Omit<SaveResponse, 'results'> {
   outdatedKeys: string[];
 }
 
-function isNewConflictCopy({ record, syncedHash }: Entry): boolean {
-  return record.conflictOf !== undefined && !record.deleted && syncedHash === undefined;
+function isLiveConflictCopy({ record }: Entry): boolean {
+  return record.conflictOf !== undefined && !record.deleted;
 }
 
-function createBatches(entries: readonly Entry[]): Entry[][] {
+/**
+ * Puts each conflict copy before its original, in the same request. `save_records` then rejects the
+ * original if it rejects the copy, and an interrupted sync cannot save one without the other.
+ */
+function createUploadBatches(entries: readonly Entry[]): Entry[][] {
   const getRank = ({ kind, record }: Entry): number => getTransferRank(kind, record.deleted);
   const ordered = [...entries].sort((first, second) => getRank(first) - getRank(second));
-  return splitIntoBatches(ordered, maxBatchCount, ({ record }) => JSON.stringify(record).length);
+  const entriesByOriginalKey = groupBy(ordered, (entry) =>
+    isLiveConflictCopy(entry) ? `${entry.kind}/${entry.record.conflictOf}` : getRowKey(entry),
+  );
+  const groups = [...entriesByOriginalKey.values()].map((group) => [
+    ...group.filter(isLiveConflictCopy),
+    ...group.filter((entry) => !isLiveConflictCopy(entry)),
+  ]);
+  const getSize = (group: Entry[]): number =>
+    JSON.stringify(group.map(({ record }) => record)).length;
+  const batches = splitIntoBatches(groups, maxBatchCount, getSize, (group) => group.length);
+  return batches.map((batch) => batch.flat());
 }
 
 function toUpload({ kind, record, syncedHash }: Entry): RecordUpload {
@@ -91,49 +106,21 @@ async function wasServerRestored(
   return restoredRevision !== null;
 }
 
-/** A rejection for each of `originals` that has one of `copies` rejected in `results`. */
-function createOriginalRejections(
-  originals: readonly Entry[],
-  copies: readonly Entry[],
-  results: readonly SyncResult[],
-): SyncResult[] {
-  const messagesByOriginalKey = new Map<string, string | undefined>();
-  for (const { key, outcome, message } of results) {
-    const copy = outcome === 'rejected' && copies.find((entry) => getRowKey(entry) === key);
-    if (copy) messagesByOriginalKey.set(`${copy.kind}/${copy.record.conflictOf}`, message);
-  }
-  return [...messagesByOriginalKey].flatMap(([key, message]) => {
-    const original = originals.find((entry) => getRowKey(entry) === key);
-    return original ? createResult(original, 'rejected', message) : [];
-  });
-}
-
-/**
- * Uploads pending `entries` by compare-and-swap. An entry edited in the meantime stays pending.
- * Conflict copies go first, in their own requests. The original of a rejected copy is not sent,
- * because it would replace the server's only copy of the losing version.
- */
+/** Uploads pending `entries` by compare-and-swap. An entry edited in the meantime stays pending. */
 export async function uploadRecords(
   library: Library,
   server: RecordServer,
   entries: readonly Entry[],
   onBatch: (batch: UploadedBatch) => void,
 ): Promise<void> {
-  const copies = entries.filter(isNewConflictCopy);
-  const originals = entries.filter((entry) => !isNewConflictCopy(entry));
-  const blockedKeys = new Set<string>();
-  for (const batch of [...createBatches(copies), ...createBatches(originals)]) {
-    const unblockedEntries = batch.filter((entry) => !blockedKeys.has(getRowKey(entry)));
-    const sentEntries = await markSent(library, unblockedEntries);
+  for (const batch of createUploadBatches(entries)) {
+    const sentEntries = await markSent(library, batch);
     if (sentEntries.length === 0) continue;
     const response = await server.saveRecords(sentEntries.map(toUpload));
     if (await wasServerRestored(library, server, response)) {
       // Storing a revision issued after the restore would hide the restore from `readManifest`.
       return onBatch({ ...response, results: [], outdatedKeys: sentEntries.map(getRowKey) });
     }
-    const uploaded = await applyResponse(library, sentEntries, response);
-    const rejections = createOriginalRejections(originals, copies, uploaded.results);
-    for (const { key } of rejections) blockedKeys.add(key);
-    onBatch({ ...uploaded, results: [...uploaded.results, ...rejections] });
+    onBatch(await applyResponse(library, sentEntries, response));
   }
 }

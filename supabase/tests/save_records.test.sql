@@ -122,5 +122,22 @@ select is(
   tests.save(tests.change('a', tests.padded_to(1000) || '{"deleted": true}', tests.padded_to(1000))),
   'saved', 'a band over its quota can still delete');
 
+-- Conflict copies at a full quota
+select is(
+  tests.save(
+    tests.change('copy', jsonb_build_object('conflictOf', tests.id('c'))),
+    tests.change('c', '{"v": 2}', tests.padded_to(1000))),
+  'storageFull storageFull', 'a record is rejected with its new conflict copy');
+select is(
+  tests.save(
+    tests.change('copy', jsonb_build_object('conflictOf', tests.id('c'))),
+    tests.change('c', '{"v": 2}', '{"v": 0}')),
+  'storageFull storageFull', 'that rejection takes precedence over an outdated baseHash');
+select is(
+  tests.save(
+    tests.change('copy', jsonb_build_object('conflictOf', tests.id('c'), 'deleted', true)),
+    tests.change('c', '{"v": 2}', tests.padded_to(1000))),
+  'storageFull saved', 'a deleted conflict copy does not block its original');
+
 select * from finish();
 rollback;
