@@ -32,7 +32,7 @@ export interface SimulationReport {
 
 class Simulation {
   private readonly random: SeededRandom;
-  private readonly oracle = new Oracle();
+  private readonly oracle: Oracle;
   private readonly runningSyncs = new Map<SyncTestDevice, SteppedSync>();
   private readonly conflictCopyKeys = new Set<string>();
   private readonly eventCounts: Record<string, number> = {};
@@ -45,6 +45,7 @@ class Simulation {
     private readonly sql: postgres.Sql,
   ) {
     this.random = new SeededRandom(options.seed);
+    this.oracle = new Oracle(options.restoresServer ?? false);
     for (const [index, device] of devices.entries()) {
       device.clockOffsetMs = clockOffsetsMs[index] ?? 0;
       device.readClock = (): number => startTimeMs + this.operationIndex * 1000;
