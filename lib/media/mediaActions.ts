@@ -32,7 +32,7 @@ async function publishRecords(
 ): Promise<void> {
   const entries = records.flatMap(({ id }) => library.getEntry('audio', id) ?? []);
   const server = connectRecordServer(account);
-  await uploadRecords(library, server, entries, () => undefined).catch(() => undefined);
+  await uploadRecords(library, server, { entries }, () => undefined).catch(() => undefined);
 }
 
 /** Runs `save` after `upload` has succeeded or failed, but not after it was cancelled. */

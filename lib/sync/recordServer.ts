@@ -40,6 +40,8 @@ export interface RecordUpload {
   content: string;
   updatedAt: string;
   baseHash: string | null;
+  /** The revision of the manifest that the upload was planned from, if any. */
+  manifestRevision?: number;
 }
 
 export type RejectionOutcome = 'tooLarge' | 'tooMany' | 'storageFull' | 'invalid';

@@ -123,7 +123,7 @@ class SyncRun {
     let revision = manifestRevision;
     let isOutdated = false;
     this.outdatedKeys = [];
-    await uploadRecords(library, server, entries, (batch) => {
+    await uploadRecords(library, server, { entries, manifestRevision }, (batch) => {
       this.outdatedKeys.push(...batch.outdatedKeys);
       isOutdated ||= batch.outdatedKeys.length > 0 || batch.previousRevision !== revision;
       revision = batch.revision;

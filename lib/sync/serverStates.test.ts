@@ -138,6 +138,34 @@ test.each([
   expect(phone.library.get('song', ids.song).note).toBe('Capo 2');
 });
 
+describe('a sync that is suspended before its upload while the song is deleted and purged', () => {
+  async function runSuspendedSync() {
+    const deleteAndPurgeOnce = jest.fn().mockImplementationOnce(async () => {
+      await deleteRecord(phone.library, 'song', ids.song);
+      await phone.sync();
+      await purgeBandTombstones(sql, bandId);
+    });
+    await tablet.sync({
+      async intercept(method, send) {
+        if (method === 'saveRecords') await deleteAndPurgeOnce();
+        return send();
+      },
+    });
+  }
+
+  test('does not resurrect the song for a link update', async () => {
+    await deleteRecord(tablet.library, 'lyrics', ids.lyrics);
+    await runSuspendedSync();
+    expect(await readServerTitles()).toEqual(['Red Kite']);
+  });
+
+  test('uploads an edit to the song', async () => {
+    await editRecord(tablet, 'song', ids.song, { title: 'Ebb' });
+    await runSuspendedSync();
+    expect(await readServerTitles()).toEqual(['Ebb', 'Red Kite']);
+  });
+});
+
 describe('a record that is saved again after only this device purged its tombstone', () => {
   beforeEach(async () => {
     const record = phone.library.get('song', ids.otherSong);

@@ -110,13 +110,14 @@ async function wasServerRestored(
 export async function uploadRecords(
   library: Library,
   server: RecordServer,
-  entries: readonly Entry[],
+  { entries, manifestRevision }: { entries: readonly Entry[]; manifestRevision?: number },
   onBatch: (batch: UploadedBatch) => void,
 ): Promise<void> {
   for (const batch of createUploadBatches(entries)) {
     const sentEntries = await markSent(library, batch);
     if (sentEntries.length === 0) continue;
-    const response = await server.saveRecords(sentEntries.map(toUpload));
+    const uploads = sentEntries.map((entry) => ({ ...toUpload(entry), manifestRevision }));
+    const response = await server.saveRecords(uploads);
     if (await wasServerRestored(library, server, response)) {
       // Storing a revision issued after the restore would hide the restore from `readManifest`.
       return onBatch({ ...response, results: [], outdatedKeys: sentEntries.map(getRowKey) });

@@ -1,5 +1,7 @@
--- `save_records` rejects a record whose new conflict copy it rejected earlier in the same call.
--- Saving that record would replace the server's only copy of the version that lost the conflict.
+-- Adds two checks to `save_records`:
+-- - A record is rejected if its new conflict copy was rejected earlier in the same call. Saving it
+--   would replace the server's only copy of the version that lost the conflict.
+-- - A change is lost if its record may have been deleted and purged after its `manifestRevision`.
 create or replace function public.save_records(changes jsonb) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -73,8 +75,11 @@ begin
       when held.hash = entry.hash then 'unchanged'
       -- Precedes 'lost', after which the device would send the record again without its copy.
       when copy_rejection is not null then copy_rejection
-      -- With nothing held there is nothing to overwrite, so an edit to a purged record is taken.
       when held.hash <> coalesce(change ->> 'baseHash', '') then 'lost'
+      -- A change to a purged record is saved unless the device's manifest predates the deletion.
+      when held.hash is null and change ->> 'baseHash' is not null
+        and jsonb_typeof(change -> 'manifestRevision') = 'number'
+        and change -> 'manifestRevision' < to_jsonb(band.purge_revision) then 'lost'
       when entry.charged_bytes > rules.max_bytes then 'tooLarge'
       when added_live > 0 and live_count > rules.max_live then 'tooMany'
       when added_bytes > greatest(free_bytes, 0) then 'storageFull'
