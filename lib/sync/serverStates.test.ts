@@ -320,6 +320,36 @@ describe('a conflict copy that a full account rejects', () => {
   });
 });
 
+test('a full account keeps the version that lost a conflict over a conflict copy', async () => {
+  const copy = { id: randomUUID(), title: 'Copy', conflictOf: ids.song };
+  await phone.library.save([{ kind: 'song', record: copy }]);
+  await syncInOrder(phone, tablet);
+  await editRecord(phone, 'song', copy.id, { title: 'Older' });
+  await phone.sync();
+  tablet.clockOffsetMs = 60_000;
+  await editRecord(tablet, 'song', copy.id, { title: 'Newer' });
+  await setRecordQuota(1);
+
+  await tablet.sync();
+
+  expect(await readServerTitles()).toEqual(['Low Tide', 'Older', 'Red Kite']);
+});
+
+test('uploads more conflict copies of one record than a request holds', async () => {
+  const createCopy = () => ({ id: randomUUID(), title: 'Copy', conflictOf: ids.song });
+  const copies = Array.from({ length: 201 }, createCopy);
+  await phone.library.save(copies.map((record) => ({ kind: 'song', record })));
+  await phone.sync();
+  expect(phone.library.pending()).toEqual([]);
+});
+
+test('uploads two records that name each other in conflictOf', async () => {
+  await editRecord(phone, 'song', ids.song, { conflictOf: ids.otherSong });
+  await editRecord(phone, 'song', ids.otherSong, { conflictOf: ids.song });
+  await phone.sync();
+  expect(phone.library.pending()).toEqual([]);
+});
+
 test('an upload that stops between requests does not save a conflict copy alone', async () => {
   await editRecord(phone, 'setlist', ids.setlist, { name: 'Older' });
   await phone.sync();

@@ -1,14 +1,11 @@
-import { groupBy } from '@/lib/groupBy';
 import { getRowKey, isPending, markSynced, type Entry } from '@/lib/library/entry';
 import type { Library } from '@/lib/library/library';
 import { serializeContent } from '@/lib/library/recordHash';
 
-import { getTransferRank, splitIntoBatches } from './batches';
 import { getHighestRevision } from './manifest';
 import type { RecordServer, RecordUpload, RejectionOutcome, SaveResponse } from './recordServer';
 import { createResult, type SyncResult } from './syncResult';
-
-const maxBatchCount = 200;
+import { createUploadBatches } from './uploadBatches';
 
 const rejectionMessages: Record<RejectionOutcome, string> = {
   storageFull: 'The band’s storage is full. Ask whoever runs Footlines for your band for more.',
@@ -21,30 +18,6 @@ export interface UploadedBatch extends Omit<SaveResponse, 'results'> {
   results: SyncResult[];
   /** The row keys of the records whose server version must be read first. They stay pending. */
   outdatedKeys: string[];
-}
-
-function isLiveConflictCopy({ record }: Entry): boolean {
-  return record.conflictOf !== undefined && !record.deleted;
-}
-
-/**
- * Puts each conflict copy before its original, in the same request. `save_records` then rejects the
- * original if it rejects the copy, and an interrupted sync cannot save one without the other.
- */
-function createUploadBatches(entries: readonly Entry[]): Entry[][] {
-  const getRank = ({ kind, record }: Entry): number => getTransferRank(kind, record.deleted);
-  const ordered = [...entries].sort((first, second) => getRank(first) - getRank(second));
-  const entriesByOriginalKey = groupBy(ordered, (entry) =>
-    isLiveConflictCopy(entry) ? `${entry.kind}/${entry.record.conflictOf}` : getRowKey(entry),
-  );
-  const groups = [...entriesByOriginalKey.values()].map((group) => [
-    ...group.filter(isLiveConflictCopy),
-    ...group.filter((entry) => !isLiveConflictCopy(entry)),
-  ]);
-  const getSize = (group: Entry[]): number =>
-    JSON.stringify(group.map(({ record }) => record)).length;
-  const batches = splitIntoBatches(groups, maxBatchCount, getSize, (group) => group.length);
-  return batches.map((batch) => batch.flat());
 }
 
 function toUpload({ kind, record, syncedHash }: Entry): RecordUpload {
