@@ -1,6 +1,7 @@
 function createResponse(request: XMLHttpRequest): Response {
   const headers = { 'Content-Type': request.getResponseHeader('Content-Type') ?? '' };
-  return new Response(request.responseText, { status: request.status, headers });
+  // With status 204, the constructor throws unless the body is null.
+  return new Response(request.responseText || null, { status: request.status, headers });
 }
 
 /**

@@ -161,6 +161,12 @@ describe('a 50 MB upload in a browser', () => {
     expect([response.status, await response.json()]).toEqual([400, { statusCode: '409' }]);
   });
 
+  it('returns a status that allows no body', async () => {
+    const response = startUpload();
+    sendResponse(204, '');
+    expect((await response).status).toBe(204);
+  });
+
   it('treats a captive portal’s page as no response', async () => {
     const response = startUpload();
     sendResponse(200, '<html></html>', 'text/html');
