@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Row } from '@/lib/reading/rows';
 
 import { LyricRows } from './LyricRows';
 
-/** Lets a turn paint before the following step is rendered. */
+/** Lets a turn paint before the next adjacent step is rendered. */
 const PRERENDER_DELAY_MS = 50;
 
 interface LyricLayersProps {
@@ -15,7 +15,7 @@ interface LyricLayersProps {
   padding: ViewStyle;
 }
 
-/** Shows one step and lays out the following one invisibly, so a turn only changes opacity. */
+/** Shows one step and lays out the adjacent ones invisibly, so a turn only changes opacity. */
 export function LyricLayers({ steps, visibleIndex, padding }: LyricLayersProps): ReactNode {
   const [painted, setPainted] = useState<{ steps: typeof steps; index: number }>();
   useEffect(() => {
@@ -23,8 +23,9 @@ export function LyricLayers({ steps, visibleIndex, padding }: LyricLayersProps):
     return () => clearTimeout(timer);
   }, [steps, visibleIndex]);
 
-  // The previous layer also stays mounted until the timer fires, so a turn unmounts nothing.
-  const retainedIndexes = painted?.steps === steps ? [painted.index, painted.index + 1] : [];
+  // These stay mounted until the timer fires, so a turn unmounts nothing.
+  const retainedIndexes =
+    painted?.steps === steps ? [painted.index - 1, painted.index, painted.index + 1] : [];
   return [...new Set([...retainedIndexes, visibleIndex])].map((index) => {
     const isVisible = index === visibleIndex;
     return (
@@ -34,7 +35,7 @@ export function LyricLayers({ steps, visibleIndex, padding }: LyricLayersProps):
         aria-hidden={!isVisible}
         // View flattening would otherwise reparent the rows whenever the opacity changes.
         collapsable={false}
-        style={[StyleSheet.absoluteFill, padding, !isVisible && styles.hidden]}
+        style={[StyleSheet.absoluteFill, styles.layer, padding, !isVisible && styles.hidden]}
       >
         <LyricRows rows={steps[index] ?? []} />
       </View>
@@ -43,5 +44,7 @@ export function LyricLayers({ steps, visibleIndex, padding }: LyricLayersProps):
 }
 
 const styles = StyleSheet.create({
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  // `willChange` makes a browser paint a hidden layer in advance.
+  layer: { pointerEvents: 'none', ...Platform.select({ web: { willChange: 'opacity' } }) },
+  hidden: { opacity: 0 },
 });

@@ -84,6 +84,17 @@ test('the following page is mounted hidden, and a turn reveals the same element'
   expect(screen.queryByText('Row')).toBeNull();
 });
 
+test('the previous page is mounted hidden, and a turn back reveals the same element', () => {
+  const { show } = open(song('Row', 'Home'));
+  show({ pageIndex: 1 });
+  act(() => jest.runOnlyPendingTimers());
+  const prerendered = screen.getByText('Row', HIDDEN_TOO);
+  expect(prerendered).not.toBeVisible();
+
+  show({ pageIndex: 0 });
+  expect(prerendered).toBeVisible();
+});
+
 test('the next song measures only new letters: one for all Chinese, and Arabic by the word', () => {
   const { show } = open(song('row me home'));
   measured = [];
