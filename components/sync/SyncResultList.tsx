@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { RowList } from '@/components/ui/RowList';
@@ -14,7 +14,12 @@ const maxInlineCount = 12;
 
 export function SyncResultList({ results }: { results: readonly SyncResult[] }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const inlineResults = useMemo(() => selectFirstResults(results, maxInlineCount), [results]);
+  // Deferred, so that new rows render while a running sync waits for storage or the network.
+  const deferredResults = useDeferredValue(results);
+  const inlineResults = useMemo(
+    () => selectFirstResults(deferredResults, maxInlineCount),
+    [deferredResults],
+  );
   const sheetResults = useMemo(
     () => (isSheetOpen ? sortResults(results) : []),
     [isSheetOpen, results],

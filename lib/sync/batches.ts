@@ -1,6 +1,7 @@
 const maxBatchBytes = 1_000_000;
 
-const kindsByDependency = ['audio', 'lyrics', 'autoturn', 'song', 'setlist'];
+// Cues precede lyrics, so that storage commits their many small rows while lyrics are being parsed.
+const kindsByDependency = ['audio', 'autoturn', 'lyrics', 'song', 'setlist'];
 
 /**
  * The sort key of a transfer. A live record precedes the records that link to it, and a tombstone

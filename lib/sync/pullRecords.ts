@@ -13,7 +13,8 @@ import {
 import { resolveVersion, type Resolution } from './resolveVersion';
 import type { SyncResult } from './syncResult';
 
-const maxConcurrentRequests = 6;
+// A larger window parses more batches at once, which leaves less work to overlap with each commit.
+const maxConcurrentRequests = 4;
 
 export interface PulledBatch extends Omit<FetchedVersions, 'versions'> {
   recordCount: number;
