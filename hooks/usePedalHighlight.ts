@@ -49,13 +49,13 @@ export function usePedalHighlight<Row extends { id: string }>({
   function onPress(action: PedalAction): void {
     rowBeforePress.current = rows[index];
     if (action === 'playStop') return open(rows[index]);
-    const wanted = index + (action === 'next' ? 1 : -1);
-    const row = rows[wanted];
+    const targetIndex = index + (action === 'next' ? 1 : -1);
+    const row = rows[targetIndex];
     if (row) {
       choose({ id: row.id, query });
       stepHaptic();
     }
-    onStep(row ? wanted : index);
+    onStep(row ? targetIndex : index);
   }
 
   function onHold(action: PedalAction): void {

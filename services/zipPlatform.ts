@@ -39,10 +39,12 @@ async function extractZip(
 
   // The native extractors have no size limit. iOS cancels at once, and Android after the entry.
   const maxBytes = unpackedBytes + entries.length * ENTRY_OVERHEAD_BYTES;
-  const sizeLimit = new AbortController();
-  const stopWatching = watchDirectorySize(outputDirectory, maxBytes, () => sizeLimit.abort());
+  const sizeLimitController = new AbortController();
+  const stopWatching = watchDirectorySize(outputDirectory, maxBytes, () =>
+    sizeLimitController.abort(),
+  );
   try {
-    const options = { signal: AbortSignal.any([signal, sizeLimit.signal]) };
+    const options = { signal: AbortSignal.any([signal, sizeLimitController.signal]) };
     await unzip(getNativePath(file), getNativePath(outputDirectory), options);
   } finally {
     stopWatching();
