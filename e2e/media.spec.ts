@@ -66,6 +66,20 @@ test('several files upload one by one, and invalid ones are never sent', async (
   await expect(page.getByTestId('media-usage')).toContainText(/2 tracks\d+ KB of 2 GB/);
 });
 
+test('an upload that makes no progress for a minute fails', async ({ page }) => {
+  // A timeout derived from the size of this file would be several minutes.
+  const largePath = test.info().outputPath('Long jam.mp3');
+  writeFileSync(largePath, Buffer.alloc(4_000_000, readFileSync(trackPath('tone-25s.mp3'))));
+  await page.clock.install();
+  await page.route(OBJECT_URL, () => undefined);
+  await openMedia(page);
+
+  await Promise.all([page.waitForRequest(OBJECT_URL), uploadTracks(page, [largePath])]);
+  await page.clock.fastForward(61_000);
+
+  await expect(page.getByTestId('upload-result')).toContainText('The transfer was interrupted');
+});
+
 test('a dropped track can be attached to a song on another device', async ({
   page,
   secondDevice,

@@ -27,6 +27,8 @@ export async function runTransfer<Result>(
   } catch (cause) {
     if (!isCauseUnknown(cause)) throw cause;
     await account.callServer((band, api) => api.fetchTrackUsage(band), signal);
-    throw new TrackError('The transfer was interrupted. The next sync tries again.', { cause });
+    throw new TrackError('The transfer was interrupted. Check the connection, then sync.', {
+      cause,
+    });
   }
 }
