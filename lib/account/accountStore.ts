@@ -1,3 +1,4 @@
+import { isEqual } from '@/lib/library/merge';
 import { createStoredValue, type StoredValue } from '@/lib/storage/storedValue';
 import type { BandConnection } from '@/lib/supabase/bandClient';
 import type { SignIn } from '@/lib/supabase/bandAuth';
@@ -69,6 +70,8 @@ export class AccountStore {
     await this.stored.load();
     if (this.record.account?.id !== account.id) return;
     const bands = this.mapRecoveryState(account, updateRecovery);
+    // localStorage has no transactions, so a redundant write could undo another tab's sign-out.
+    if (isEqual(this.record, { ...this.record, ...change, bands })) return;
     await this.stored.update({ ...change, bands }).catch(() => undefined);
   }
 
@@ -130,13 +133,17 @@ export class AccountStore {
     if (removeData) {
       await this.platform.removeBandData(getLocalBand(this.record.bands, account).localId);
     }
-    await this.replaceSession(null);
     const bands = this.mapRecoveryState(account, redactRecoveryCode);
-    await this.stored.update({
-      account: null,
-      hasSessionEnded: false,
-      bands: removeData ? omitLocalBand(bands, account) : bands,
-    });
+    try {
+      await this.stored.update({
+        account: null,
+        hasSessionEnded: false,
+        bands: removeData ? omitLocalBand(bands, account) : bands,
+      });
+    } finally {
+      // Last, because a tab that finds `account` without a session writes the record back.
+      await this.replaceSession(null);
+    }
   }
 
   /** Stores `session` (null deletes it) and revokes the previous one in the background. */
