@@ -36,6 +36,13 @@ export function runningEmulator(): ServerSettings | undefined {
   return { EXPO_PUBLIC_SUPABASE_URL: API_URL, EXPO_PUBLIC_SUPABASE_ANON_KEY: key };
 }
 
+/** An emulator may set up its data API on the first request, and fail requests that overlap it. */
+function warmUpDataApi(settings: ServerSettings): void {
+  const url = `${settings.EXPO_PUBLIC_SUPABASE_URL}/rest/v1/manifest`;
+  const request = 'fetch(process.argv[1], { headers: { apikey: process.argv[2] } })';
+  spawn.sync(process.execPath, ['--eval', request, url, settings.EXPO_PUBLIC_SUPABASE_ANON_KEY]);
+}
+
 /** Makes sure that the local Supabase is running, with every migration applied. Its data stays. */
 export function startEmulator(): ServerSettings {
   if (!hasSupabaseCli()) {
@@ -45,7 +52,10 @@ export function startEmulator(): ServerSettings {
     run('supabase', ['start']);
     run('supabase', ['migration', 'up']);
     const settings = runningEmulator();
-    if (settings) return settings;
-    throw new ScriptFailure('The local Supabase gave no URL and key. See `supabase status`.');
+    if (!settings) {
+      throw new ScriptFailure('The local Supabase gave no URL and key. See `supabase status`.');
+    }
+    warmUpDataApi(settings);
+    return settings;
   });
 }
